@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { BackgroundLocationAdapter } from '@/adapters/background-location';
+
+export function createFakeBackgroundLocationAdapter(): BackgroundLocationAdapter {
+  return {};
+}

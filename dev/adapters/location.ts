@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { LocationAdapter } from '@/adapters/location';
+
+export function createFakeLocationAdapter(): LocationAdapter {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { PdfAdapter } from '@/adapters/pdf';
+
+export function createFakePdfAdapter(): PdfAdapter {
+  return {};
+}

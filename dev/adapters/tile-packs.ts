@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { TilePacksAdapter } from '@/adapters/tile-packs';
+
+export function createFakeTilePacksAdapter(): TilePacksAdapter {
+  return {};
+}

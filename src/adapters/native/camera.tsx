@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { CameraAdapter } from '@/adapters/camera';
+
+export function createNativeCameraAdapter(): CameraAdapter {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { ImagesAdapter } from '@/adapters/images';
+
+export function createNativeImagesAdapter(): ImagesAdapter {
+  return {};
+}

@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { LocationAdapter } from '@/adapters/location';
+
+export function createNativeLocationAdapter(): LocationAdapter {
+  return {};
+}

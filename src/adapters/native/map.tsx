@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { MapAdapter } from '@/adapters/map';
+
+export function createNativeMapAdapter(): MapAdapter {
+  return {};
+}

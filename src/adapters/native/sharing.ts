@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { SharingAdapter } from '@/adapters/sharing';
+
+export function createNativeSharingAdapter(): SharingAdapter {
+  return {};
+}

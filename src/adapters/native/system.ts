@@ -1,0 +1,6 @@
+// SCAFFOLD
+import type { SystemAdapter } from '@/adapters/system';
+
+export function createNativeSystemAdapter(): SystemAdapter {
+  return {};
+}

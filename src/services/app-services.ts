@@ -1,0 +1,26 @@
+import type { AppAdapters } from '@/adapters/app-adapters';
+
+import { type CoreServices, createCoreServices } from './core-services';
+import { createPdfMapLibrary, type PdfMapLibrary } from './pdf-maps/pdf-map-library';
+import { createPhotoImporter, type PhotoImporter } from './photos/photo-importer';
+import { createPositionTracker, type PositionTracker } from './position/position-tracker';
+import { createTrackRecorder, type TrackRecorder } from './tracks/track-recorder';
+
+export interface AppServices extends CoreServices {
+  pdfMapLibrary: PdfMapLibrary;
+  photoImporter: PhotoImporter;
+  positionTracker: PositionTracker;
+  trackRecorder: TrackRecorder;
+}
+
+/** Creates the services once, outside React, so that screens and background tasks share them. */
+export function createAppServices(adapters: AppAdapters): AppServices {
+  const coreServices = createCoreServices(adapters);
+  return {
+    ...coreServices,
+    pdfMapLibrary: createPdfMapLibrary(coreServices),
+    photoImporter: createPhotoImporter(coreServices),
+    positionTracker: createPositionTracker(coreServices),
+    trackRecorder: createTrackRecorder(coreServices),
+  };
+}
