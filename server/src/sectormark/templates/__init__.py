@@ -1,0 +1,1 @@
+"""Versioned form templates, and the validation and redaction of form values."""
