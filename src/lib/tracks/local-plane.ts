@@ -1,0 +1,23 @@
+import type { LinePosition } from './track-points';
+
+const metersPerDegree = 111_320;
+
+/** Metres east (`x`) and north (`y`) of an origin. */
+export interface PlanePoint {
+  x: number;
+  y: number;
+}
+
+/**
+ * Returns an equirectangular projection around `origin`, which is accurate enough to draw or
+ * simplify a track. It takes the shorter way round, so a track may cross the antimeridian.
+ */
+export function createLocalProjection([originLon, originLat]: LinePosition): (
+  position: LinePosition,
+) => PlanePoint {
+  const metersPerLonDegree = metersPerDegree * Math.cos((originLat * Math.PI) / 180);
+  return (position) => ({
+    x: (((position[0] - originLon + 540) % 360) - 180) * metersPerLonDegree,
+    y: (position[1] - originLat) * metersPerDegree,
+  });
+}

@@ -1,0 +1,58 @@
+import simplify from 'simplify-js';
+
+import { createLocalProjection, type PlanePoint } from './local-plane';
+import { countPositions, type LinePosition, type TrackLine } from './track-points';
+
+/** The server's limit on the positions of a track's `simplifiedLine`. */
+export const maxLinePositionCount = 1000;
+/** Leaves each segment four positions on average. */
+const maxSegmentCount = maxLinePositionCount / 4;
+/** Douglas-Peucker recurses once a point at worst, so it gets a segment in slices. */
+const sliceLength = 500;
+const initialToleranceM = 1;
+
+interface ProjectedPosition extends PlanePoint {
+  position: LinePosition;
+}
+
+/** Dropping a segment shows searched ground as unsearched, which is the safe error. */
+function keepLongestSegments(line: TrackLine): TrackLine {
+  const longestSegments = new Set(
+    [...line].sort((left, right) => right.length - left.length).slice(0, maxSegmentCount),
+  );
+  return line.filter((segment) => longestSegments.has(segment));
+}
+
+function simplifySegment(segment: ProjectedPosition[], toleranceM: number): ProjectedPosition[] {
+  const simplified = segment.slice(0, 1);
+  for (let startIndex = 0; startIndex < segment.length - 1; startIndex += sliceLength) {
+    // Consecutive slices share an end point.
+    const slice = segment.slice(startIndex, startIndex + sliceLength + 1);
+    // simplify-js returns the objects that it was given, which its types do not say.
+    simplified.push(...(simplify(slice, toleranceM) as ProjectedPosition[]).slice(1));
+  }
+  return simplified;
+}
+
+/**
+ * Reduces `line` to at most `maxLinePositionCount` positions and never joins two segments. A
+ * segment of one position has it twice in the result, as a GeoJSON line needs two.
+ */
+export function simplifyLine(line: TrackLine): TrackLine {
+  const origin = line[0]?.[0];
+  if (!origin) return [];
+  const projectPosition = createLocalProjection(origin);
+
+  let segments = keepLongestSegments(line).map((segment) =>
+    (segment.length === 1 ? [...segment, ...segment] : segment).map((position) => {
+      const { x, y } = projectPosition(position);
+      return { x, y, position };
+    }),
+  );
+  let toleranceM = initialToleranceM;
+  while (countPositions(segments) > maxLinePositionCount) {
+    segments = segments.map((segment) => simplifySegment(segment, toleranceM));
+    toleranceM *= 2;
+  }
+  return segments.map((segment) => segment.map(({ position }) => position));
+}
