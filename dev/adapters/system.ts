@@ -1,6 +1,16 @@
-// SCAFFOLD
 import type { SystemAdapter } from '@/adapters/system';
 
+import { devPanelStore } from '../panel/panel-store';
+
+/** The dev panel stands in for the phone's settings, and Escape for the back button. */
 export function createFakeSystemAdapter(): SystemAdapter {
-  return {};
+  return {
+    openSettings: async () => devPanelStore.setState({ isOpen: true }),
+    interceptBackButton(listener) {
+      const handleKeyDown = (event: KeyboardEvent) => event.key === 'Escape' && listener();
+      // Jest has no document.
+      globalThis.document?.addEventListener('keydown', handleKeyDown);
+      return () => globalThis.document?.removeEventListener('keydown', handleKeyDown);
+    },
+  };
 }

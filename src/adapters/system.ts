@@ -1,2 +1,6 @@
-// SCAFFOLD
-export type SystemAdapter = object;
+export interface SystemAdapter {
+  /** Opens this app's page in the phone's settings, where the user grants permissions. */
+  openSettings(): Promise<void>;
+  /** Calls `listener` in place of Android's back navigation. Returns a function that stops it. */
+  interceptBackButton(listener: () => void): () => void;
+}

@@ -1,6 +1,17 @@
-// SCAFFOLD
+import { openSettings } from 'expo-linking';
+import { BackHandler } from 'react-native';
+
 import type { SystemAdapter } from '@/adapters/system';
 
 export function createNativeSystemAdapter(): SystemAdapter {
-  return {};
+  return {
+    openSettings,
+    interceptBackButton(listener) {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        listener();
+        return true;
+      });
+      return () => subscription.remove();
+    },
+  };
 }
