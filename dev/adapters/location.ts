@@ -1,6 +1,56 @@
-// SCAFFOLD
-import type { LocationAdapter } from '@/adapters/location';
+import type { LocationAccess, LocationAdapter, LocationFix } from '@/adapters/location';
 
+import { deviceStore } from '../device-state';
+
+const fixIntervalMs = 1000;
+const approximateAccuracyM = 2000;
+
+async function getAccess(): Promise<LocationAccess> {
+  const { gpsMode, locationPermission } = deviceStore.getState();
+  return {
+    permission: locationPermission === 'denied' ? 'denied' : 'granted',
+    isPrecise: gpsMode !== 'approximate',
+    areServicesEnabled: gpsMode !== 'servicesOff',
+  };
+}
+
+function readFix(): LocationFix | null {
+  const { gpsMode, gpsPosition, locationPermission } = deviceStore.getState();
+  if (locationPermission === 'denied' || gpsMode === 'none' || gpsMode === 'servicesOff') {
+    return null;
+  }
+  const fix = { ...gpsPosition, timestampMs: Date.now() };
+  if (gpsMode !== 'approximate') return fix;
+  return {
+    ...fix,
+    lat: Number(fix.lat.toFixed(2)),
+    lon: Number(fix.lon.toFixed(2)),
+    accuracyM: approximateAccuracyM,
+    altitudeM: null,
+  };
+}
+
+/** A receiver that reports `deviceStore`'s position when it changes, and once a second. */
 export function createFakeLocationAdapter(): LocationAdapter {
-  return {};
+  return {
+    getAccess,
+    requestAccess: getAccess,
+
+    async watchFixes(onFix) {
+      function emitFix(): void {
+        const fix = readFix();
+        if (fix) onFix(fix);
+      }
+      const interval = setInterval(emitFix, fixIntervalMs);
+      const unsubscribe = deviceStore.subscribe(emitFix);
+      emitFix();
+      return () => {
+        clearInterval(interval);
+        unsubscribe();
+      };
+    },
+
+    // The simulated user turns location on and returns to the app.
+    openServicesSettings: async () => deviceStore.setState({ gpsMode: 'fix' }),
+  };
 }

@@ -2,5 +2,5 @@
 import type { MapAdapter } from '@/adapters/map';
 
 export function createFakeMapAdapter(): MapAdapter {
-  return {};
+  return { isAvailable: () => false, MapView: () => null };
 }

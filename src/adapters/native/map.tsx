@@ -2,5 +2,5 @@
 import type { MapAdapter } from '@/adapters/map';
 
 export function createNativeMapAdapter(): MapAdapter {
-  return {};
+  return { isAvailable: () => false, MapView: () => null };
 }

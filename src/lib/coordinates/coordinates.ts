@@ -1,0 +1,19 @@
+/** WGS84 decimal degrees. */
+export interface Coordinates {
+  lat: number;
+  lon: number;
+}
+
+/** A stored position. `accuracyM` is absent when it was typed or picked on the map. */
+export interface Position extends Coordinates {
+  accuracyM?: number;
+}
+
+export function areCoordinatesInRange({ lat, lon }: Coordinates): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+}
+
+/** Wraps a longitude into -180..180. A map reports values beyond it across the antimeridian. */
+export function wrapLongitude(lon: number): number {
+  return Math.abs(lon) <= 180 ? lon : lon - 360 * Math.round(lon / 360);
+}
