@@ -1,0 +1,28 @@
+import type { Feature } from 'geojson';
+
+import type { MapFeatureReference } from './layer-data';
+
+export type PressTarget =
+  | { type: 'cluster'; feature: Feature }
+  | { type: 'features'; references: MapFeatureReference[] };
+
+/** Half the side of the square, in points, that a tap queries. It allows for a gloved finger. */
+export const pressRadius = 10;
+
+/**
+ * Decides what a tap on `features` means. A marker wins over a cluster, and a cluster over a track.
+ * Several markers can share one position, so all of them are returned, each once.
+ */
+export function resolvePress(features: readonly Feature[]): PressTarget {
+  const referencesByKey = new Map<string, MapFeatureReference>();
+  for (const { properties } of features) {
+    if (!properties?.kind) continue;
+    const { kind, id } = properties;
+    referencesByKey.set(`${kind}:${id}`, { kind, id });
+  }
+  const references = [...referencesByKey.values()];
+  const markerReferences = references.filter(({ kind }) => kind !== 'track');
+  if (markerReferences.length > 0) return { type: 'features', references: markerReferences };
+  const cluster = features.find(({ properties }) => properties?.point_count);
+  return cluster ? { type: 'cluster', feature: cluster } : { type: 'features', references };
+}
