@@ -36,7 +36,8 @@ function normalizeWords(text: string): string {
 
 /** Splits the aviation and NMEA forms, `DDMM.M` and `DDMMSS`, with `DDD` for a longitude. */
 function splitPackedAngle(digits: string, axis: 'lat' | 'lon'): string[] {
-  const pattern = axis === 'lat' ? /^(\d\d)(\d\d)(\d\d)?(\.\d+)?$/ : /^(\d{3})(\d\d)(\d\d)?(\.\d+)?$/;
+  const pattern =
+    axis === 'lat' ? /^(\d\d)(\d\d)(\d\d)?(\.\d+)?$/ : /^(\d{3})(\d\d)(\d\d)?(\.\d+)?$/;
   const [, degrees, minutes, seconds, fraction = ''] = pattern.exec(digits) ?? [];
   if (!degrees || !minutes) return [digits];
   return seconds ? [degrees, minutes, seconds + fraction] : [degrees, minutes + fraction];

@@ -7,7 +7,8 @@ const metersPerDegreeOfLatitude = 110_000;
 /** MGRS row letters repeat at this interval of northing. */
 const rowCycleM = 2_000_000;
 
-const mgrsPattern = /^(\d{1,2}) ?([C-HJ-NP-X]) ?([A-HJ-NP-Z]) ?([A-HJ-NP-V]) ?(\d+)(?:[ ,]+(\d+))?$/;
+const mgrsPattern =
+  /^(\d{1,2}) ?([C-HJ-NP-X]) ?([A-HJ-NP-Z]) ?([A-HJ-NP-V]) ?(\d+)(?:[ ,]+(\d+))?$/;
 const utmPrefixPattern = /^(?:ZONE:? ?)?(\d{1,2}) ?(NORTH|SOUTH|[C-HJ-NP-X])[ ,;]*(.+)$/;
 const utmNumberPatterns = [
   /^(0?\d{6}(?:\.\d+)?) ?M? ?E?[ ,;/]+(\d{1,8}(?:\.\d+)?) ?M? ?N?$/,
@@ -62,16 +63,17 @@ export function parseMgrs(text: string): Coordinates | null {
   const squareSizeM = 10 ** (5 - precision);
   const easting = (Number(digits.slice(0, precision)) + 0.5) * squareSizeM;
   const northing = (Number(digits.slice(precision)) + 0.5) * squareSizeM;
-  const square = catchRangeError(() => new Mgrs(Number(zone), band, column, row, 0, 0).toUtm());
-  if (!square) return null;
+  const utm = catchRangeError(() =>
+    new Mgrs(Number(zone), band, column, row, easting, northing).toUtm(),
+  );
+  if (!utm) return null;
 
-  const reference = { zone: square.zone, band, easting: square.easting + easting };
-  const totalNorthing = square.northing + northing;
+  const reference = { zone: utm.zone, band, easting: utm.easting };
   // geodesy picks the row cycle on the central meridian, which is one cycle too far north for
   // squares at the southern corners of band E.
   return (
-    convertBandedUtm({ ...reference, northing: totalNorthing }, squareSizeM) ??
-    convertBandedUtm({ ...reference, northing: totalNorthing - rowCycleM }, squareSizeM)
+    convertBandedUtm({ ...reference, northing: utm.northing }, squareSizeM) ??
+    convertBandedUtm({ ...reference, northing: utm.northing - rowCycleM }, squareSizeM)
   );
 }
 

@@ -40,7 +40,10 @@ export type MapSourceId = (typeof mapSourceIds)[number];
 /** The GeoJSON of each source. A map redraws only the sources whose identity changed. */
 export type MapLayerData = Partial<Record<MapSourceId, FeatureCollection>>;
 
-export const emptyFeatureCollection: FeatureCollection = { type: 'FeatureCollection', features: [] };
+export const emptyFeatureCollection: FeatureCollection = {
+  type: 'FeatureCollection',
+  features: [],
+};
 
 const accuracyRingVertexCount = 36;
 

@@ -3,8 +3,7 @@ import type { Feature } from 'geojson';
 import type { MapFeatureReference } from './layer-data';
 
 export type PressTarget =
-  | { type: 'cluster'; feature: Feature }
-  | { type: 'features'; references: MapFeatureReference[] };
+  { type: 'cluster'; feature: Feature } | { type: 'features'; references: MapFeatureReference[] };
 
 /** Half the side of the square, in points, that a tap queries. It allows for a gloved finger. */
 export const pressRadius = 10;
