@@ -1,0 +1,1 @@
+"""The Sectormark server: sync API, web manager and operator CLI."""

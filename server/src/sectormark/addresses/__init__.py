@@ -1,0 +1,1 @@
+"""The imported address table and its nearest-entry lookup."""

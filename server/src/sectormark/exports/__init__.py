@@ -1,0 +1,1 @@
+"""Streamed CSV, GeoJSON and ZIP exports."""

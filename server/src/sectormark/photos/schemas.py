@@ -1,0 +1,31 @@
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from sectormark.schemas import ApiModel, Instant
+
+PixelCount = Annotated[int, Field(ge=1, le=65_535, strict=True)]
+
+
+class PhotoSize(StrEnum):
+    ORIGINAL = "original"
+    THUMBNAIL = "thumbnail"
+
+
+class PhotoReference(ApiModel):
+    id: UUID
+    width: PixelCount
+    height: PixelCount
+    taken_at: Instant
+
+
+class PhotoRecord(PhotoReference):
+    """`remotePath` is null until the file has arrived."""
+
+    remote_path: str | None
+
+
+class PhotoUploadResult(ApiModel):
+    remote_path: str

@@ -1,0 +1,1 @@
+"""Field records: mutations, storage and the change feed."""

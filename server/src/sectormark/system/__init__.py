@@ -1,0 +1,1 @@
+"""Health, readiness, client configuration and the web manager's files."""
