@@ -1,0 +1,26 @@
+import type { ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { type AddressInfo, createServer } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+
+const STARTUP_TIMEOUT_MS = 120_000;
+const POLL_INTERVAL_MS = 100;
+
+export async function findFreePort(): Promise<number> {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
+  return port;
+}
+
+/** Resolves when `url` answers, and rejects if `child`, which should serve it, exits first. */
+export async function waitForUrl(url: string, child: ChildProcess): Promise<void> {
+  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
+  while (child.exitCode === null && Date.now() < deadline) {
+    const response = await fetch(url).catch(() => null);
+    if (response?.ok) return;
+    await sleep(POLL_INTERVAL_MS);
+  }
+  throw new Error(`${url} did not answer; exit code of ${child.spawnfile}: ${child.exitCode}`);
+}
