@@ -1,0 +1,76 @@
+import type { PageGesture, Point } from '@/lib/pdf/page-transform';
+
+const doubleTapIntervalMs = 300;
+const doubleTapZoomFactor = 2.5;
+/** Wide, because a gloved finger is imprecise. */
+const tapRadius = 30;
+const wheelPixelsPerDoubling = 300;
+
+function computeDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+function getPosition({ clientX, clientY }: MouseEvent): Point {
+  return { x: clientX, y: clientY };
+}
+
+/** The midpoint of the first two pointers and their distance, which is 0 for one pointer. */
+function measurePointers(first: Point, second = first): { center: Point; span: number } {
+  return {
+    center: { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 },
+    span: computeDistance(first, second),
+  };
+}
+
+function listenToDragAndPinch(onGesture: (gesture: PageGesture) => void): void {
+  const pointers = new Map<number, Point>();
+
+  addEventListener('pointerdown', (event) => {
+    if (pointers.size < 2) pointers.set(event.pointerId, getPosition(event));
+  });
+  addEventListener('pointermove', (event) => {
+    const previousPosition = pointers.get(event.pointerId);
+    if (!previousPosition) return;
+    const otherPosition = [...pointers.values()].find((position) => position !== previousPosition);
+    const before = measurePointers(previousPosition, otherPosition);
+    const after = measurePointers(getPosition(event), otherPosition);
+    pointers.set(event.pointerId, getPosition(event));
+    const zoomFactor = before.span > 0 && after.span > 0 ? after.span / before.span : 1;
+    onGesture({ from: before.center, to: after.center, zoomFactor });
+  });
+  for (const type of ['pointerup', 'pointercancel'] as const) {
+    addEventListener(type, (event) => pointers.delete(event.pointerId));
+  }
+}
+
+function listenToDoubleTap(onDoubleTap: (position: Point) => void): void {
+  let firstTouch: PointerEvent | null = null;
+
+  addEventListener('pointerdown', (event) => {
+    const isSecondTap =
+      event.isPrimary &&
+      firstTouch !== null &&
+      event.timeStamp - firstTouch.timeStamp < doubleTapIntervalMs &&
+      computeDistance(getPosition(event), getPosition(firstTouch)) < tapRadius;
+    firstTouch = event.isPrimary && !isSecondTap ? event : null;
+    if (isSecondTap) onDoubleTap(getPosition(event));
+  });
+  addEventListener('pointermove', (event) => {
+    if (firstTouch && computeDistance(getPosition(event), getPosition(firstTouch)) >= tapRadius) {
+      firstTouch = null;
+    }
+  });
+}
+
+/** Reports drags, pinches, double taps and the wheel of an attached mouse. */
+export function listenToGestures(onGesture: (gesture: PageGesture) => void): void {
+  function zoomAt(position: Point, zoomFactor: number): void {
+    onGesture({ from: position, to: position, zoomFactor });
+  }
+
+  listenToDragAndPinch(onGesture);
+  listenToDoubleTap((position) => zoomAt(position, doubleTapZoomFactor));
+  addEventListener('wheel', (event) =>
+    zoomAt(getPosition(event), 2 ** (-event.deltaY / wheelPixelsPerDoubling)),
+  );
+}
