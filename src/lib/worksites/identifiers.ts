@@ -1,3 +1,5 @@
+import { normalizeDigits } from '@/lib/text';
+
 import { readText } from './answers';
 import type { WorksiteForm } from './types';
 
@@ -8,7 +10,7 @@ const plainNumberPattern = /^\d+$/;
 
 function foldIdentifier(text: string): string {
   // Upper case first, so that the dotless i and the sharp s fold as well.
-  const foldedText = text.normalize('NFKC').toUpperCase().toLowerCase();
+  const foldedText = normalizeDigits(text).normalize('NFKC').toUpperCase().toLowerCase();
   return foldedText
     .replace(invisiblePattern, '')
     .replace(separatorPattern, ' ')
@@ -31,12 +33,6 @@ export function normalizeWorksiteId(worksiteId: string, sector?: string | null):
 
 export function readNormalizedId(values: WorksiteForm['values']): string {
   return normalizeWorksiteId(readText(values, 'worksiteId') ?? '', readText(values, 'sector'));
-}
-
-/** Whether `worksiteId` looks like `NED01-0056`, with or without a sector in front. */
-export function isCurrentFormatWorksiteId(worksiteId: string): boolean {
-  const match = currentFormatPattern.exec(foldIdentifier(worksiteId));
-  return match !== null && !match[0].endsWith('-0000');
 }
 
 /** Encodes `text` with lower-case letters, digits, `-` and `_` only; distinct texts stay distinct. */
