@@ -53,7 +53,7 @@ function createDisc(...shapes: Shape[]): Drawing {
 const house = createLine('M16 31.5V21.5L24 14l8 7.5v10Z');
 const ring = createCenteredCircle(12, { stroke: black, strokeWidth: 1.75 });
 // Drawn as a line, so that the strokes that cross it stay distinct at map size.
-const ringedV = [ring, createPath('M19 18.5 24 31l5-12.5', { stroke: black, strokeWidth: 2.75 })];
+const ringedV = [ring, createPath('M20 17.5 24 31.5l4-14', { stroke: black, strokeWidth: 2.5 })];
 
 export const sarSymbols = {
   structures: {
@@ -72,7 +72,7 @@ export const sarSymbols = {
     'sar-human-remains': createDiamond(...ringedV, createLine('M12 24h24')),
     'sar-human-remains-removed': createDiamond(
       ...ringedV,
-      createPath('M15.5 15.5l17 17M32.5 15.5l-17 17', { stroke: black, strokeWidth: 1.5 }),
+      createPath('M13 13l22 22M35 13 13 35', { stroke: black, strokeWidth: 1.5 }),
     ),
     'sar-assisted': createDiamond(createCenteredText('A', 22)),
     'sar-evacuated': createDiamond(createCenteredText('E', 22)),
@@ -114,11 +114,11 @@ export const sarSymbols = {
   },
   coordination: {
     'sar-command-post': createBox('CP', 18),
-    'sar-osocc': createBox('OSOCC', 11),
+    'sar-osocc': createBox('OSOCC', 10.5),
     'sar-rdc': createBox('RDC', 16),
     'sar-ucc': createBox('UCC', 16),
     'sar-scc': createBox('SCC', 16),
-    'sar-lema': createBox('LEMA', 13.5),
+    'sar-lema': createBox('LEMA', 13),
   },
   facilities: {
     'sar-base-of-operations': createDisc(createCenteredText('BoO', 15)),

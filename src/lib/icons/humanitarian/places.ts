@@ -15,7 +15,6 @@ import { faBus } from '@fortawesome/free-solid-svg-icons/faBus';
 import { faCar } from '@fortawesome/free-solid-svg-icons/faCar';
 import { faCarTunnel } from '@fortawesome/free-solid-svg-icons/faCarTunnel';
 import { faChurch } from '@fortawesome/free-solid-svg-icons/faChurch';
-import { faCircleH } from '@fortawesome/free-solid-svg-icons/faCircleH';
 import { faComputer } from '@fortawesome/free-solid-svg-icons/faComputer';
 import { faCow } from '@fortawesome/free-solid-svg-icons/faCow';
 import { faFerry } from '@fortawesome/free-solid-svg-icons/faFerry';
@@ -27,6 +26,7 @@ import { faHelicopterSymbol } from '@fortawesome/free-solid-svg-icons/faHelicopt
 import { faHospital } from '@fortawesome/free-solid-svg-icons/faHospital';
 import { faHotel } from '@fortawesome/free-solid-svg-icons/faHotel';
 import { faHouseChimney } from '@fortawesome/free-solid-svg-icons/faHouseChimney';
+import { faHouseChimneyMedical } from '@fortawesome/free-solid-svg-icons/faHouseChimneyMedical';
 import { faHouseMedical } from '@fortawesome/free-solid-svg-icons/faHouseMedical';
 import { faHouseMedicalFlag } from '@fortawesome/free-solid-svg-icons/faHouseMedicalFlag';
 import { faIdCard } from '@fortawesome/free-solid-svg-icons/faIdCard';
@@ -97,13 +97,13 @@ export const placesGlyphs = {
     'ocha-buddhist-temple': faVihara,
     'ocha-building': faBuilding,
     'ocha-church': faChurch,
-    'ocha-clinic': faHouseMedical,
+    'ocha-clinic': faHouseChimneyMedical,
     'ocha-community-building': faBuildingUser,
     'ocha-diplomatic-mission': faBuildingFlag,
     'ocha-distribution-site': faBuildingCircleArrowRight,
     'ocha-food-warehouse': faBuildingWheat,
     'ocha-government-office': faLandmarkDome,
-    'ocha-health-facility': faCircleH,
+    'ocha-health-facility': faHouseMedical,
     'ocha-health-post': faHouseMedicalFlag,
     'ocha-hindu-temple': faGopuram,
     'ocha-hospital': faHospital,

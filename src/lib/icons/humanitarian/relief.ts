@@ -61,7 +61,7 @@ import { faRug } from '@fortawesome/free-solid-svg-icons/faRug';
 import { faScaleBalanced } from '@fortawesome/free-solid-svg-icons/faScaleBalanced';
 import { faSeedling } from '@fortawesome/free-solid-svg-icons/faSeedling';
 import { faSheetPlastic } from '@fortawesome/free-solid-svg-icons/faSheetPlastic';
-import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
+import { faShieldHeart } from '@fortawesome/free-solid-svg-icons/faShieldHeart';
 import { faShirt } from '@fortawesome/free-solid-svg-icons/faShirt';
 import { faShower } from '@fortawesome/free-solid-svg-icons/faShower';
 import { faSoap } from '@fortawesome/free-solid-svg-icons/faSoap';
@@ -201,6 +201,6 @@ export const reliefGlyphs = {
     'ocha-fishery': faFishFins,
     'ocha-multi-cluster-sector': faCircleNodes,
     'ocha-rule-of-law-and-justice': faScaleBalanced,
-    'ocha-safety-and-security': faShieldHalved,
+    'ocha-safety-and-security': faShieldHeart,
   },
 } satisfies GlyphsByGroup;

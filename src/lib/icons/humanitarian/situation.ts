@@ -20,7 +20,7 @@ import { faCloudBolt } from '@fortawesome/free-solid-svg-icons/faCloudBolt';
 import { faCloudShowersHeavy } from '@fortawesome/free-solid-svg-icons/faCloudShowersHeavy';
 import { faCloudShowersWater } from '@fortawesome/free-solid-svg-icons/faCloudShowersWater';
 import { faExplosion } from '@fortawesome/free-solid-svg-icons/faExplosion';
-import { faFireFlameSimple } from '@fortawesome/free-solid-svg-icons/faFireFlameSimple';
+import { faFireFlameCurved } from '@fortawesome/free-solid-svg-icons/faFireFlameCurved';
 import { faHandcuffs } from '@fortawesome/free-solid-svg-icons/faHandcuffs';
 import { faHandsBound } from '@fortawesome/free-solid-svg-icons/faHandsBound';
 import { faHillAvalanche } from '@fortawesome/free-solid-svg-icons/faHillAvalanche';
@@ -29,7 +29,6 @@ import { faHouseChimneyCrack } from '@fortawesome/free-solid-svg-icons/faHouseCh
 import { faHouseCircleCheck } from '@fortawesome/free-solid-svg-icons/faHouseCircleCheck';
 import { faHouseCircleExclamation } from '@fortawesome/free-solid-svg-icons/faHouseCircleExclamation';
 import { faHouseCircleXmark } from '@fortawesome/free-solid-svg-icons/faHouseCircleXmark';
-import { faHouseCrack } from '@fortawesome/free-solid-svg-icons/faHouseCrack';
 import { faHouseFire } from '@fortawesome/free-solid-svg-icons/faHouseFire';
 import { faHouseFloodWater } from '@fortawesome/free-solid-svg-icons/faHouseFloodWater';
 import { faHouseFloodWaterCircleArrowRight } from '@fortawesome/free-solid-svg-icons/faHouseFloodWaterCircleArrowRight';
@@ -103,7 +102,6 @@ export const situationGlyphs = {
     'ocha-building-facility-affected': faBuildingCircleExclamation,
     'ocha-building-facility-destroyed': faBuildingCircleXmark,
     'ocha-building-facility-not-affected': faBuildingCircleCheck,
-    'ocha-damaged-affected': faHouseCrack,
     'ocha-health-facility-affected': faHouseMedicalCircleExclamation,
     'ocha-health-facility-destroyed': faHouseMedicalCircleXmark,
     'ocha-health-facility-not-affected': faHouseMedicalCircleCheck,
@@ -140,7 +138,7 @@ export const situationGlyphs = {
     'ocha-earthquake': faHouseChimneyCrack,
     'ocha-epidemic': faBiohazard,
     'ocha-famine': faWheatAwnCircleExclamation,
-    'ocha-fire': faFireFlameSimple,
+    'ocha-fire': faFireFlameCurved,
     'ocha-flash-flood': faHouseFloodWaterCircleArrowRight,
     'ocha-flood': faHouseFloodWater,
     'ocha-heatwave': faTemperatureArrowUp,
