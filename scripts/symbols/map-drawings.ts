@@ -1,16 +1,18 @@
-import { type ColorToken, themeColors } from '@theme/tokens';
 import { faClipboardList } from '@fortawesome/free-solid-svg-icons/faClipboardList';
+import { type ColorToken, themeColors } from '@theme/tokens';
 
 import type { Drawing, Shape } from '@/lib/drawing';
 import { genericPin, icons } from '@/lib/icons/catalog';
 import { formSymbolName, genericPinSymbolName, getTriageSymbolName } from '@/lib/icons/map-symbols';
 import {
+  createCenteredCircle,
   createCenteredGlyph,
   createCenteredText,
   createPath,
   createSymbol,
   white,
 } from '@/lib/icons/symbol-shapes';
+import { clusterSymbols } from '@/lib/map/cluster-symbols';
 
 const colors = themeColors.light;
 
@@ -23,9 +25,17 @@ function createTriageSquare(letter: string, fill: ColorToken, text: ColorToken):
   return createSquare(colors[fill], white, createCenteredText(letter, 24, colors[text]));
 }
 
+function createClusterDisc(label: string): Drawing {
+  return createSymbol(
+    createCenteredCircle(21, { fill: colors.banner, stroke: white, strokeWidth: 2.5 }),
+    createCenteredText(label, label.length > 3 ? 13 : 17, white),
+  );
+}
+
 /** Every image that a map layer can name, by symbol name. */
 export const mapDrawings: Record<string, Drawing> = {
   ...Object.fromEntries(icons.map((icon) => [icon.id, icon.drawing])),
+  ...Object.fromEntries(clusterSymbols.map(({ name, label }) => [name, createClusterDisc(label)])),
   [genericPinSymbolName]: genericPin,
   [formSymbolName]: createSquare(
     white,
