@@ -10,7 +10,7 @@ export const samplePhotoSize = { width: 1024, height: 768 };
 
 const siteUtcOffsetHours = 3;
 /** The streets of Antakya run about this far clockwise from north. */
-const streetBearing = 14;
+export const streetBearing = 14;
 
 /** Repeatable choices, ids and times for one set of sample records. */
 export interface SampleSource {

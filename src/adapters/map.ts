@@ -2,14 +2,15 @@ import type { ComponentType, Ref } from 'react';
 
 import type { Coordinates } from '@/lib/coordinates/coordinates';
 import type { BaseMap } from '@/lib/map/base-maps';
-import type { Camera, Viewport } from '@/lib/map/camera';
+import type { Camera } from '@/lib/map/camera';
 import type { MapFeatureReference, MapLayerData } from '@/lib/map/layer-data';
 
 export interface MapViewHandle {
-  /** Animates to `center`. The zoom level stays when `zoom` is absent. */
-  moveCamera(camera: { center: Coordinates; zoom?: number }): void;
+  /** Animates to `camera`, as soon as the map has loaded. */
+  moveCamera(camera: Camera): void;
 }
 
+/** `baseMap`, `themeName`, `initialCamera` and `isInteractive` are read on mount only. */
 export interface MapViewProps {
   ref?: Ref<MapViewHandle>;
   /** `blank` is the bundled style, which needs no network. */
@@ -21,11 +22,13 @@ export interface MapViewProps {
   isInteractive: boolean;
   /** Points at the bottom that other views cover. The attribution is drawn above them. */
   bottomInset: number;
-  /** Receives the features under a tap, topmost first. A tap on a cluster zooms in instead. */
+  /** Receives the features under a tap. A tap on a cluster zooms in instead. */
   onPress?: (features: MapFeatureReference[]) => void;
   onLongPress?: (coordinates: Coordinates) => void;
-  /** Called after the first layout and whenever the camera moves. */
-  onViewportChange?: (viewport: Viewport, isGesture: boolean) => void;
+  /** Called when the user starts any gesture. */
+  onInteraction: () => void;
+  /** Called on every frame of a camera movement. */
+  onCameraChange: (camera: Camera) => void;
   /** The style of `baseMap` is neither stored on the phone nor reachable. */
   onBaseMapError: () => void;
 }

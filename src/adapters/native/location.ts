@@ -13,7 +13,7 @@ async function describeAccess(
   };
 }
 
-function convertLocation({ coords, timestamp }: Location.LocationObject): LocationFix {
+export function convertLocation({ coords, timestamp }: Location.LocationObject): LocationFix {
   // Both systems mark a missing measurement with an accuracy of zero or less.
   const hasAccuracy = coords.accuracy !== null && coords.accuracy > 0;
   const hasAltitude =

@@ -17,3 +17,8 @@ export function areCoordinatesInRange({ lat, lon }: Coordinates): boolean {
 export function wrapLongitude(lon: number): number {
   return Math.abs(lon) <= 180 ? lon : lon - 360 * Math.round(lon / 360);
 }
+
+/** Drops digits below a centimeter, and every property but the coordinates. */
+export function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
+  return { lat: Number(lat.toFixed(7)), lon: Number(lon.toFixed(7)) };
+}

@@ -1,4 +1,5 @@
 import { type Coordinates, wrapLongitude } from '@/lib/coordinates/coordinates';
+import { computeDestination } from '@/lib/coordinates/geodesic';
 
 /** `east` exceeds 180 when the box crosses the antimeridian, so that `west <= east` holds. */
 export interface Bounds {
@@ -18,8 +19,14 @@ export interface Viewport extends Camera {
   bounds: Bounds;
 }
 
+export interface ViewSize {
+  width: number;
+  height: number;
+}
+
 /** Shows a few city blocks. */
 export const streetZoom = 16;
+export const maximumZoom = 20;
 export const worldCamera: Camera = { center: { lat: 20, lon: 10 }, zoom: 0.5 };
 
 const tileSize = 512;
@@ -54,8 +61,16 @@ export function computeBounds(points: readonly Coordinates[]): Bounds | null {
   return { ...bounds, west: bounds.west + shift, east: bounds.east + shift };
 }
 
+/** Returns the point that a map draws in the middle of `bounds`. */
+export function computeCenter({ west, south, east, north }: Bounds): Coordinates {
+  return {
+    lat: unprojectLatitude((projectLatitude(north) + projectLatitude(south)) / 2),
+    lon: wrapLongitude((west + east) / 2),
+  };
+}
+
 /** Returns the closest camera that shows all of `bounds` in a view of `size` points. */
-export function fitCamera(bounds: Bounds, size: { width: number; height: number }): Camera {
+export function fitCamera(bounds: Bounds, size: ViewSize): Camera {
   const [northY, southY] = [projectLatitude(bounds.north), projectLatitude(bounds.south)];
   const padding = Math.min(fitPadding, size.width / 6, size.height / 6);
   const scale = Math.min(
@@ -63,10 +78,42 @@ export function fitCamera(bounds: Bounds, size: { width: number; height: number 
     (size.height - 2 * padding) / ((southY - northY) * tileSize),
   );
   return {
-    center: {
-      lat: unprojectLatitude((northY + southY) / 2),
-      lon: wrapLongitude((bounds.west + bounds.east) / 2),
-    },
+    center: computeCenter(bounds),
     zoom: Math.max(0, Math.min(maximumFitZoom, Math.log2(scale))),
   };
+}
+
+/** Returns the box that holds the circle of `radiusM` around `center`. */
+export function computeBoundsAround(center: Coordinates, radiusM: number): Bounds | null {
+  return computeBounds(
+    [0, 90, 180, 270].map((bearing) => computeDestination(center, bearing, radiusM)),
+  );
+}
+
+/** Returns what a north-up, flat map of `size` points shows from `camera`. */
+export function computeViewport(camera: Camera, size: ViewSize): Viewport {
+  const worldSize = tileSize * 2 ** camera.zoom;
+  const centerY = projectLatitude(camera.center.lat);
+  const halfHeight = size.height / 2 / worldSize;
+  const lonSpan = Math.min(360, (size.width / worldSize) * 360);
+  const west = wrapLongitude(camera.center.lon - lonSpan / 2);
+  const bounds = {
+    west,
+    east: west + lonSpan,
+    north: unprojectLatitude(Math.max(0, centerY - halfHeight)),
+    south: unprojectLatitude(Math.min(1, centerY + halfHeight)),
+  };
+  return { ...camera, bounds };
+}
+
+export function isWithinBounds({ lat, lon }: Coordinates, bounds: Bounds): boolean {
+  const continuousLon = lon < bounds.west ? lon + 360 : lon;
+  return lat >= bounds.south && lat <= bounds.north && continuousLon <= bounds.east;
+}
+
+/** Returns the camera that centers `point` in the part of the view above `bottomInset` points. */
+export function aimCamera(point: Coordinates, zoom: number, bottomInset: number): Camera {
+  if (bottomInset === 0) return { center: { lat: point.lat, lon: point.lon }, zoom };
+  const centerY = projectLatitude(point.lat) + bottomInset / 2 / (tileSize * 2 ** zoom);
+  return { center: { lat: unprojectLatitude(centerY), lon: point.lon }, zoom };
 }

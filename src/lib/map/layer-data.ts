@@ -9,6 +9,8 @@ export type MapFeatureKind = 'waypoint' | 'worksite' | 'form' | 'track';
 export interface MapFeatureReference {
   kind: MapFeatureKind;
   id: string;
+  /** Set for a row of a form that has a position of its own. */
+  rowIndex?: number;
 }
 
 export interface MapMarker extends Coordinates, MapFeatureReference {
@@ -45,6 +47,11 @@ export const emptyFeatureCollection: FeatureCollection = {
   features: [],
 };
 
+/** Returns text that is unique to one marker or track. */
+export function getFeatureKey({ kind, id, rowIndex }: MapFeatureReference): string {
+  return `${kind}/${id}/${rowIndex ?? ''}`;
+}
+
 const accuracyRingVertexCount = 36;
 
 function collectFeatures(features: Feature[]): FeatureCollection {
@@ -56,8 +63,8 @@ function createPoint({ lat, lon }: Coordinates, properties: object): Feature<Poi
 }
 
 function createMarkerFeature(marker: MapMarker): Feature<Point> {
-  const { kind, id, symbolId, isDimmed } = marker;
-  return createPoint(marker, { kind, id, symbolId, isDimmed });
+  const { kind, id, rowIndex, symbolId, isDimmed } = marker;
+  return createPoint(marker, { kind, id, rowIndex, symbolId, isDimmed });
 }
 
 /** Splits markers between the clustered source and the source that is never clustered. */

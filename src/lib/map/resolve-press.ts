@@ -1,6 +1,6 @@
 import type { Feature } from 'geojson';
 
-import type { MapFeatureReference } from './layer-data';
+import { getFeatureKey, type MapFeatureReference } from './layer-data';
 
 export type PressTarget =
   { type: 'cluster'; feature: Feature } | { type: 'features'; references: MapFeatureReference[] };
@@ -16,8 +16,8 @@ export function resolvePress(features: readonly Feature[]): PressTarget {
   const referencesByKey = new Map<string, MapFeatureReference>();
   for (const { properties } of features) {
     if (!properties?.kind) continue;
-    const { kind, id } = properties;
-    referencesByKey.set(`${kind}:${id}`, { kind, id });
+    const reference = { kind: properties.kind, id: properties.id, rowIndex: properties.rowIndex };
+    referencesByKey.set(getFeatureKey(reference), reference);
   }
   const references = [...referencesByKey.values()];
   const markerReferences = references.filter(({ kind }) => kind !== 'track');
