@@ -1,27 +1,17 @@
 import type { AppAdapters } from '@/adapters/app-adapters';
 
-import { createFakeBackgroundLocationAdapter } from './background-location';
-import { createFakeCameraAdapter } from './camera';
-import { createFakeDatePickerAdapter } from './date-picker';
-import { createFakeImagesAdapter } from './images';
-import { createFakeLocationAdapter } from './location';
-import { createFakeMapAdapter } from './map';
-import { createFakePdfAdapter } from './pdf';
-import { createFakeSharingAdapter } from './sharing';
-import { createFakeSystemAdapter } from './system';
-import { createFakeTilePacksAdapter } from './tile-packs';
+import { deviceStore } from '../device-state';
+import { openBrowserStorage } from './browser-storage';
+import { createFakeCoreAdapters } from './core-adapters';
+import { createFakeFeatureAdapters } from './feature-adapters';
 
 export async function createFakeAdapters(): Promise<AppAdapters> {
-  return {
-    backgroundLocation: createFakeBackgroundLocationAdapter(),
-    camera: createFakeCameraAdapter(),
-    datePicker: createFakeDatePickerAdapter(),
-    images: createFakeImagesAdapter(),
-    location: createFakeLocationAdapter(),
-    map: createFakeMapAdapter(),
-    pdf: createFakePdfAdapter(),
-    sharing: createFakeSharingAdapter(),
-    system: createFakeSystemAdapter(),
-    tilePacks: createFakeTilePacksAdapter(),
-  };
+  const coreAdapters = createFakeCoreAdapters({
+    device: deviceStore,
+    storage: await openBrowserStorage(),
+    // The preview's gateway passes /api on to the server.
+    serverUrl: location.origin,
+    fetch: (request) => fetch(request),
+  });
+  return { ...coreAdapters, ...createFakeFeatureAdapters() };
 }

@@ -13,9 +13,7 @@ export interface AppServices extends CoreServices {
   trackRecorder: TrackRecorder;
 }
 
-/** Creates the services once, outside React, so that screens and background tasks share them. */
-export function createAppServices(adapters: AppAdapters): AppServices {
-  const coreServices = createCoreServices(adapters);
+export function addFeatureServices(coreServices: CoreServices): AppServices {
   return {
     ...coreServices,
     pdfMapLibrary: createPdfMapLibrary(coreServices),
@@ -23,4 +21,9 @@ export function createAppServices(adapters: AppAdapters): AppServices {
     positionTracker: createPositionTracker(coreServices),
     trackRecorder: createTrackRecorder(coreServices),
   };
+}
+
+/** Creates the services once, outside React, so that screens and background tasks share them. */
+export function createAppServices(adapters: AppAdapters): AppServices {
+  return addFeatureServices(createCoreServices(adapters));
 }

@@ -1,0 +1,4 @@
+export interface IdsAdapter {
+  /** Returns a random UUID in lower case. */
+  createId(): string;
+}

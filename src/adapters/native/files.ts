@@ -1,0 +1,52 @@
+import { File, FileMode, Paths } from 'expo-file-system';
+
+import { type ByteRange, cachePathPrefix, type FilesAdapter } from '@/adapters/files';
+
+export function resolveFile(path: string): File {
+  return path.startsWith(cachePathPrefix)
+    ? new File(Paths.cache, path.slice(cachePathPrefix.length))
+    : new File(Paths.document, path);
+}
+
+export function prepareDestination(path: string): File {
+  const file = resolveFile(path);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  return file;
+}
+
+function readRange(file: File, { offset, length }: ByteRange): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    return handle.readBytes(length);
+  } finally {
+    handle.close();
+  }
+}
+
+export function createNativeFilesAdapter(): FilesAdapter {
+  return {
+    getUri: (path) => resolveFile(path).uri,
+    exists: (path) => resolveFile(path).exists,
+    getByteCount(path) {
+      const file = resolveFile(path);
+      return file.exists ? file.size : 0;
+    },
+    async readBytes(path, range) {
+      const file = resolveFile(path);
+      return range ? readRange(file, range) : file.bytes();
+    },
+    async writeFile(path, content, options = { append: false }) {
+      const file = prepareDestination(path);
+      if (!file.exists) file.create();
+      file.write(content, options);
+    },
+    async importFile(sourceUri, path) {
+      await new File(sourceUri).move(prepareDestination(path), { overwrite: true });
+    },
+    deleteFile(path) {
+      const file = resolveFile(path);
+      if (file.exists) file.delete();
+    },
+  };
+}

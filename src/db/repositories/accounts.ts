@@ -1,0 +1,109 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
+import type { RepositoryContext, TeamKey } from '@/db/records/context';
+import { recordDefinitions, type StoredRecord } from '@/db/records/definitions';
+import { purgeRecord } from '@/db/records/record-rows';
+import { type Account, accounts, type Team, teams } from '@/db/schema/accounts';
+import { outbox } from '@/db/schema/outbox';
+import { pdfMaps } from '@/db/schema/pdf-maps';
+import { preferences } from '@/db/schema/preferences';
+
+type Profile = Pick<Account, 'id' | 'serverUrl' | 'email' | 'displayName'>;
+
+export interface AccountRepository {
+  findSignedIn(): Account | null;
+  /** Stores the profile and makes it the only signed-in account. */
+  signIn(profile: Profile): void;
+  signOut(): void;
+  update(accountId: string, changes: Partial<Account>): void;
+  /** Deletes the account with every record and preference that the phone holds for it. */
+  erase(accountId: string): void;
+  findTeam(key: TeamKey): Team | null;
+  updateTeam(key: TeamKey, changes: Partial<Team>): void;
+  /** Stores a team that approved the account, and gives it the records made before approval. */
+  enterTeam(key: TeamKey, name: string): void;
+  /** Deletes what was read from a team that removed the account. Own records stay. */
+  leaveTeam(key: TeamKey): void;
+}
+
+function matchTeam({ accountId, teamId }: TeamKey) {
+  return and(eq(teams.accountId, accountId), eq(teams.id, teamId));
+}
+
+export function createAccountRepository(context: RepositoryContext): AccountRepository {
+  const { orm, runTransaction } = context.database;
+  const definitions = Object.values(recordDefinitions);
+
+  function signOut() {
+    orm.update(accounts).set({ isSignedIn: false }).run();
+  }
+
+  function purgeRecords(accountId: string, shouldPurge: (record: StoredRecord) => boolean) {
+    for (const definition of definitions) {
+      const { table } = definition;
+      const records = orm.select().from(table).where(eq(table.accountId, accountId)).all();
+      for (const record of (records as StoredRecord[]).filter(shouldPurge)) {
+        purgeRecord(context, definition, record);
+      }
+    }
+  }
+
+  return {
+    findSignedIn: () =>
+      orm.select().from(accounts).where(eq(accounts.isSignedIn, true)).get() ?? null,
+    signIn: (profile) =>
+      runTransaction(() => {
+        const account = { ...profile, isSignedIn: true };
+        signOut();
+        orm
+          .insert(accounts)
+          .values(account)
+          .onConflictDoUpdate({ target: accounts.id, set: account })
+          .run();
+      }),
+    signOut,
+    update(accountId, changes) {
+      orm.update(accounts).set(changes).where(eq(accounts.id, accountId)).run();
+    },
+    erase: (accountId) =>
+      runTransaction(() => {
+        purgeRecords(accountId, () => true);
+        for (const table of [outbox, teams, pdfMaps]) {
+          orm.delete(table).where(eq(table.accountId, accountId)).run();
+        }
+        orm.delete(preferences).where(eq(preferences.ownerId, accountId)).run();
+        orm.delete(accounts).where(eq(accounts.id, accountId)).run();
+      }),
+    findTeam: (key) => orm.select().from(teams).where(matchTeam(key)).get() ?? null,
+    updateTeam(key, changes) {
+      orm.update(teams).set(changes).where(matchTeam(key)).run();
+    },
+    enterTeam: ({ accountId, teamId }, name) =>
+      runTransaction(() => {
+        orm
+          .insert(teams)
+          .values({ accountId, id: teamId, name })
+          .onConflictDoUpdate({ target: [teams.accountId, teams.id], set: { name } })
+          .run();
+        for (const table of [outbox, ...definitions.map((definition) => definition.table)]) {
+          orm
+            .update(table)
+            .set({ teamId })
+            .where(and(eq(table.accountId, accountId), isNull(table.teamId)))
+            .run();
+        }
+      }),
+    leaveTeam: (key) =>
+      runTransaction(() => {
+        purgeRecords(
+          key.accountId,
+          // `sent` is the state of an own chat message that the team has received.
+          ({ teamId, isLocal, state }) => teamId === key.teamId && (!isLocal || state === 'sent'),
+        );
+        const name = orm.delete(teams).where(matchTeam(key)).returning().get()?.name;
+        // The name stays, to tell the user which team their unsent records were made for.
+        if (name)
+          orm.insert(teams).values({ accountId: key.accountId, id: key.teamId, name }).run();
+      }),
+  };
+}

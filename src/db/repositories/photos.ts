@@ -1,0 +1,81 @@
+import { and, eq, inArray, lt, notExists } from 'drizzle-orm';
+
+import type { PhotoReference } from '@/api/generated/schema';
+import { type RepositoryContext, requireSignedInScope } from '@/db/records/context';
+import { recordDefinitions, toPhotoReference } from '@/db/records/definitions';
+import { deletePhotoRows } from '@/db/records/photo-rows';
+import { type Photo, type PhotoOwnerType, photos } from '@/db/schema/photos';
+import { DAY_MS } from '@/lib/time';
+
+/** An editor may hold photos of a record that it has not saved yet. */
+const orphanLifetimeMs = 7 * DAY_MS;
+
+export interface PhotoInput extends Omit<PhotoReference, 'id'> {
+  id?: string;
+  ownerType: PhotoOwnerType;
+  ownerId: string;
+  localPath: string;
+}
+
+export interface PhotoRepository {
+  get(id: string): Photo | null;
+  /** The rows of the given photos, in no particular order. */
+  listByIds(ids: string[]): Photo[];
+  /**
+   * Registers a stored file and returns the entry for its owner's `photos`. The file is deleted
+   * with its owner, or when a revision that no longer lists it is queued.
+   */
+  add(input: PhotoInput): PhotoReference;
+  /** At launch: resets interrupted uploads and deletes old photos whose owner was never saved. */
+  cleanUp(): void;
+}
+
+export function createPhotoRepository(context: RepositoryContext): PhotoRepository {
+  const { database, files, ids, getScope } = context;
+  const { orm } = database;
+
+  function listByIds(photoIds: string[]) {
+    return orm
+      .select()
+      .from(photos)
+      .where(and(eq(photos.accountId, getScope().accountId), inArray(photos.id, photoIds)))
+      .all();
+  }
+
+  function deleteOrphans(ownerType: PhotoOwnerType) {
+    const { table } = recordDefinitions[ownerType];
+    const owner = orm
+      .select({ id: table.id })
+      .from(table)
+      .where(and(eq(table.accountId, photos.accountId), eq(table.id, photos.ownerId)));
+    const cutoff = new Date(Date.now() - orphanLifetimeMs).toISOString();
+    deletePhotoRows(
+      context,
+      and(eq(photos.ownerType, ownerType), lt(photos.addedAt, cutoff), notExists(owner)),
+    );
+  }
+
+  return {
+    get: (id) => listByIds([id])[0] ?? null,
+    listByIds,
+    add(input) {
+      const photo = { ...input, id: input.id ?? ids.createId() };
+      orm
+        .insert(photos)
+        .values({
+          ...photo,
+          accountId: requireSignedInScope(context).accountId,
+          byteCount: files.getByteCount(photo.localPath),
+          state: 'local',
+          addedAt: new Date().toISOString(),
+        })
+        .run();
+      return toPhotoReference(photo);
+    },
+    cleanUp() {
+      orm.update(photos).set({ state: 'local' }).where(eq(photos.state, 'uploading')).run();
+      deleteOrphans('form');
+      deleteOrphans('waypoint');
+    },
+  };
+}

@@ -1,0 +1,166 @@
+import { and, eq, isNotNull, lte, notInArray, sql } from 'drizzle-orm';
+
+import type { Change, MessageRecord, TrackPoint } from '@/api/generated/schema';
+import type { RepositoryContext, TeamKey } from '@/db/records/context';
+import {
+  messageDefinition,
+  type RecordDefinition,
+  recordDefinitions,
+  trackDefinition,
+} from '@/db/records/definitions';
+import { updateOutboxItems } from '@/db/records/outbox-rows';
+import { deletePhotoRows, matchPhoto } from '@/db/records/photo-rows';
+import {
+  findOutboxItem,
+  findRecord,
+  matchOutboxItem,
+  matchOwnedPhotos,
+  matchRecord,
+  matchTrackPoints,
+  purgeRecord,
+  type RecordKey,
+} from '@/db/records/record-rows';
+import { outbox } from '@/db/schema/outbox';
+import { type PhotoOwnerType, photos } from '@/db/schema/photos';
+import { trackPoints } from '@/db/schema/tracks';
+
+import { parseChange, parseMessage, type RemoteRecord } from './remote-records';
+
+/** Writes what the server returned. Call the `apply` methods inside a transaction. */
+export interface FeedRepository {
+  applyChanges(team: TeamKey, changes: Change[]): void;
+  applyMessages(team: TeamKey, messages: MessageRecord[]): void;
+  hasTrackPoints(track: RecordKey): boolean;
+  storeTrackPoints(track: RecordKey, points: TrackPoint[]): void;
+}
+
+export function createFeedRepository(context: RepositoryContext): FeedRepository {
+  const { orm } = context.database;
+
+  function storeRemotePhotos(ownerType: PhotoOwnerType, owner: RecordKey, remote: RemoteRecord) {
+    const photoIds = remote.photos.map(({ id }) => id);
+    deletePhotoRows(context, and(matchOwnedPhotos(owner), notInArray(photos.id, photoIds)));
+    for (const photo of remote.photos) {
+      const { remotePath } = photo;
+      const progress = { remotePath, state: remotePath ? 'uploaded' : 'local' } as const;
+      orm
+        .insert(photos)
+        .values({
+          ...photo,
+          ...progress,
+          accountId: owner.accountId,
+          ownerType,
+          ownerId: owner.id,
+          addedAt: remote.origin.receivedAt,
+        })
+        .onConflictDoUpdate({ target: [photos.accountId, photos.id], set: progress })
+        .run();
+    }
+  }
+
+  function storeRemoteRecord(team: TeamKey, definition: RecordDefinition, remote: RemoteRecord) {
+    const { table, recordType, uploadedState } = definition;
+    const { id, revision, origin, content } = remote;
+    const row = {
+      ...content,
+      ...definition.deriveColumns?.(content),
+      ...origin,
+      ...team,
+      id,
+      revision,
+      isLocal: false,
+      state: uploadedState,
+      uploadedAt: origin.receivedAt,
+    };
+    orm
+      .insert(table)
+      .values(row)
+      .onConflictDoUpdate({ target: [table.accountId, table.id], set: row })
+      .run();
+    if (recordType === 'form' || recordType === 'waypoint') {
+      storeRemotePhotos(recordType, row, remote);
+    }
+  }
+
+  /** This phone is the record's only writer, so only what the server added is taken. */
+  function confirmLocalRecord(key: RecordKey, { table }: RecordDefinition, remote: RemoteRecord) {
+    orm.update(table).set(remote.origin).where(matchRecord(table, key)).run();
+    orm
+      .update(outbox)
+      .set({ isUnconfirmed: false })
+      .where(
+        and(
+          matchOutboxItem(key),
+          eq(outbox.isUnconfirmed, true),
+          lte(outbox.revision, remote.revision),
+        ),
+      )
+      .run();
+    for (const { id, remotePath } of remote.photos) {
+      if (!remotePath) continue;
+      const photo = and(matchPhoto({ accountId: key.accountId, id }), isNotNull(photos.localPath));
+      orm.update(photos).set({ remotePath }).where(photo).run();
+    }
+  }
+
+  function applyUpsert(team: TeamKey, definition: RecordDefinition, remote: RemoteRecord) {
+    const key = { accountId: team.accountId, id: remote.id };
+    const item = findOutboxItem(context, key);
+    if (item?.operation === 'delete') return;
+    if (findRecord(context, definition, key)?.isLocal) confirmLocalRecord(key, definition, remote);
+    else storeRemoteRecord(team, definition, remote);
+  }
+
+  function applyDeletion(key: RecordKey, definition: RecordDefinition) {
+    const record = findRecord(context, definition, key);
+    const hasUnsentChanges =
+      record?.isLocal && (record.state !== definition.uploadedState || Boolean(record.correction));
+    if (hasUnsentChanges) {
+      updateOutboxItems(context, matchOutboxItem(key), {
+        state: 'failed',
+        errorCode: 'record_deleted',
+        attemptCount: 0,
+        isUnconfirmed: false,
+      });
+      return;
+    }
+    if (record) purgeRecord(context, definition, record);
+    // An own delete stays, to be sent again if a restored server brings the record back.
+    orm
+      .delete(outbox)
+      .where(and(matchOutboxItem(key), eq(outbox.operation, 'upsert')))
+      .run();
+    orm.update(outbox).set({ isUnconfirmed: false }).where(matchOutboxItem(key)).run();
+  }
+
+  function hasTrackPoints(track: RecordKey) {
+    const firstPoint = orm.select().from(trackPoints).where(matchTrackPoints(track)).limit(1).get();
+    return firstPoint !== undefined;
+  }
+
+  return {
+    applyChanges(team, changes) {
+      for (const change of changes) {
+        // A newer server may have record types that this build lacks.
+        if (!(change.recordType in recordDefinitions)) continue;
+        const definition = recordDefinitions[change.recordType];
+        const remote = parseChange(change);
+        if (remote) applyUpsert(team, definition, remote);
+        else applyDeletion({ accountId: team.accountId, id: change.recordId }, definition);
+      }
+    },
+    applyMessages(team, messages) {
+      for (const message of messages) applyUpsert(team, messageDefinition, parseMessage(message));
+    },
+    hasTrackPoints,
+    storeTrackPoints(track, points) {
+      if (!findRecord(context, trackDefinition, track) || hasTrackPoints(track)) return;
+      // SQLite unpacks the array itself: building 50,000 rows in JavaScript would freeze the screen.
+      orm.run(sql`insert into ${trackPoints}
+        (account_id, track_id, seq, segment_index, lat, lon, ele, time, accuracy_m)
+        select ${track.accountId}, ${track.id}, value ->> 'seq', value ->> 'segmentIndex',
+          value ->> 'lat', value ->> 'lon', value ->> 'ele', value ->> 'time', value ->> 'accuracyM'
+        from json_each(${JSON.stringify(points)}) where true on conflict do nothing`);
+    },
+  };
+}
