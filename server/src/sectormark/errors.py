@@ -1,6 +1,10 @@
 """The API's error codes and the exception that carries one."""
 
+from collections.abc import Sequence
 from enum import StrEnum
+
+from fastapi import HTTPException
+from pydantic_core import ErrorDetails
 
 from sectormark.schemas import ApiModel
 
@@ -96,13 +100,31 @@ class ErrorBody(ApiModel):
     detail: str
 
 
-class ApiError(Exception):
+class ApiError(HTTPException):
     """A refusal. `detail` is technical English and never contains a submitted value."""
 
     def __init__(
         self, code: ErrorCode, detail: str, *, headers: dict[str, str] | None = None
     ) -> None:
-        super().__init__(detail)
-        self.body = ErrorBody(code=code, detail=detail)
-        self.status_code = HTTP_STATUS_BY_CODE[code]
-        self.headers = headers
+        super().__init__(HTTP_STATUS_BY_CODE[code], detail, headers)
+        self.code = code
+
+    @property
+    def body(self) -> ErrorBody:
+        return ErrorBody(code=self.code, detail=self.detail)
+
+
+MAX_DESCRIBED_ERROR_COUNT = 3
+LIMIT_CONTEXT_KEYS = ("min_length", "max_length", "ge", "le")
+
+
+def describe_validation_errors(errors: Sequence[ErrorDetails]) -> str:
+    """Name each error's location, type and limit. Pydantic's own messages can quote the input."""
+    descriptions = []
+    for error in errors[:MAX_DESCRIBED_ERROR_COUNT]:
+        # A part with "[" is the label of a union member, not a key.
+        location = ".".join(str(part)[:40] for part in error["loc"] if "[" not in str(part))
+        context = error.get("ctx", {})
+        limits = "".join(f" ({key} {context[key]})" for key in LIMIT_CONTEXT_KEYS if key in context)
+        descriptions.append(f"{location or 'value'}: {error['type']}{limits}")
+    return "; ".join(descriptions).encode("ascii", "backslashreplace").decode()

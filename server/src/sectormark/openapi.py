@@ -2,7 +2,7 @@
 
 import json
 
-from sectormark.app import build_openapi
+from sectormark.api import create_api
 
 if __name__ == "__main__":
-    print(json.dumps(build_openapi(), indent=2))
+    print(json.dumps(create_api().openapi(), indent=2))

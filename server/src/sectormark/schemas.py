@@ -1,6 +1,6 @@
 """The base model and the scalar types that every request and response schema shares."""
 
-from datetime import UTC, datetime
+from datetime import MAXYEAR, MINYEAR, UTC, datetime
 from typing import Annotated, Any
 
 from pydantic import (
@@ -15,6 +15,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+API_PREFIX = "/api/v1"
 MAX_INT32 = 2**31 - 1
 MAX_SAFE_INTEGER = 2**53 - 1
 DATE_TIME_SCHEMA: dict[str, Any] = {"type": "string", "format": "date-time"}
@@ -45,7 +46,7 @@ def constrain_text(
 
 def convert_to_utc(value: datetime) -> datetime:
     # The margin keeps the conversion inside the range of `datetime`.
-    if not datetime.min.year < value.year < datetime.max.year:
+    if not MINYEAR < value.year < MAXYEAR:
         raise ValueError("year must be between 2 and 9998")
     return value.astimezone(UTC)
 

@@ -16,9 +16,7 @@ PUBLISHED_DIGESTS = {
     "victim-extrication.v1.json": (
         "70296eb6d243d6755f0f6ee0b4af176328d12a665a8b8a494bf4419bbb7f4cd2"
     ),
-    "worksite-report.v1.json": (
-        "370d5affd0250dae24bd6046aed23579b5a05a4805e1262e2692dc2012f440aa"
-    ),
+    "worksite-report.v1.json": ("370d5affd0250dae24bd6046aed23579b5a05a4805e1262e2692dc2012f440aa"),
 }
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from sectormark.schemas import ApiModel, Instant
+from sectormark.schemas import API_PREFIX, ApiModel, Instant
 
 PixelCount = Annotated[int, Field(ge=1, le=65_535, strict=True)]
 
@@ -29,3 +29,7 @@ class PhotoRecord(PhotoReference):
 
 class PhotoUploadResult(ApiModel):
     remote_path: str
+
+
+def build_remote_path(team_id: UUID, photo_id: UUID) -> str:
+    return f"{API_PREFIX}/teams/{team_id}/photos/{photo_id}"

@@ -1,0 +1,100 @@
+"""The engine, the declarative base and the session of a request."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Any
+
+import asyncpg
+from fastapi import Depends, Request
+from pydantic_core import from_json, to_json
+from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase
+
+from sectormark.settings import Settings
+
+CONNECT_TIMEOUT_SECONDS = 10
+# Below the 30 s after which a phone gives a request up.
+POOL_TIMEOUT_SECONDS = 25
+
+SessionFactory = async_sessionmaker[AsyncSession]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+        }
+    )
+    type_annotation_map = {  # noqa: RUF012 (the form that SQLAlchemy documents)
+        str: Text,
+        datetime: DateTime(timezone=True),
+        # Stored as the API's values in a plain column, so a new member needs no migration.
+        StrEnum: Enum(
+            StrEnum,
+            native_enum=False,
+            length=32,
+            values_callable=lambda members: [member.value for member in members],
+        ),
+    }
+
+
+class DatabaseConnectionError(Exception):
+    """No connection to `DATABASE_URL` could be opened."""
+
+
+def create_engine(settings: Settings) -> AsyncEngine:
+    # asyncpg reads the URL itself, so libpq parameters such as sslmode work.
+    async def open_connection() -> Any:
+        try:
+            return await asyncpg.connect(
+                settings.database_url.get_secret_value(), timeout=CONNECT_TIMEOUT_SECONDS
+            )
+        except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
+            raise DatabaseConnectionError(f"Cannot connect to DATABASE_URL: {error}") from error
+
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        async_creator=open_connection,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        hide_parameters=True,
+        json_serializer=lambda value: to_json(value).decode(),
+        json_deserializer=from_json,
+    )
+
+
+@asynccontextmanager
+async def open_database(settings: Settings) -> AsyncIterator[SessionFactory]:
+    engine = create_engine(settings)
+    try:
+        yield async_sessionmaker(engine, expire_on_commit=False)
+    finally:
+        await engine.dispose()
+
+
+async def get_session_factory(request: Request) -> SessionFactory:
+    session_factory: SessionFactory = request.app.state.session_factory
+    return session_factory
+
+
+async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Yield a session that rolls back whatever the route has not committed."""
+    session_factory = await get_session_factory(request)
+    async with session_factory() as session:
+        yield session
+
+
+# The function scope frees the connection before the response is sent to a slow client.
+DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]

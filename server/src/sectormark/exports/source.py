@@ -1,0 +1,86 @@
+"""Reads an incident's records in pages, for exports of any size in constant memory."""
+
+from collections.abc import AsyncIterator, Sequence
+from dataclasses import dataclass
+from typing import Any
+
+from sqlalchemy import ColumnElement, Row, SQLColumnExpression, Text, cast, func, select, tuple_
+
+from sectormark.database import SessionFactory
+from sectormark.photos.models import Photo
+from sectormark.records.models import Annotation, Form, StoredRecord
+from sectormark.records.payloads import AnnotationStatus
+from sectormark.teams.models import Incident
+from sectormark.users.models import User
+
+PAGE_SIZE = 500
+
+Page = Sequence[Row[*tuple[Any, ...]]]
+
+
+@dataclass(frozen=True)
+class ExportSource:
+    session_factory: SessionFactory
+    incident: Incident
+    includes_sensitive: bool
+
+    @property
+    def form_answers(self) -> ColumnElement[dict[str, Any]]:
+        """The only way an export reads answers, so restricted ones never leave the database."""
+        if self.includes_sensitive:
+            return func.coalesce(Form.restricted_values, Form.shared_values).label("answers")
+        return Form.shared_values.label("answers")
+
+    async def read_pages(
+        self,
+        model: type[StoredRecord],
+        columns: Sequence[SQLColumnExpression[Any]],
+        *conditions: ColumnElement[bool],
+        page_size: int = PAGE_SIZE,
+    ) -> AsyncIterator[Page]:
+        """Yield `columns` with the id, author, status and flags of each record, oldest first.
+
+        Each page uses a connection only briefly, so a slow download holds none.
+        """
+        latest_status = (
+            select(cast(Annotation.status, Text))
+            .where(Annotation.target_record_id == model.id, Annotation.team_id == model.team_id)
+            .order_by(Annotation.received_at.desc(), Annotation.created_at.desc())
+            .limit(1)
+            .scalar_subquery()
+        )
+        author_name = select(User.display_name).where(User.id == model.author_id).scalar_subquery()
+        first_query = (
+            select(
+                model.id,
+                model.received_at,
+                model.flags,
+                author_name.label("author_name"),
+                func.coalesce(latest_status, AnnotationStatus.ACTIVE.value).label("status"),
+                *columns,
+            )
+            .where(model.incident_id == self.incident.id, *conditions)
+            .order_by(model.received_at, model.id)
+            .limit(page_size)
+        )
+        query = first_query
+        while True:
+            async with self.session_factory() as session:
+                connection = await session.connection()
+                page = (await connection.execute(query)).all()
+            if page:
+                yield page
+            if len(page) < page_size:
+                return
+            last_key = (page[-1].received_at, page[-1].id)
+            query = first_query.where(tuple_(model.received_at, model.id) > last_key)
+
+    async def list_photos(self) -> Page:
+        """The incident's photos whose files have arrived."""
+        async with self.session_factory() as session:
+            photos = await session.execute(
+                select(Photo.owner_type, Photo.owner_id, Photo.list_index, Photo.file_id)
+                .where(Photo.incident_id == self.incident.id, Photo.file_id.is_not(None))
+                .order_by(Photo.owner_id, Photo.list_index)
+            )
+            return photos.all()

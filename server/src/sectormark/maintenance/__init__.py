@@ -1,0 +1,1 @@
+"""Scheduled clean-up and recovery after a restore."""

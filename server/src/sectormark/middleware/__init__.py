@@ -1,0 +1,1 @@
+"""ASGI middleware and the translation of exceptions into error responses."""

@@ -1,0 +1,38 @@
+"""JPEG inspection and thumbnails."""
+
+import io
+from pathlib import Path
+
+from PIL import Image, ImageOps
+from PIL.JpegImagePlugin import JpegImageFile
+
+from sectormark.errors import ApiError, ErrorCode
+
+MAX_PIXEL_COUNT = 40_000_000
+THUMBNAIL_SIZE = (480, 480)
+THUMBNAIL_QUALITY = 75
+
+
+def check_jpeg_header(content: bytes) -> None:
+    """Read only the header, so a small file that claims a huge image costs no memory."""
+    try:
+        # Not `Image.open`, which warns or raises on a huge image before we can name our limit.
+        width, height = JpegImageFile(io.BytesIO(content)).size
+    except (OSError, SyntaxError, ValueError) as error:
+        raise ApiError(ErrorCode.INVALID_PHOTO, "file is not a JPEG image.") from error
+    if width * height > MAX_PIXEL_COUNT:
+        raise ApiError(ErrorCode.PHOTO_TOO_LARGE, f"file exceeds {MAX_PIXEL_COUNT} pixels.")
+
+
+def render_thumbnail(path: Path) -> bytes | None:
+    """Return an upright JPEG without metadata, or None if the image data cannot be decoded."""
+    output = io.BytesIO()
+    try:
+        with Image.open(path, formats=["JPEG"]) as image:
+            # `thumbnail` lets the decoder scale down, so the full image is never in memory.
+            image.thumbnail(THUMBNAIL_SIZE)
+            upright_image = ImageOps.exif_transpose(image).convert("RGB")
+            upright_image.save(output, "JPEG", quality=THUMBNAIL_QUALITY)
+    except (OSError, SyntaxError, ValueError):
+        return None
+    return output.getvalue()

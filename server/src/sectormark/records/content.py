@@ -1,0 +1,94 @@
+"""Maps a payload to the columns of its table, with the flags that it earns."""
+
+import json
+from collections.abc import Iterator, Mapping
+from functools import cache
+from importlib.resources import files
+from typing import Any
+
+from sectormark.records import payloads
+from sectormark.records.schemas import RecordFlag
+from sectormark.templates.privacy import redact_form_values
+from sectormark.templates.registry import get_template
+from sectormark.templates.validation import validate_form_values
+from sectormark.text import fold_text
+
+Payload = (
+    payloads.FormPayload
+    | payloads.WaypointPayload
+    | payloads.TrackPayload
+    | payloads.MarkingContent
+    | payloads.MessagePayload
+    | payloads.AnnotationPayload
+)
+
+
+@cache
+def load_known_icon_ids() -> frozenset[str]:
+    return frozenset(json.loads(files("sectormark").joinpath("icon_ids.json").read_bytes()))
+
+
+def build_content_columns(payload: Payload) -> dict[str, Any]:
+    match payload:
+        case payloads.FormPayload():
+            return build_form_columns(payload)
+        case payloads.WaypointPayload():
+            is_known_icon = payload.icon_id in load_known_icon_ids()
+            return {
+                **payload.model_dump(by_alias=False, exclude={"photos"}),
+                "search_text": fold_text(f"{payload.name}\n{payload.note}"),
+                "flags": [] if is_known_icon else [RecordFlag.UNKNOWN_ICON],
+            }
+        case payloads.TrackPayload():
+            return {
+                **payload.model_dump(by_alias=False, exclude={"points"}),
+                "points": payload.points,
+                "point_count": len(payload.points),
+                "search_text": fold_text(payload.name),
+            }
+        case payloads.MarkingContent():
+            return {"form_id": payload.form_id, "content": payload.model_dump(mode="json")}
+        case payloads.MessagePayload():
+            return {**payload.model_dump(by_alias=False), "search_text": fold_text(payload.text)}
+        case payloads.AnnotationPayload():
+            return payload.model_dump(by_alias=False)
+
+
+def build_form_columns(form: payloads.FormPayload) -> dict[str, Any]:
+    """A broken rule or an unknown template is flagged, not refused: the report must get through."""
+    template = get_template(form.template_id, form.template_version)
+    violations = validate_form_values(template, form.values) if template else []
+    flags = []
+    if template is None:
+        flags.append(RecordFlag.UNKNOWN_TEMPLATE)
+    if violations:
+        flags.append(RecordFlag.TEMPLATE_RULE_BROKEN)
+
+    shared_values = redact_form_values(form.values)
+    return {
+        "template_id": form.template_id,
+        "template_version": form.template_version,
+        "shared_values": shared_values,
+        "restricted_values": None if shared_values == form.values else form.values,
+        "violations": [violation._asdict() for violation in violations],
+        "search_text": build_form_search_text(shared_values, form.address),
+        "flags": flags,
+        "lat": form.lat,
+        "lon": form.lon,
+        "address": form.address,
+        "created_at": form.created_at,
+        "updated_at": form.updated_at,
+    }
+
+
+def build_form_search_text(shared_values: Mapping[str, Any], address: str | None) -> str:
+    return fold_text("\n".join([*iterate_answer_texts(shared_values), address or ""]))
+
+
+def iterate_answer_texts(values: Mapping[str, Any]) -> Iterator[str]:
+    for answer in values.values():
+        if isinstance(answer, str):
+            yield answer
+        elif isinstance(answer, list):
+            for item in answer:
+                yield from iterate_answer_texts(item) if isinstance(item, dict) else (item,)

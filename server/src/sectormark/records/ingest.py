@@ -1,0 +1,115 @@
+"""Applies a batch of mutations in one transaction."""
+
+from collections.abc import Collection, Sequence
+from uuid import UUID
+
+from sqlalchemy import delete, or_, select
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+
+from sectormark.bulk import match_ids
+from sectormark.photos.models import Photo
+from sectormark.photos.storage import PhotoStorage
+from sectormark.records.models import RecordVersion
+from sectormark.records.mutation_schemas import MutationResult
+from sectormark.records.parsing import Content, ParsedMutation, parse_mutation
+from sectormark.records.payloads import AnnotationPayload
+from sectormark.records.planning import BatchPlan, RecordState
+from sectormark.records.sequence import reserve_sequences
+from sectormark.records.writing import BatchWriter
+from sectormark.teams.access import TeamAccess
+
+
+async def apply_mutations(
+    session: AsyncSession,
+    storage: PhotoStorage,
+    access: TeamAccess,
+    raw_mutations: Sequence[object],
+    clock_offset_seconds: int | None,
+) -> list[MutationResult]:
+    """Return one result for each mutation, in order, once the accepted ones are committed."""
+    # Validation comes first, so that the team is locked for as short a time as possible.
+    items = [parse_mutation(raw_mutation) for raw_mutation in raw_mutations]
+    mutations = [item for item in items if isinstance(item, ParsedMutation)]
+
+    reservation = await reserve_sequences(session, access.team_id, len(mutations))
+    connection = await session.connection()
+    states = await load_states(connection, access.team_id, mutations)
+    stored_owner_ids = await load_photo_owners(connection, access.team_id, mutations, states)
+    plan = BatchPlan(access, reservation.current_incident_id, states, dict(stored_owner_ids))
+    results = [
+        plan.apply_mutation(item) if isinstance(item, ParsedMutation) else item for item in items
+    ]
+    if not plan.writes:
+        await session.rollback()
+        return results
+
+    unlisted_photo_ids = [
+        photo_id
+        for photo_id, owner_id in stored_owner_ids.items()
+        if plan.photo_owner_ids.get(photo_id) != owner_id
+    ]
+    file_ids = await delete_photo_rows(connection, access.team_id, unlisted_photo_ids)
+    await BatchWriter(connection, plan, reservation, clock_offset_seconds).write_batch()
+    await session.commit()
+    await storage.delete_files(file_ids)
+    return results
+
+
+def list_contents(mutations: Sequence[ParsedMutation]) -> list[Content]:
+    return [mutation.content for mutation in mutations if isinstance(mutation.content, Content)]
+
+
+async def load_states(
+    connection: AsyncConnection, team_id: UUID, mutations: Sequence[ParsedMutation]
+) -> dict[UUID, RecordState]:
+    """Load the records that the mutations write or annotate."""
+    record_ids = [mutation.record_id for mutation in mutations] + [
+        content.payload.target_record_id
+        for content in list_contents(mutations)
+        if isinstance(content.payload, AnnotationPayload)
+    ]
+    rows = await connection.execute(
+        select(
+            RecordVersion.id,
+            RecordVersion.record_type,
+            RecordVersion.author_id,
+            RecordVersion.incident_id,
+            RecordVersion.revision,
+            RecordVersion.is_deleted,
+            RecordVersion.content_hash,
+        ).where(RecordVersion.team_id == team_id, match_ids(RecordVersion.id, record_ids))
+    )
+    return {row.id: RecordState(*row[1:]) for row in rows}
+
+
+async def load_photo_owners(
+    connection: AsyncConnection,
+    team_id: UUID,
+    mutations: Sequence[ParsedMutation],
+    stored_record_ids: Collection[UUID],
+) -> dict[UUID, UUID]:
+    """Map the photos that the mutations list, or that their records listed, to their owners."""
+    photo_ids = [photo.id for content in list_contents(mutations) for photo in content.photos]
+    if not photo_ids and not stored_record_ids:
+        return {}
+    rows = await connection.execute(
+        select(Photo.id, Photo.owner_id).where(
+            Photo.team_id == team_id,
+            or_(match_ids(Photo.id, photo_ids), match_ids(Photo.owner_id, stored_record_ids)),
+        )
+    )
+    return {row.id: row.owner_id for row in rows}
+
+
+async def delete_photo_rows(
+    connection: AsyncConnection, team_id: UUID, photo_ids: Collection[UUID]
+) -> list[UUID]:
+    """Return the ids of their files, which are deleted only after the commit."""
+    if not photo_ids:
+        return []
+    file_ids = await connection.scalars(
+        delete(Photo)
+        .where(Photo.team_id == team_id, match_ids(Photo.id, photo_ids))
+        .returning(Photo.file_id)
+    )
+    return [file_id for file_id in file_ids if file_id]
