@@ -1,9 +1,10 @@
+import { foldText } from '@/lib/text';
 import en from '@/translations/en/icons.json';
 import es from '@/translations/es/icons.json';
 import fr from '@/translations/fr/icons.json';
 import type { Language } from '@/translations/languages';
 
-import { isKnownIcon } from './catalog';
+import { icons, isKnownIcon } from './catalog';
 import type { CatalogIcon, IconGroup, IconId, LocalizedIcon } from './icon-types';
 
 interface CatalogEntry {
@@ -46,4 +47,12 @@ export function getGroupLabel(group: IconGroup, language: Language): string {
 
 export function localizeIcon(icon: CatalogIcon, language: Language): LocalizedIcon {
   return { ...icon, ...getIconText(icon.id, language) };
+}
+
+/** Returns the ids of the icons whose label contains `text`, ignoring case and accents. */
+export function findIconIdsByLabel(text: string, language: Language): IconId[] {
+  const foldedText = foldText(text);
+  return icons
+    .map((icon) => icon.id)
+    .filter((iconId) => foldText(getIconLabel(iconId, language)).includes(foldedText));
 }

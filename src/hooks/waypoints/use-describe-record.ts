@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+
+import { useTimeLabel } from './use-time-label';
+
+interface AuthoredRecord {
+  authorName: string | null;
+  createdAt: string;
+}
+
+/** Returns a function that says who made a record and when: "Ana Ruiz · Today 14:32". */
+export function useDescribeRecord(): (record: AuthoredRecord) => string {
+  const { t } = useTranslation('waypoints');
+  const getTimeLabel = useTimeLabel();
+  return ({ authorName, createdAt }) =>
+    `${authorName ?? t('formerMember')} · ${getTimeLabel(createdAt)}`;
+}
