@@ -12,7 +12,7 @@ class Photo(Base):
     """A photo that a form or waypoint lists. It is pending while `file_id` is null."""
 
     __tablename__ = "photos"
-    __table_args__ = (Index(None, "owner_id"),)
+    __table_args__ = (Index(None, "owner_id"), Index(None, "incident_id", "taken_at", "id"))
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     team_id: Mapped[UUID] = mapped_column(primary_key=True)

@@ -13,6 +13,10 @@ from sectormark.templates.registry import get_template
 from sectormark.templates.validation import validate_form_values
 from sectormark.text import fold_text
 
+SEARCHED_MARKING_KEYS = ("worksiteId", "teamIdLabel", "hazards")
+# Keeps an index entry far below the size that PostgreSQL refuses.
+MAX_SORT_KEY_LENGTH = 60
+
 Payload = (
     payloads.FormPayload
     | payloads.WaypointPayload
@@ -47,7 +51,13 @@ def build_content_columns(payload: Payload) -> dict[str, Any]:
                 "search_text": fold_text(payload.name),
             }
         case payloads.MarkingContent():
-            return {"form_id": payload.form_id, "content": payload.model_dump(mode="json")}
+            content = payload.model_dump(mode="json")
+            texts = (content.get(key) or "" for key in SEARCHED_MARKING_KEYS)
+            return {
+                "form_id": payload.form_id,
+                "content": content,
+                "search_text": fold_text("\n".join(texts)),
+            }
         case payloads.MessagePayload():
             return {**payload.model_dump(by_alias=False), "search_text": fold_text(payload.text)}
         case payloads.AnnotationPayload():
@@ -64,14 +74,11 @@ def build_form_columns(form: payloads.FormPayload) -> dict[str, Any]:
     if violations:
         flags.append(RecordFlag.TEMPLATE_RULE_BROKEN)
 
-    shared_values = redact_form_values(form.values)
     return {
+        **build_answer_columns(form.values, form.address),
         "template_id": form.template_id,
         "template_version": form.template_version,
-        "shared_values": shared_values,
-        "restricted_values": None if shared_values == form.values else form.values,
         "violations": [violation._asdict() for violation in violations],
-        "search_text": build_form_search_text(shared_values, form.address),
         "flags": flags,
         "lat": form.lat,
         "lon": form.lon,
@@ -81,8 +88,23 @@ def build_form_columns(form: payloads.FormPayload) -> dict[str, Any]:
     }
 
 
-def build_form_search_text(shared_values: Mapping[str, Any], address: str | None) -> str:
-    return fold_text("\n".join([*iterate_answer_texts(shared_values), address or ""]))
+def build_answer_columns(values: Mapping[str, Any], address: str | None) -> dict[str, Any]:
+    """Split the answers, and the text that search reads, into shared and restricted columns."""
+    shared_values = redact_form_values(values)
+    is_restricted = shared_values != values
+    worksite_id = shared_values.get("worksiteId")
+    sort_key = fold_text(worksite_id) if isinstance(worksite_id, str) else ""
+    return {
+        "shared_values": shared_values,
+        "search_text": build_search_text(shared_values, address),
+        "restricted_values": values if is_restricted else None,
+        "restricted_search_text": build_search_text(values, address) if is_restricted else None,
+        "worksite_sort_key": sort_key[:MAX_SORT_KEY_LENGTH],
+    }
+
+
+def build_search_text(values: Mapping[str, Any], address: str | None) -> str:
+    return fold_text("\n".join([*iterate_answer_texts(values), address or ""]))
 
 
 def iterate_answer_texts(values: Mapping[str, Any]) -> Iterator[str]:

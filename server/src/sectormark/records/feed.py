@@ -21,9 +21,14 @@ MAX_PAGE_BYTES = 1_000_000
 
 
 async def list_changes(
-    session: AsyncSession, access: TeamAccess, cursor: int, limit: int
+    session: AsyncSession,
+    access: TeamAccess,
+    cursor: int,
+    limit: int,
+    incident_id: UUID | None = None,
 ) -> ChangePage:
-    candidates = await load_versions(session, access, cursor, limit + 1)
+    """Return one page. With `incident_id`, leave out the records of other incidents."""
+    candidates = await load_versions(session, access, cursor, limit + 1, incident_id)
     versions = truncate_to_byte_limit(candidates[:limit])
     has_more = len(versions) < len(candidates)
 
@@ -54,11 +59,11 @@ async def list_changes(
 
 
 async def load_versions(
-    session: AsyncSession, access: TeamAccess, cursor: int, limit: int
+    session: AsyncSession, access: TeamAccess, cursor: int, limit: int, incident_id: UUID | None
 ) -> Sequence[RecordVersion]:
     if cursor >= access.change_sequence:
         return []
-    versions = await session.scalars(
+    query = (
         select(RecordVersion)
         .where(
             RecordVersion.team_id == access.team_id,
@@ -68,7 +73,9 @@ async def load_versions(
         .order_by(RecordVersion.change_sequence)
         .limit(limit)
     )
-    return versions.all()
+    if incident_id:
+        query = query.where(RecordVersion.incident_id == incident_id)
+    return (await session.scalars(query)).all()
 
 
 def truncate_to_byte_limit(versions: Sequence[RecordVersion]) -> Sequence[RecordVersion]:

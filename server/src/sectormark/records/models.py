@@ -4,7 +4,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Index, PrimaryKeyConstraint, Text
+from sqlalchemy import BigInteger, ForeignKey, Index, PrimaryKeyConstraint, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -20,6 +20,7 @@ class RecordVersion(Base):
     __table_args__ = (
         PrimaryKeyConstraint("id", "team_id"),
         Index(None, "team_id", "change_sequence", unique=True),
+        Index(None, "incident_id", "change_sequence"),
     )
 
     id: Mapped[UUID]
@@ -59,7 +60,18 @@ class Form(StoredRecord):
     """`shared_values` is what every member may read, and the only source of `search_text`."""
 
     __tablename__ = "forms"
-    __table_args__ = (Index(None, "incident_id", "received_at", "id"),)
+    __table_args__ = (
+        Index(None, "incident_id", "received_at", "id"),
+        Index(None, "incident_id", "template_id", "received_at", "id"),
+        Index(None, "incident_id", "worksite_sort_key", "id"),
+        Index(
+            "ix_forms_flagged",
+            "incident_id",
+            "received_at",
+            "id",
+            postgresql_where=text("flags <> '{}'"),
+        ),
+    )
 
     template_id: Mapped[str]
     template_version: Mapped[int]
@@ -69,6 +81,9 @@ class Form(StoredRecord):
     # The template rules that the answers break, as {path, code}.
     violations: Mapped[list[dict[str, str]]] = mapped_column(JSONB)
     search_text: Mapped[str]
+    # The text of `restricted_values`, for an admin who asks to search it.
+    restricted_search_text: Mapped[str | None]
+    worksite_sort_key: Mapped[str]
     lat: Mapped[float | None]
     lon: Mapped[float | None]
     address: Mapped[str | None]
@@ -78,7 +93,10 @@ class Form(StoredRecord):
 
 class Waypoint(StoredRecord):
     __tablename__ = "waypoints"
-    __table_args__ = (Index(None, "incident_id", "received_at", "id"),)
+    __table_args__ = (
+        Index(None, "incident_id", "received_at", "id"),
+        Index(None, "incident_id", "name", "id"),
+    )
 
     icon_id: Mapped[str]
     name: Mapped[str]
@@ -112,6 +130,7 @@ class Marking(StoredRecord):
 
     # Not a foreign key: it can name a draft that the server has never seen.
     form_id: Mapped[UUID | None]
+    search_text: Mapped[str]
     # The payload as JSON, since each kind has its own fields.
     content: Mapped[dict[str, Any]] = mapped_column(JSONB)
 

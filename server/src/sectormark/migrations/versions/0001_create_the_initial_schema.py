@@ -63,6 +63,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", "team_id", name=op.f("pk_photos")),
     )
     op.create_index(op.f("ix_photos_file_id"), "photos", ["file_id"], unique=False)
+    op.create_index(
+        op.f("ix_photos_incident_id_taken_at_id"),
+        "photos",
+        ["incident_id", "taken_at", "id"],
+        unique=False,
+    )
     op.create_index(op.f("ix_photos_owner_id"), "photos", ["owner_id"], unique=False)
     op.create_table(
         "record_versions",
@@ -91,6 +97,12 @@ def upgrade() -> None:
         sa.Column("byte_count", sa.Integer(), nullable=False),
         sa.Column("change_sequence", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("id", "team_id", name=op.f("pk_record_versions")),
+    )
+    op.create_index(
+        op.f("ix_record_versions_incident_id_change_sequence"),
+        "record_versions",
+        ["incident_id", "change_sequence"],
+        unique=False,
     )
     op.create_index(
         op.f("ix_record_versions_team_id_change_sequence"),
@@ -260,6 +272,8 @@ def upgrade() -> None:
         ),
         sa.Column("violations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("restricted_search_text", sa.Text(), nullable=True),
+        sa.Column("worksite_sort_key", sa.Text(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=True),
         sa.Column("lon", sa.Double(), nullable=True),
         sa.Column("address", sa.Text(), nullable=True),
@@ -279,9 +293,28 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", "team_id", name=op.f("pk_forms")),
     )
     op.create_index(
+        "ix_forms_flagged",
+        "forms",
+        ["incident_id", "received_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("flags <> '{}'"),
+    )
+    op.create_index(
         op.f("ix_forms_incident_id_received_at_id"),
         "forms",
         ["incident_id", "received_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_forms_incident_id_template_id_received_at_id"),
+        "forms",
+        ["incident_id", "template_id", "received_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_forms_incident_id_worksite_sort_key_id"),
+        "forms",
+        ["incident_id", "worksite_sort_key", "id"],
         unique=False,
     )
     op.create_table(
@@ -289,6 +322,7 @@ def upgrade() -> None:
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("team_id", sa.Uuid(), nullable=False),
         sa.Column("form_id", sa.Uuid(), nullable=True),
+        sa.Column("search_text", sa.Text(), nullable=False),
         sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("incident_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
@@ -413,6 +447,12 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", "team_id", name=op.f("pk_waypoints")),
     )
     op.create_index(
+        op.f("ix_waypoints_incident_id_name_id"),
+        "waypoints",
+        ["incident_id", "name", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_waypoints_incident_id_received_at_id"),
         "waypoints",
         ["incident_id", "received_at", "id"],
@@ -422,6 +462,7 @@ def upgrade() -> None:
 
 def downgrade() -> None:
     op.drop_index(op.f("ix_waypoints_incident_id_received_at_id"), table_name="waypoints")
+    op.drop_index(op.f("ix_waypoints_incident_id_name_id"), table_name="waypoints")
     op.drop_table("waypoints")
     op.drop_index(op.f("ix_tracks_incident_id_received_at_id"), table_name="tracks")
     op.drop_table("tracks")
@@ -433,7 +474,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_markings_incident_id_received_at_id"), table_name="markings")
     op.drop_index(op.f("ix_markings_form_id"), table_name="markings")
     op.drop_table("markings")
+    op.drop_index(op.f("ix_forms_incident_id_worksite_sort_key_id"), table_name="forms")
+    op.drop_index(op.f("ix_forms_incident_id_template_id_received_at_id"), table_name="forms")
     op.drop_index(op.f("ix_forms_incident_id_received_at_id"), table_name="forms")
+    op.drop_index("ix_forms_flagged", table_name="forms", postgresql_where=sa.text("flags <> '{}'"))
     op.drop_table("forms")
     op.drop_index(op.f("ix_annotations_target_record_id"), table_name="annotations")
     op.drop_table("annotations")
@@ -447,8 +491,12 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_table("teams")
     op.drop_index(op.f("ix_record_versions_team_id_change_sequence"), table_name="record_versions")
+    op.drop_index(
+        op.f("ix_record_versions_incident_id_change_sequence"), table_name="record_versions"
+    )
     op.drop_table("record_versions")
     op.drop_index(op.f("ix_photos_owner_id"), table_name="photos")
+    op.drop_index(op.f("ix_photos_incident_id_taken_at_id"), table_name="photos")
     op.drop_index(op.f("ix_photos_file_id"), table_name="photos")
     op.drop_table("photos")
     op.drop_table("attempt_counters")
