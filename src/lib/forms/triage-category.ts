@@ -43,7 +43,8 @@ function findTriageRule(values: FormValues): Omit<TriageAssessment, 'isPending'>
       ? { reason: 'liveUnder12Hours', suggested: 'A', allowed: ['A'] }
       : { reason: 'live12HoursOrMore', suggested: 'B', allowed: ['B'] };
   }
-  if (isPositive(missingCount)) return { reason: 'missingReported', suggested: 'C', allowed: ['C'] };
+  if (isPositive(missingCount))
+    return { reason: 'missingReported', suggested: 'C', allowed: ['C'] };
 
   const allowed = categoriesWithoutLiveVictims;
   if (missingCount !== 0) return { reason: 'missingUnknown', suggested: 'C', allowed };

@@ -1,0 +1,5 @@
+import { FormsScreen } from '@/components/forms/list/forms-screen';
+
+export default function FormsRoute() {
+  return <FormsScreen />;
+}
