@@ -14,12 +14,19 @@ export interface AppServices extends CoreServices {
 }
 
 export function addFeatureServices(coreServices: CoreServices): AppServices {
+  const pdfMapLibrary = createPdfMapLibrary(coreServices);
+  const trackRecorder = createTrackRecorder(coreServices);
   return {
     ...coreServices,
-    pdfMapLibrary: createPdfMapLibrary(coreServices),
+    pdfMapLibrary,
     photoImporter: createPhotoImporter(coreServices),
     positionTracker: createPositionTracker(coreServices),
-    trackRecorder: createTrackRecorder(coreServices),
+    trackRecorder,
+    async start() {
+      await coreServices.start();
+      pdfMapLibrary.start();
+      await trackRecorder.start();
+    },
   };
 }
 

@@ -1,47 +1,12 @@
 import { fetch } from 'expo/fetch';
 import { Asset } from 'expo-asset';
-import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { EncodingType, readAsStringAsync } from 'expo-file-system/legacy';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { WebView } from 'react-native-webview';
 
-import type { PartialPdfFile, PdfAdapter, PdfViewerProps } from '@/adapters/pdf';
+import type { PdfAdapter, PdfViewerProps } from '@/adapters/pdf';
 
 const styles = StyleSheet.create({ webView: { backgroundColor: 'transparent' } });
-
-function getMapDirectory(): Directory {
-  return new Directory(Paths.document, 'pdf-maps');
-}
-
-function getMapFile(pdfMapId: string): File {
-  return new File(getMapDirectory(), `${pdfMapId}.pdf`);
-}
-
-function getPartialFile(): File {
-  return new File(getMapDirectory(), 'download.partial');
-}
-
-function deleteIfPresent(file: File): void {
-  if (file.exists) file.delete();
-}
-
-function createPartialFile(): PartialPdfFile {
-  const file = getPartialFile();
-  file.create({ intermediates: true, overwrite: true });
-  const handle = file.open(FileMode.WriteOnly);
-  return {
-    appendBytes: (bytes) => handle.writeBytes(bytes),
-    async saveAs(pdfMapId) {
-      handle.close();
-      await file.move(getMapFile(pdfMapId));
-    },
-    discard() {
-      handle.close();
-      deleteIfPresent(getPartialFile());
-    },
-  };
-}
 
 function PdfViewer({ ref, accessibilityLabel, onLoad, onEvent }: PdfViewerProps) {
   const webViewRef = useRef<WebView>(null);
@@ -65,7 +30,7 @@ function PdfViewer({ ref, accessibilityLabel, onLoad, onEvent }: PdfViewerProps)
   }));
 
   if (!pageUri) return null;
-  const pageFileName = Paths.basename(pageUri);
+  const pageFileName = pageUri.split('/').at(-1);
 
   return (
     <WebView
@@ -98,16 +63,6 @@ function PdfViewer({ ref, accessibilityLabel, onLoad, onEvent }: PdfViewerProps)
 export function createNativePdfAdapter(): PdfAdapter {
   return {
     requestUrl: (url, signal) => fetch(url, { signal, redirect: 'manual', credentials: 'omit' }),
-    createPartialFile,
-    deletePartialFile: () => deleteIfPresent(getPartialFile()),
-    // Only the legacy API encodes a byte range natively, off the JavaScript thread.
-    readChunkAsBase64: (pdfMapId, position, length) =>
-      readAsStringAsync(getMapFile(pdfMapId).uri, {
-        encoding: EncodingType.Base64,
-        position,
-        length,
-      }),
-    deleteFile: async (pdfMapId) => deleteIfPresent(getMapFile(pdfMapId)),
     Viewer: PdfViewer,
   };
 }

@@ -8,6 +8,8 @@ export const pdfMaps = sqliteTable(
     sourceUrl: text('source_url').notNull(),
     title: text('title').notNull(),
     byteCount: integer('byte_count').notNull(),
+    /** Null until the viewer has shown the map. */
+    pageCount: integer('page_count'),
     addedAt: text('added_at').notNull(),
   },
   (table) => [primaryKey({ columns: [table.accountId, table.id] })],

@@ -15,12 +15,14 @@ interface ProjectedPosition extends PlanePoint {
   position: LinePosition;
 }
 
-/** Dropping a segment shows searched ground as unsearched, which is the safe error. */
+/**
+ * Dropping a segment shows searched ground as unsearched, which is the safe error. The last one
+ * always stays, because a recording in progress extends it.
+ */
 function keepLongestSegments(line: TrackLine): TrackLine {
-  const longestSegments = new Set(
-    [...line].sort((left, right) => right.length - left.length).slice(0, maxSegmentCount),
-  );
-  return line.filter((segment) => longestSegments.has(segment));
+  const earlierSegments = line.slice(0, -1).sort((left, right) => right.length - left.length);
+  const droppedSegments = new Set(earlierSegments.slice(maxSegmentCount - 1));
+  return line.filter((segment) => !droppedSegments.has(segment));
 }
 
 function simplifySegment(segment: ProjectedPosition[], toleranceM: number): ProjectedPosition[] {

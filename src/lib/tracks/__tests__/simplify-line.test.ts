@@ -48,3 +48,11 @@ it('repeats the position of a segment that has only one', () => {
     ],
   ]);
 });
+
+it('keeps the last segment even when it is the shortest of too many', () => {
+  const line = Array.from({ length: 300 }, (_, segmentIndex) =>
+    createSegment(segmentIndex === 299 ? 2 : 3, (index) => [segmentIndex / 1e3, index / 1e4]),
+  );
+
+  expect(simplifyLine(line).at(-1)).toEqual(line.at(-1));
+});

@@ -139,6 +139,7 @@ CREATE TABLE `pdf_maps` (
 	`source_url` text NOT NULL,
 	`title` text NOT NULL,
 	`byte_count` integer NOT NULL,
+	`page_count` integer,
 	`added_at` text NOT NULL,
 	PRIMARY KEY(`account_id`, `id`)
 );

@@ -1,0 +1,1 @@
+export { PdfMapListScreen as default } from '@/components/pdf-maps/pdf-map-list-screen';

@@ -1,0 +1,1 @@
+export { TrackListScreen as default } from '@/components/tracks/track-list-screen';

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+
+import { RenameDeleteMenu } from '@/components/ui/rename-delete-menu';
+import type { Track } from '@/db/schema/tracks';
+import { useGoBack } from '@/hooks/use-go-back';
+import { useSaveAction } from '@/hooks/use-save-action';
+import { maxTrackNameLength } from '@/lib/tracks/track-progress';
+import { useSessionStore } from '@/stores/session-store';
+import { useServices } from '@/stores/use-services';
+
+/** Only the phone that recorded a track renames it. Its author or a team admin deletes it. */
+export function TrackMenu({ track }: { track: Track }) {
+  const { t } = useTranslation(['tracks', 'common']);
+  const goBack = useGoBack();
+  const runSave = useSaveAction();
+  const { tracks } = useServices().repositories;
+  const isAdmin = useSessionStore((state) => state.membership?.role === 'teamAdmin');
+  if (track.authorId !== track.accountId && !isAdmin) return null;
+
+  function deleteTrack() {
+    if (runSave(() => tracks.delete(track.id), t('delete.done'))) goBack();
+  }
+
+  return (
+    <RenameDeleteMenu
+      buttonLabel={t('common:moreActions')}
+      name={track.name}
+      maxNameLength={maxTrackNameLength}
+      renameTitle={t('rename.title')}
+      deleteTitle={t('delete.title')}
+      deleteMessage={track.revision > 0 ? t('delete.uploadedMessage') : t('delete.localMessage')}
+      onRename={track.isLocal ? (name) => tracks.rename(track.id, name) : undefined}
+      onDelete={deleteTrack}
+    />
+  );
+}
