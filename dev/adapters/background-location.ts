@@ -9,6 +9,8 @@ const startedStorageKey = 'sectormark-location-task';
 
 /** Delivers the fake receiver's fixes. A hidden tab counts as the background. */
 export function createFakeBackgroundLocationAdapter(): BackgroundLocationAdapter {
+  // Screen tests run this fake outside a browser.
+  const { localStorage, document } = globalThis as Partial<typeof globalThis>;
   const receiver = createFakeLocationAdapter();
   let fixListener: ((fixes: LocationFix[]) => Promise<void>) | null = null;
   let subscription: Promise<() => void> | null = null;
@@ -18,12 +20,12 @@ export function createFakeBackgroundLocationAdapter(): BackgroundLocationAdapter
   }
 
   function hasStartedUpdates(): boolean {
-    return localStorage.getItem(startedStorageKey) !== null;
+    return Boolean(localStorage?.getItem(startedStorageKey));
   }
 
   function watchReceiver(): void {
     subscription ??= receiver.watchFixes((fix) => {
-      if (hasPermission() || !document.hidden) void fixListener?.([fix]);
+      if (hasPermission() || !document?.hidden) void fixListener?.([fix]);
     });
   }
 
@@ -40,7 +42,7 @@ export function createFakeBackgroundLocationAdapter(): BackgroundLocationAdapter
     hasStartedUpdates: async () => hasStartedUpdates(),
 
     async startUpdates() {
-      localStorage.setItem(startedStorageKey, 'started');
+      localStorage?.setItem(startedStorageKey, 'started');
       watchReceiver();
     },
 
@@ -48,7 +50,7 @@ export function createFakeBackgroundLocationAdapter(): BackgroundLocationAdapter
     renewUpdates: async () => {},
 
     async stopUpdates() {
-      localStorage.removeItem(startedStorageKey);
+      localStorage?.removeItem(startedStorageKey);
       const endedSubscription = subscription;
       subscription = null;
       (await endedSubscription)?.();
