@@ -1,0 +1,5 @@
+import { GpsPanel } from '@/components/position/gps-panel';
+
+export default function GpsRoute() {
+  return <GpsPanel />;
+}

@@ -1,0 +1,132 @@
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapIcon from 'lucide-react-native/icons/map';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { LocationFix } from '@/adapters/location';
+import { Button } from '@/components/ui/button';
+import { ButtonRow } from '@/components/ui/button-row';
+import { Field } from '@/components/ui/field';
+import { Notice } from '@/components/ui/notice';
+import { useFixCapture } from '@/hooks/position/use-fix-capture';
+import { useReceiver } from '@/hooks/position/use-position';
+import type { Position } from '@/lib/coordinates/coordinates';
+import { convertFixToPosition, poorAccuracyM } from '@/services/position/position-state';
+import { showToast } from '@/stores/toast-store';
+import { useServices } from '@/stores/use-services';
+
+import { CaptureStatus } from './capture-status';
+import { CoordinateEntrySheet } from './coordinate-entry-sheet';
+import { PositionPickerSheet } from './position-picker-sheet';
+import { PositionValue } from './position-value';
+
+interface PositionFieldProps {
+  label: string;
+  isRequired?: boolean;
+  /** The paper form's code. */
+  code?: string;
+  helpText?: string;
+  error?: string;
+  value: Position | undefined;
+  onChange: (value: Position | undefined) => void;
+  /** Fills a field that is empty on mount with the first fix, without a tap. */
+  takesFirstFix?: boolean;
+}
+
+/** Takes a position from the receiver, from typed or pasted text, or from the map. */
+export function PositionField({
+  code,
+  value,
+  onChange,
+  takesFirstFix = false,
+  ...fieldProps
+}: PositionFieldProps) {
+  const { t } = useTranslation(['position', 'common']);
+  const { map } = useServices().adapters;
+  const [openSheet, setOpenSheet] = useState<'entry' | 'picker' | null>(null);
+  const [takenFix, setTakenFix] = useState<LocationFix | null>(null);
+  const { isCapturing, startCapture, cancelCapture } = useFixCapture(
+    takesFirstFix && !value,
+    applyFix,
+  );
+  // An empty field warms the receiver up, so that "Use my position" answers at once.
+  useReceiver({ isEnabled: !value });
+
+  function applyFix(fix: LocationFix) {
+    setTakenFix(fix);
+    onChange(convertFixToPosition(fix));
+  }
+
+  function applyLastFix(fix: LocationFix) {
+    cancelCapture();
+    applyFix(fix);
+  }
+
+  function applyPosition(position: Position | undefined) {
+    cancelCapture();
+    setOpenSheet(null);
+    setTakenFix(null);
+    onChange(position);
+  }
+
+  function clearPosition() {
+    applyPosition(undefined);
+    const action = { label: t('common:undo'), onPress: () => applyPosition(value) };
+    showToast({ tone: 'info', message: t('field.cleared'), action });
+  }
+
+  const hasPoorAccuracy = (value?.accuracyM ?? 0) > poorAccuracyM;
+  return (
+    <Field annotation={code} {...fieldProps}>
+      <PositionValue
+        position={value}
+        measuredAtMs={takenFix?.timestampMs}
+        isInvalid={Boolean(fieldProps.error)}
+        onClear={clearPosition}
+      />
+      {isCapturing ? <CaptureStatus onUseLastFix={applyLastFix} onCancel={cancelCapture} /> : null}
+      {hasPoorAccuracy && !isCapturing ? (
+        <Notice tone="warning" message={t('field.poorAccuracy')} />
+      ) : null}
+      {isCapturing ? null : (
+        <Button
+          variant="secondary"
+          icon={LocateFixed}
+          label={t('field.useMyPosition')}
+          onPress={startCapture}
+        />
+      )}
+      <View className="-my-1">
+        <ButtonRow>
+          <Button
+            variant="link"
+            icon={Keyboard}
+            label={t('field.typeOrPaste')}
+            onPress={() => setOpenSheet('entry')}
+          />
+          {map.isAvailable() ? (
+            <Button
+              variant="link"
+              icon={MapIcon}
+              label={t('field.pickOnMap')}
+              onPress={() => setOpenSheet('picker')}
+            />
+          ) : null}
+        </ButtonRow>
+      </View>
+      <CoordinateEntrySheet
+        isOpen={openSheet === 'entry'}
+        onClose={() => setOpenSheet(null)}
+        onSubmit={applyPosition}
+      />
+      <PositionPickerSheet
+        isOpen={openSheet === 'picker'}
+        initialPosition={value}
+        onClose={() => setOpenSheet(null)}
+        onSubmit={applyPosition}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,31 @@
+import { useMemo, useState } from 'react';
+
+import type { Coordinates } from '@/lib/coordinates/coordinates';
+import { type Bounds, computeBounds, computeBoundsAround } from '@/lib/map/camera';
+import { usePositionStore } from '@/stores/position-store';
+
+import type { MapRecords } from './use-map-records';
+
+const focusRadiusM = 80;
+const ownPositionRadiusM = 200;
+
+/** Returns the box around every marker and track, or null when there are none. */
+export function computeRecordBounds({ markers, trackLines }: MapRecords): Bounds | null {
+  const trackPoints = trackLines.flatMap(({ segments }) =>
+    segments.flat().map(([lon = 0, lat = 0]) => ({ lat, lon })),
+  );
+  return computeBounds([...markers, ...trackPoints]);
+}
+
+/** Returns what a map opens on: `focus`, else the first fix, else the records. */
+export function useStartBounds(records: MapRecords, focus?: Coordinates): Bounds | null {
+  const [firstPosition, setFirstPosition] = useState<Coordinates | null>(null);
+  const position = usePositionStore((state) => firstPosition ?? state.steadyPosition);
+  if (position !== firstPosition) setFirstPosition(position);
+
+  return useMemo(() => {
+    if (focus) return computeBoundsAround(focus, focusRadiusM);
+    if (position) return computeBoundsAround(position, ownPositionRadiusM);
+    return computeRecordBounds(records);
+  }, [focus, position, records]);
+}
