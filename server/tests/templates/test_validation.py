@@ -53,7 +53,8 @@ def test_rejects_a_count_that_is_not_finite(count: float) -> None:
 def test_reports_at_most_one_error_a_field_for_any_json(
     data: st.DataObject, template: FormTemplate
 ) -> None:
-    keys = [item.key for item in (*template.top_level_fields, *template.repeating_sections)]
+    keys = [field.key for field in template.top_level_fields]
+    keys += [section.key for section in template.repeating_sections]
     values = data.draw(st.dictionaries(st.sampled_from(keys), json_values))
 
     paths = [error.path for error in validate_form_values(template, values)]
