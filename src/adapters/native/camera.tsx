@@ -1,6 +1,80 @@
-// SCAFFOLD
-import type { CameraAdapter } from '@/adapters/camera';
+import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
+import { AppState, StyleSheet } from 'react-native';
+import {
+  Camera,
+  CommonResolutions,
+  useCameraDevice,
+  usePhotoOutput,
+  VisionCamera,
+} from 'react-native-vision-camera';
+
+import type { CameraAdapter, CameraPreviewProps } from '@/adapters/camera';
+
+function useIsAppInForeground(): boolean {
+  const [isInForeground, setIsInForeground] = useState(AppState.currentState !== 'background');
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) =>
+      setIsInForeground(state !== 'background'),
+    );
+    return () => subscription.remove();
+  }, []);
+  return isInForeground;
+}
+
+function CameraPreview({ ref, isTorchOn, onReady, onError }: CameraPreviewProps) {
+  const device = useCameraDevice('back');
+  const isInForeground = useIsAppInForeground();
+  const [isStarted, setIsStarted] = useState(false);
+  const photoOutput = usePhotoOutput({
+    // The smallest common size above the stored one, which keeps the time to a durable file short.
+    targetResolution: CommonResolutions.QHD_4_3,
+    containerFormat: 'jpeg',
+  });
+  const outputs = useMemo(() => [photoOutput], [photoOutput]);
+
+  useImperativeHandle(ref, () => ({
+    async capturePhoto() {
+      // No shutter sound: teams call for silence to listen for victims.
+      const { filePath } = await photoOutput.capturePhotoToFile(
+        { flashMode: 'off', enableShutterSound: false },
+        {},
+      );
+      return `file://${filePath}`;
+    },
+  }));
+
+  if (!device) return null;
+
+  // Setting the torch, even to off, is an error without a torch or a running session.
+  const canSetTorch = isStarted && device.hasTorch;
+  const torchMode = isTorchOn ? 'on' : 'off';
+  return (
+    <Camera
+      style={StyleSheet.absoluteFill}
+      device={device}
+      outputs={outputs}
+      isActive={isInForeground}
+      resizeMode="contain"
+      torchMode={canSetTorch ? torchMode : undefined}
+      enableNativeZoomGesture
+      enableNativeTapToFocusGesture
+      onStarted={() => {
+        setIsStarted(true);
+        onReady({ hasTorch: device.hasTorch });
+      }}
+      onStopped={() => setIsStarted(false)}
+      onError={onError}
+    />
+  );
+}
+
+async function requestPermission(): Promise<boolean> {
+  const status = VisionCamera.cameraPermissionStatus;
+  return status === 'not-determined'
+    ? VisionCamera.requestCameraPermission()
+    : status === 'authorized';
+}
 
 export function createNativeCameraAdapter(): CameraAdapter {
-  return {};
+  return { requestPermission, CameraPreview };
 }

@@ -1,0 +1,66 @@
+import { StatusBar } from 'expo-status-bar';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { Text } from '@/components/ui/text';
+
+interface FullScreenModalProps {
+  title: string;
+  subtitle: string;
+  onClose: () => void;
+  /** Buttons at the end of the title row. */
+  actions?: ReactNode;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** The dark frame of the camera and the photo viewer, in both themes. */
+export function FullScreenModal({
+  title,
+  subtitle,
+  onClose,
+  actions,
+  footer,
+  children,
+}: FullScreenModalProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={title}
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <StatusBar style="light" />
+      {/* On Android a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView>
+        <View
+          className="flex-1 bg-scrim"
+          style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
+        >
+          <View className="min-h-15 flex-row items-center gap-1 px-1 py-1">
+            <IconButton icon={X} color="onBanner" label={t('close')} onPress={onClose} />
+            <View className="flex-1">
+              <Text role="heading" variant="heading" color="onBanner">
+                {title}
+              </Text>
+              <Text variant="caption" color="onBannerMuted" aria-live="polite" isNumeric>
+                {subtitle}
+              </Text>
+            </View>
+            {actions}
+          </View>
+          <View className="flex-1 overflow-hidden">{children}</View>
+          <View className="gap-3 p-4">{footer}</View>
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

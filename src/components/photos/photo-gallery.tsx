@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { PhotoReference } from '@/api/types';
+import { Pressable } from '@/components/ui/pressable';
+
+import { LoadingThumbnail, PhotoThumbnail } from './photo-thumbnail';
+import { PhotoViewer } from './photo-viewer';
+
+interface PhotoGalleryProps {
+  photos: PhotoReference[];
+  /** Photos that are still being imported. */
+  pendingCount?: number;
+  onRemove?: (photoId: string) => void;
+}
+
+/** Thumbnails that open the viewer. They wrap, so that a missing photo is never out of sight. */
+export function PhotoGallery({ photos, pendingCount = 0, onRemove }: PhotoGalleryProps) {
+  const { t } = useTranslation('photos');
+  const [viewedIndex, setViewedIndex] = useState<number | null>(null);
+  if (photos.length + pendingCount === 0) return null;
+
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {photos.map((photo, index) => (
+        <Pressable
+          key={photo.id}
+          aria-label={t('photoNumber', { number: index + 1, total: photos.length })}
+          onPress={() => setViewedIndex(index)}
+        >
+          <PhotoThumbnail photoId={photo.id} />
+        </Pressable>
+      ))}
+      {Array.from({ length: pendingCount }, (_, index) => (
+        <LoadingThumbnail key={index} />
+      ))}
+      {viewedIndex === null ? null : (
+        <PhotoViewer
+          photos={photos}
+          initialIndex={viewedIndex}
+          onRemove={onRemove}
+          onClose={() => setViewedIndex(null)}
+        />
+      )}
+    </View>
+  );
+}

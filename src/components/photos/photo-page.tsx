@@ -1,0 +1,73 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import type { PhotoReference } from '@/api/types';
+import { Button } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { useThemeColors } from '@/hooks/use-theme';
+
+import { unavailableIcons, usePhotoSource } from './use-photo-source';
+import { ZoomableView } from './zoomable-view';
+
+interface PhotoPageProps {
+  photo: PhotoReference;
+  label: string;
+  isZoomed: boolean;
+  onZoomChange: (isZoomed: boolean) => void;
+  onSwipe: (step: 1 | -1) => void;
+}
+
+/** One photo of the viewer at full size, or the reason why it cannot be shown. */
+export function PhotoPage({ photo, label, ...zoomProps }: PhotoPageProps) {
+  const { t } = useTranslation(['photos', 'common']);
+  const colors = useThemeColors();
+  const { uri, status, retry, reportUnreadable } = usePhotoSource(photo.id, 'full');
+  const [viewportSize, setViewportSize] = useState({ width: 0, height: 0 });
+  const fitScale = Math.min(viewportSize.width / photo.width, viewportSize.height / photo.height);
+
+  return (
+    <View
+      className="flex-1 justify-center"
+      onLayout={({ nativeEvent: { layout } }) =>
+        setViewportSize({ width: layout.width, height: layout.height })
+      }
+    >
+      {status === 'loading' ? (
+        <ActivityIndicator size="large" aria-label={t('common:loading')} color={colors.onBanner} />
+      ) : null}
+      {status === 'ready' ? (
+        <ZoomableView
+          contentSize={{ width: photo.width * fitScale, height: photo.height * fitScale }}
+          viewportSize={viewportSize}
+          {...zoomProps}
+        >
+          <Image
+            source={{ uri: uri ?? undefined }}
+            accessible
+            accessibilityLabel={label}
+            allowDownscaling={false}
+            cachePolicy="none"
+            contentFit="contain"
+            onError={reportUnreadable}
+            style={{ flex: 1, pointerEvents: 'none' }}
+          />
+        </ZoomableView>
+      ) : null}
+      {status === 'ready' || status === 'loading' ? null : (
+        <View className="items-center gap-2 px-8">
+          <Icon as={unavailableIcons[status]} size={44} color="onBannerMuted" />
+          <Text variant="heading" color="onBanner" className="text-center">
+            {t(`unavailable.${status}.label`)}
+          </Text>
+          <Text color="onBannerMuted" className="pb-3 text-center">
+            {t(`unavailable.${status}.message`)}
+          </Text>
+          {status === 'offline' ? <Button label={t('common:retry')} onPress={retry} /> : null}
+        </View>
+      )}
+    </View>
+  );
+}
