@@ -52,7 +52,7 @@ export function PhotoPage({ photo, label, ...zoomProps }: PhotoPageProps) {
             cachePolicy="none"
             contentFit="contain"
             onError={reportUnreadable}
-            style={{ flex: 1, pointerEvents: 'none' }}
+            style={{ flex: 1 }}
           />
         </ZoomableView>
       ) : null}
