@@ -16,8 +16,8 @@ function getCountWeight(count: ReportedCount | null): number {
 }
 
 function compareWorksites(first: Worksite, second: Worksite): number {
+  if (first.isClosed !== second.isClosed) return first.isClosed ? 1 : -1;
   return (
-    Number(first.isClosed) - Number(second.isClosed) ||
     categoryRanks[first.rankCategory] - categoryRanks[second.rankCategory] ||
     getCountWeight(second.live) - getCountWeight(first.live) ||
     getCountWeight(second.missing) - getCountWeight(first.missing) ||

@@ -37,7 +37,8 @@ export function createEntry<Form extends WorksiteForm>(form: Form): WorksiteEntr
 }
 
 export function compareText(first: string, second: string): number {
-  return Number(first > second) - Number(first < second);
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }
 
 /** A total order, so that the result never depends on the order in which forms arrived. */

@@ -21,6 +21,7 @@ function isWithinCluster(cluster: Cluster<unknown>, position: WorksitePosition):
  * ordered by their first triage.
  */
 export function splitByPosition<Entry extends WorksiteEntry>(entries: Entry[]): Entry[][] {
+  if (entries.length < 2) return [entries];
   const clusters: Cluster<Entry>[] = [];
   const clusterByTriage = new Map<Entry, Cluster<Entry>>();
 

@@ -81,6 +81,7 @@ function isReopenedBy(triage?: WorksiteEntry, report?: WorksiteEntry): boolean {
 }
 
 function flagEntries(entries: WorksiteEntry[], position: WorksitePosition | null): void {
+  if (entries.length < 2) return;
   for (const entry of entries) {
     if (!position || !entry.position) continue;
     entry.isFarFromWorksite = estimateDistanceM(position, entry.position) > FAR_FORM_DISTANCE_M;
