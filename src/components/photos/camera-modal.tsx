@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import type { CameraHandle } from '@/adapters/camera';
-import type { PhotoReference } from '@/api/types';
+import type { PhotoReference } from '@/api/generated/schema';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { Pressable } from '@/components/ui/pressable';

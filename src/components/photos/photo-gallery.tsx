@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { PhotoReference } from '@/api/types';
+import type { PhotoReference } from '@/api/generated/schema';
 import { Pressable } from '@/components/ui/pressable';
 
 import { LoadingThumbnail, PhotoThumbnail } from './photo-thumbnail';

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import type { PhotoReference } from '@/api/types';
+import type { PhotoReference } from '@/api/generated/schema';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Field } from '@/components/ui/field';

@@ -96,7 +96,9 @@ export function ZoomableView({
   return (
     <GestureDetector gesture={Gesture.Simultaneous(pinch, pan, doubleTap)}>
       <Animated.View style={{ flex: 1, alignItems: 'center', justifyContent: 'center' }}>
-        <Animated.View style={[contentSize, { pointerEvents: 'none' }, animatedStyle]}>{children}</Animated.View>
+        <Animated.View style={[contentSize, { pointerEvents: 'none' }, animatedStyle]}>
+          {children}
+        </Animated.View>
       </Animated.View>
     </GestureDetector>
   );

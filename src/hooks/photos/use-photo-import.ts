@@ -2,7 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useLayoutEffect, useRef, useState } from 'react';
 
 import type { SourceImage } from '@/adapters/images';
-import type { PhotoReference } from '@/api/types';
+import type { PhotoReference } from '@/api/generated/schema';
 import { MAX_PHOTO_COUNT } from '@/lib/photos/photo-limits';
 import type { PhotoOwner } from '@/services/photos/photo-importer';
 import { useServices } from '@/stores/use-services';

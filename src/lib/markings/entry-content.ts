@@ -1,7 +1,7 @@
 import { parseNumber } from '@/lib/forms/parse-number';
 
-import type { MarkingEntry, VictimCountEntry } from './marking-entry';
-import { hasNoFurtherWorkLine, type MarkingSite } from './marking-site';
+import { dropSeconds, type MarkingEntry, type VictimCountEntry } from './marking-entry';
+import { hasNoFurtherWorkLine, isClearanceRefused, type MarkingSite } from './marking-site';
 import { markingLimits, type MarkingPreviewContent, type SearchMarking } from './types';
 
 /** Returns null for blank text and for text that is not a count. */
@@ -36,8 +36,8 @@ function createSearchContent(entry: MarkingEntry): Omit<SearchMarking, 'worksite
   return {
     kind: 'search',
     teamIdLabel: entry.teamIdLabel.trim(),
-    timeIn: entry.timeIn,
-    timeOut: hasExited ? entry.timeOut : null,
+    timeIn: dropSeconds(entry.timeIn),
+    timeOut: hasExited ? dropSeconds(entry.timeOut) : null,
     // Not painted until the exit, but kept so that prefilled hazards are still there by then.
     hazards: entry.hazards.trim(),
     liveCount: hasExited ? parseVictimCount(entry.liveCountText) : null,
@@ -74,7 +74,7 @@ export function createEntryContent(entry: MarkingEntry, site: MarkingSite): Mark
     case 'clearance':
       return {
         kind: 'clearance',
-        letter: entry.letter,
+        letter: isClearanceRefused(site) ? null : entry.letter,
         teamIdLabel: entry.teamIdLabel.trim(),
         clearedAt: entry.clearedAt,
         worksiteId: worksiteId || null,

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 
-import { MINUTE_MS, toOffsetIsoString } from '@/lib/time';
+import { toOffsetIsoString } from '@/lib/time';
 
 import { arrowDirections, type MarkingContent, type MarkingKind, markingKinds } from './types';
 
@@ -41,9 +41,9 @@ export const markingEntrySchema = z.object({
 export type MarkingEntry = z.infer<typeof markingEntrySchema>;
 export type VictimCountEntry = z.infer<typeof victimCountSchema>;
 
-/** Without seconds, which are not painted and could put a time out before an equal time in. */
-export function toMarkingTime(nowMs: number): string {
-  return toOffsetIsoString(nowMs - (nowMs % MINUTE_MS));
+/** Seconds are not painted, and could put a time out before a time in of the same minute. */
+export function dropSeconds(offsetIsoString: string): string {
+  return offsetIsoString.replace(/(T\d\d:\d\d):[\d.]+/, '$1:00');
 }
 
 /** Counts, the clearance letter and "searched completely" are for the person at the building. */
@@ -52,7 +52,7 @@ export function createBlankEntry(
   teamIdLabel: string,
   nowMs: number,
 ): MarkingEntry {
-  const now = toMarkingTime(nowMs);
+  const now = toOffsetIsoString(nowMs);
   return {
     kind,
     formId: null,

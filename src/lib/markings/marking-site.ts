@@ -5,7 +5,7 @@ import type { TriageCategory, Worksite, WorksiteEntry, WorksiteForm } from '@/li
 
 import { formatHazardWords } from './hazard-words';
 import type { MarkingEntry } from './marking-entry';
-import { type AsrRow, markingLimits } from './types';
+import { type AsrRow, type MarkingContent, markingLimits } from './types';
 
 const TRIAGE_ASR_LEVEL = 2;
 const asrLevelPattern = /^asr([1-5])$/;
@@ -95,7 +95,7 @@ function listAsrRows({ entries, latestTriage }: Worksite): AsrRow[] {
   return entries
     .filter((entry) => !entry.isExcluded)
     .flatMap((entry) =>
-      entry.form === latestTriage
+      entry.form.id === latestTriage?.id
         ? [createAsrRow(entry.form, TRIAGE_ASR_LEVEL, entry.time)]
         : listCompletionRows(entry),
     )
@@ -133,4 +133,10 @@ export function attachEntry(entry: MarkingEntry, site: MarkingSite): MarkingEntr
     triageCategory: entry.triageCategory ?? prefilledEntry.triageCategory,
     asrRows: entry.asrRows.length > 0 ? entry.asrRows : prefilledEntry.asrRows,
   };
+}
+
+/** Whether a saved marking says that nobody is left to rescue, while the forms now say otherwise. */
+export function isMarkingOutdated(marking: MarkingContent, site: MarkingSite): boolean {
+  if (marking.kind === 'clearance') return isClearanceRefused(site);
+  return marking.kind === 'worksite' && marking.isNoFurtherWork && hasReportedLiveVictims(site);
 }

@@ -1,5 +1,5 @@
 import { createEntryContent, parseVictimCount } from './entry-content';
-import type { MarkingEntry, VictimCountEntry } from './marking-entry';
+import { dropSeconds, type MarkingEntry, type VictimCountEntry } from './marking-entry';
 import { isClearanceRefused, type MarkingSite } from './marking-site';
 import { type MarkingContent, markingLimits } from './types';
 
@@ -37,7 +37,7 @@ function checkVictims({ struckCounts, text }: VictimCountEntry): CheckResult {
 }
 
 function checkExit(entry: MarkingEntry): MarkingErrors {
-  const isExitBeforeEntry = Date.parse(entry.timeOut) < Date.parse(entry.timeIn);
+  const isExitBeforeEntry = Date.parse(entry.timeOut) < Date.parse(dropSeconds(entry.timeIn));
   return {
     timeOut: isExitBeforeEntry ? 'timeOutBeforeTimeIn' : undefined,
     liveCountText: checkCount(entry.liveCountText),

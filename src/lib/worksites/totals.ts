@@ -28,6 +28,13 @@ export interface WorksiteTotals {
   notWorksiteCount: number;
 }
 
+export type WorksiteGroup = 'open' | 'notWorksite' | 'closed';
+
+export function getWorksiteGroup({ isClosed, rankCategory, status }: Worksite): WorksiteGroup {
+  if (isClosed) return 'closed';
+  return rankCategory === 'none' && status === 'notStarted' ? 'notWorksite' : 'open';
+}
+
 /** The calendar day at the site as `YYYY-MM-DD`, which is the same for readers in any time zone. */
 function getSiteDay(entry: WorksiteEntry): string {
   return entry.time.slice(0, 10);
@@ -61,19 +68,17 @@ function sumWorksites(
 
   const rescued = sumExtrications('live');
   const recovered = sumExtrications('deceased');
-  const closedWorksiteCount = worksites.filter(({ isClosed }) => isClosed).length;
-  const notWorksiteCount = worksites.filter(
-    ({ rankCategory, status }) => rankCategory === 'none' && status === 'notStarted',
-  ).length;
+  const countGroup = (group: WorksiteGroup) =>
+    worksites.filter((worksite) => getWorksiteGroup(worksite) === group).length;
   return {
     live: sumCounts(worksites.map(({ live }) => live)),
     missing: sumCounts(worksites.map(({ missing }) => missing)),
     rescued,
     recovered,
     unknownConditionCount: extrications.length - rescued.value - recovered.value,
-    openWorksiteCount: worksites.length - closedWorksiteCount - notWorksiteCount,
-    closedWorksiteCount,
-    notWorksiteCount,
+    openWorksiteCount: countGroup('open'),
+    closedWorksiteCount: countGroup('closed'),
+    notWorksiteCount: countGroup('notWorksite'),
   };
 }
 

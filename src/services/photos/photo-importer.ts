@@ -1,5 +1,5 @@
 import type { SourceImage } from '@/adapters/images';
-import type { PhotoReference } from '@/api/types';
+import type { PhotoReference } from '@/api/generated/schema';
 import type { PhotoOwnerType } from '@/db/schema/photos';
 import type { CoreServices } from '@/services/core-services';
 

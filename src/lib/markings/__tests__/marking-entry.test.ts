@@ -62,6 +62,11 @@ describe('validateEntry', () => {
     expect(validateEntry(createEntry(fields), unknownSite)).toEqual(expectedErrors);
   });
 
+  it('accepts a time out in the same minute as the time in', () => {
+    const entry = createEntry({ timeOut: '2027-01-10T11:32:00+00:00' });
+    expect(validateEntry(entry, unknownSite)).toEqual({});
+  });
+
   it('ignores the time out while the team is inside', () => {
     const entry = createEntry({ hasExited: false, timeOut: '2020-01-01T00:00:00+00:00' });
     expect(validateEntry(entry, unknownSite)).toEqual({});

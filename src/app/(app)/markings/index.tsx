@@ -1,0 +1,5 @@
+import { MarkingListScreen } from '@/components/markings/marking-list-screen';
+
+export default function MarkingsRoute() {
+  return <MarkingListScreen />;
+}

@@ -1,0 +1,24 @@
+import { useRouter } from 'expo-router';
+
+import { worksiteTemplateIds } from '@/lib/worksites/entries';
+import type { WorksiteFormKind } from '@/lib/worksites/types';
+
+export interface WorksiteActions {
+  openWorksite(): void;
+  /** Opens a new draft that is prefilled from the worksite. */
+  startForm(kind: WorksiteFormKind): void;
+  startMarking(): void;
+}
+
+export function useWorksiteActions(worksiteKey: string): WorksiteActions {
+  const router = useRouter();
+  return {
+    openWorksite: () => router.push(`/worksites/${worksiteKey}`),
+    startForm: (kind) =>
+      router.push({
+        pathname: '/forms/new',
+        params: { templateId: worksiteTemplateIds[kind], worksiteKey },
+      }),
+    startMarking: () => router.push({ pathname: '/markings/new', params: { worksiteKey } }),
+  };
+}
