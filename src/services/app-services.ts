@@ -1,6 +1,7 @@
 import type { AppAdapters } from '@/adapters/app-adapters';
 
 import { type CoreServices, createCoreServices } from './core-services';
+import { createTilePackLibrary, type TilePackLibrary } from './map/tile-pack-library';
 import { createPdfMapLibrary, type PdfMapLibrary } from './pdf-maps/pdf-map-library';
 import { createPhotoImporter, type PhotoImporter } from './photos/photo-importer';
 import { createPositionTracker, type PositionTracker } from './position/position-tracker';
@@ -10,6 +11,7 @@ export interface AppServices extends CoreServices {
   pdfMapLibrary: PdfMapLibrary;
   photoImporter: PhotoImporter;
   positionTracker: PositionTracker;
+  tilePackLibrary: TilePackLibrary;
   trackRecorder: TrackRecorder;
 }
 
@@ -21,6 +23,7 @@ export function addFeatureServices(coreServices: CoreServices): AppServices {
     pdfMapLibrary,
     photoImporter: createPhotoImporter(coreServices),
     positionTracker: createPositionTracker(coreServices),
+    tilePackLibrary: createTilePackLibrary(coreServices),
     trackRecorder,
     async start() {
       await coreServices.start();

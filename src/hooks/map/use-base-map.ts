@@ -1,8 +1,7 @@
-import { useEffect, useState } from 'react';
-
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useSaveAction } from '@/hooks/use-save-action';
 import type { BaseMap } from '@/lib/map/base-maps';
+import { useSyncStore } from '@/stores/sync-store';
 import { useServices } from '@/stores/use-services';
 
 const preferenceKey = 'map.baseMap';
@@ -23,8 +22,5 @@ export function useBaseMap(): [BaseMap, (baseMap: BaseMap) => void] {
 
 /** Whether the phone has any network link. Map tiles do not come from the team's server. */
 export function useHasNetworkLink(): boolean {
-  const { connectivity } = useServices().adapters;
-  const [hasLink, setHasLink] = useState(true);
-  useEffect(() => connectivity.subscribe((type) => setHasLink(type !== 'none')), [connectivity]);
-  return hasLink;
+  return useSyncStore((state) => state.connectionType !== 'none');
 }
