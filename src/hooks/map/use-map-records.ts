@@ -5,7 +5,7 @@ import type { Track } from '@/db/schema/tracks';
 import type { Waypoint } from '@/db/schema/waypoints';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useWorksites } from '@/hooks/use-worksites';
-import type { MapMarker, MapTrack } from '@/lib/map/layer-data';
+import { getFeatureKey, type MapMarker, type MapTrack } from '@/lib/map/layer-data';
 import { buildMarkers } from '@/lib/map/markers';
 import type { Worksite } from '@/lib/worksites/types';
 
@@ -13,6 +13,8 @@ import type { Worksite } from '@/lib/worksites/types';
 export interface MapRecords {
   markers: MapMarker[];
   trackLines: MapTrack[];
+  /** By `getFeatureKey`. */
+  markersByKey: Map<string, MapMarker>;
   waypointsById: Map<string, Waypoint>;
   worksitesByKey: Map<string, Worksite>;
   formsById: Map<string, FormRecord>;
@@ -46,15 +48,21 @@ export function useMapRecords(): MapRecords {
     read: (repositories) => repositories.tracks.list().filter(({ state }) => state !== 'recording'),
   });
 
-  const markerRecords = useMemo(
-    () => ({
-      markers: buildMarkers({ waypoints, worksites, forms, annotatedIds: new Set(annotatedIds) }),
+  const markerRecords = useMemo(() => {
+    const markers = buildMarkers({
+      waypoints,
+      worksites,
+      forms,
+      annotatedIds: new Set(annotatedIds),
+    });
+    return {
+      markers,
+      markersByKey: new Map(markers.map((marker) => [getFeatureKey(marker), marker])),
       waypointsById: indexById(waypoints),
       worksitesByKey: new Map(worksites.map((worksite) => [worksite.key, worksite])),
       formsById: indexById(forms),
-    }),
-    [waypoints, worksites, forms, annotatedIds],
-  );
+    };
+  }, [waypoints, worksites, forms, annotatedIds]);
   const trackRecords = useMemo(
     () => ({
       trackLines: tracks.map(({ id, simplifiedLine, authorId, accountId }) => ({

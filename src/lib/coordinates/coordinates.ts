@@ -22,3 +22,10 @@ export function wrapLongitude(lon: number): number {
 export function roundCoordinates({ lat, lon }: Coordinates): Coordinates {
   return { lat: Number(lat.toFixed(7)), lon: Number(lon.toFixed(7)) };
 }
+
+/** Reads the `lat` and `lon` parameters of a route. Null unless both are numbers in range. */
+export function parseCoordinateParameters(lat?: string, lon?: string): Coordinates | null {
+  if (!lat?.trim() || !lon?.trim()) return null;
+  const coordinates = { lat: Number(lat), lon: Number(lon) };
+  return areCoordinatesInRange(coordinates) ? coordinates : null;
+}

@@ -1,0 +1,135 @@
+import { impactAsync } from 'expo-haptics';
+import { useIsFocused, useRouter } from 'expo-router';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
+import Layers from 'lucide-react-native/icons/layers';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useLiveTrackData } from '@/hooks/map/use-live-track-data';
+import { useMapLayerData } from '@/hooks/map/use-map-layer-data';
+import type { MapRecords } from '@/hooks/map/use-map-records';
+import { computeRecordBounds, useStartBounds } from '@/hooks/map/use-start-bounds';
+import { type Coordinates, roundCoordinates } from '@/lib/coordinates/coordinates';
+import { type Bounds, streetZoom } from '@/lib/map/camera';
+import type { FilterGroup } from '@/lib/map/filter-groups';
+import { buildSelectionData, getFeatureKey, type MapFeatureReference } from '@/lib/map/layer-data';
+
+import { CoordinateReadout, readoutHeight } from './coordinate-readout';
+import { DetailPanel } from './detail-panel';
+import { DownloadAreaSheet } from './download-area-sheet';
+import { LayersSheet } from './layers-sheet';
+import { MapButton } from './map-button';
+import { MapCanvas } from './map-canvas';
+import type { MapCanvasHandle } from './map-canvas-context';
+import { MapControls } from './map-controls';
+import { MapNotice } from './map-notice';
+import { MapRecordDetails } from './map-record-details';
+
+interface LiveMapProps {
+  records: MapRecords;
+  focus: Coordinates | null;
+  onFocusShown: () => void;
+  onShowList: () => void;
+  onOpenPdfMaps: () => void;
+}
+
+export function LiveMap({ records, focus, onFocusShown, onShowList, onOpenPdfMaps }: LiveMapProps) {
+  const { t } = useTranslation('map');
+  const router = useRouter();
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const canvasRef = useRef<MapCanvasHandle>(null);
+  // Not stored: a filter forgotten from yesterday could hide a live victim.
+  const [hiddenGroups, setHiddenGroups] = useState<readonly FilterGroup[]>([]);
+  const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
+  const [downloadBounds, setDownloadBounds] = useState<Bounds | null>(null);
+  const [pressedReferences, setPressedReferences] = useState<MapFeatureReference[]>([]);
+  const [panelHeight, setPanelHeight] = useState(0);
+  if (focus && pressedReferences.length > 0) setPressedReferences([]);
+
+  // A record can be deleted, here or by a sync, while its panel is open.
+  const references = pressedReferences.filter(
+    (reference) =>
+      records.markersByKey.has(getFeatureKey(reference)) || records.tracksById.has(reference.id),
+  );
+  const selectedKey = references.length === 1 ? references.map(getFeatureKey)[0] : undefined;
+  const selectedMarker = records.markersByKey.get(selectedKey ?? '') ?? null;
+  const selection = useMemo(() => buildSelectionData(selectedMarker), [selectedMarker]);
+  const layerData = { ...useMapLayerData(records, hiddenGroups), ...useLiveTrackData(), selection };
+  const isPanelOpen = references.length > 0;
+
+  const revealSelection = useEffectEvent(() => {
+    if (selectedMarker) canvasRef.current?.showPoint(selectedMarker, { bottomInset: panelHeight });
+  });
+  useEffect(() => revealSelection(), [selectedKey, panelHeight]);
+
+  const reportFocusShown = useEffectEvent(onFocusShown);
+  useEffect(() => {
+    if (!focus) return;
+    canvasRef.current?.showPoint(focus, { minimumZoom: streetZoom + 1 });
+    reportFocusShown();
+  }, [focus]);
+
+  function markWaypoint(coordinates: Coordinates) {
+    void impactAsync();
+    router.push({ pathname: '/waypoints/new', params: { ...roundCoordinates(coordinates) } });
+  }
+
+  function showAllRecords() {
+    const bounds = computeRecordBounds(records);
+    if (bounds) canvasRef.current?.showBounds(bounds);
+  }
+
+  return (
+    <>
+      <MapCanvas
+        ref={canvasRef}
+        layerData={layerData}
+        fitBounds={useStartBounds(records)}
+        showsOwnPosition
+        bottomInset={isPanelOpen ? panelHeight : readoutHeight}
+        onPress={setPressedReferences}
+        onLongPress={markWaypoint}
+      >
+        {isPanelOpen ? null : <CoordinateReadout onMark={markWaypoint} />}
+        <MapControls
+          topInset={insets.top}
+          notice={
+            hiddenGroups.length > 0 ? (
+              <MapNotice
+                icon={EyeOff}
+                message={t('notices.hiddenLayers', { count: hiddenGroups.length })}
+                action={{ label: t('showAll'), onPress: () => setHiddenGroups([]) }}
+              />
+            ) : null
+          }
+        >
+          <MapButton icon={Layers} label={t('layers')} onPress={() => setIsLayersSheetOpen(true)} />
+          <MapButton icon={FileText} label={t('pdfMaps')} onPress={onOpenPdfMaps} />
+        </MapControls>
+      </MapCanvas>
+      {isPanelOpen && isFocused ? (
+        <DetailPanel onClose={() => setPressedReferences([])} onHeightChange={setPanelHeight}>
+          <MapRecordDetails
+            records={records}
+            references={references}
+            onChoose={(reference) => setPressedReferences([reference])}
+          />
+        </DetailPanel>
+      ) : null}
+      <LayersSheet
+        isOpen={isLayersSheetOpen}
+        onClose={() => setIsLayersSheetOpen(false)}
+        records={records}
+        hiddenGroups={hiddenGroups}
+        onChangeHiddenGroups={setHiddenGroups}
+        onShowAllRecords={showAllRecords}
+        onShowList={onShowList}
+        onDownloadArea={() => setDownloadBounds(canvasRef.current?.viewport?.bounds ?? null)}
+      />
+      <DownloadAreaSheet bounds={downloadBounds} onClose={() => setDownloadBounds(null)} />
+    </>
+  );
+}
