@@ -1,3 +1,4 @@
+import type { TemplateField as ApiTemplateField } from '@/api/generated/schema';
 import type { Language } from '@/translations/languages';
 
 // The template format is defined by server/src/sectormark/templates/schemas.py. The compiler
@@ -5,18 +6,8 @@ import type { Language } from '@/translations/languages';
 
 export type LocalizedText = Readonly<Record<Language, string>>;
 
-export type FieldType =
-  'text' | 'number' | 'select' | 'multiselect' | 'datetime' | 'position' | 'boolean';
-
-export type FieldBehavior =
-  | 'addressLookup'
-  | 'assignmentComplete'
-  | 'duration'
-  | 'furtherWork'
-  | 'nextReportNumber'
-  | 'nextVictimNumber'
-  | 'nextWorksiteId'
-  | 'triageCategory';
+export type FieldType = ApiTemplateField['type'];
+export type FieldBehavior = NonNullable<ApiTemplateField['behavior']>;
 
 export interface FieldOption<Text = LocalizedText> {
   value: string;
