@@ -18,6 +18,7 @@ export const waypoints = sqliteTable(
     lon: real('lon').notNull(),
     accuracyM: real('accuracy_m'),
     photos: text('photos', { mode: 'json' }).$type<PhotoReference[]>().notNull().default([]),
+    searchText: text('search_text').notNull().default(''),
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.id] }),

@@ -30,7 +30,7 @@ export function createEmptyEntry(position?: Position): WaypointEntry {
   return { name: '', note: '', position, photos: [] };
 }
 
-export function getWaypointPosition(
+function getWaypointPosition(
   waypoint: Pick<WaypointFields, 'lat' | 'lon' | 'accuracyM'>,
 ): Position {
   const { lat, lon, accuracyM } = waypoint;

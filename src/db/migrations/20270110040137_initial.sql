@@ -231,6 +231,7 @@ CREATE TABLE `waypoints` (
 	`lon` real NOT NULL,
 	`accuracy_m` real,
 	`photos` text DEFAULT '[]' NOT NULL,
+	`search_text` text DEFAULT '' NOT NULL,
 	PRIMARY KEY(`account_id`, `id`)
 );
 --> statement-breakpoint
