@@ -15,6 +15,7 @@ import {
   attachEntry,
   findMarkingSite,
   isMarkingOfWorksite,
+  isMarkingOutdated,
   type MarkingSite,
   prefillEntry,
 } from '../marking-site';
@@ -190,6 +191,21 @@ describe('isMarkingOfWorksite', () => {
 
   it('matches neither of two worksites that share the ID without a form', () => {
     expect(listMatches([createTriage(), farTriage], null)).toEqual([]);
+  });
+});
+
+describe('isMarkingOutdated', () => {
+  const liveSite = createSite(createTriage({ confirmedLiveCount: 1 }));
+
+  it.each([clearanceMarking, { ...worksiteMarking, isNoFurtherWork: true }])(
+    'holds for a closing $kind marking once a live victim is reported',
+    (marking) => {
+      expect(isMarkingOutdated(marking, liveSite)).toBe(true);
+    },
+  );
+
+  it('does not hold for a clearance while nobody is reported', () => {
+    expect(isMarkingOutdated(clearanceMarking, createSite(createTriage()))).toBe(false);
   });
 });
 
