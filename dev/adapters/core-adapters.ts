@@ -57,6 +57,7 @@ export function createFakeCoreAdapters(options: FakeCoreOptions): CoreAdapters {
     files,
     ids: { createId: () => crypto.randomUUID() },
     lifecycle: createFakeLifecycleAdapter(),
+    log: { writeLine: (line) => console.info(line) },
     network: createFakeNetworkAdapter({ serverUrl, fetch, files, device }),
     secureStorage: createFakeSecureStorageAdapter(storage.secrets),
   };

@@ -1,6 +1,7 @@
 import type { AppAdapters } from '@/adapters/app-adapters';
 
 import { deviceStore } from '../device-state';
+import { createPreviewFetch } from '../fake-api/preview-fetch';
 import { openBrowserStorage } from './browser-storage';
 import { createFakeCoreAdapters } from './core-adapters';
 import { createFakeFeatureAdapters } from './feature-adapters';
@@ -11,7 +12,7 @@ export async function createFakeAdapters(): Promise<AppAdapters> {
     storage: await openBrowserStorage(),
     // The preview's gateway passes /api on to the server.
     serverUrl: location.origin,
-    fetch: (request) => fetch(request),
+    fetch: createPreviewFetch(deviceStore),
   });
   return { ...coreAdapters, ...createFakeFeatureAdapters() };
 }

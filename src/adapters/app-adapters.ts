@@ -9,6 +9,7 @@ import type { IdsAdapter } from './ids';
 import type { ImagesAdapter } from './images';
 import type { LifecycleAdapter } from './lifecycle';
 import type { LocationAdapter } from './location';
+import type { LogAdapter } from './log';
 import type { MapAdapter } from './map';
 import type { NetworkAdapter } from './network';
 import type { PdfAdapter } from './pdf';
@@ -25,6 +26,7 @@ export interface CoreAdapters {
   files: FilesAdapter;
   ids: IdsAdapter;
   lifecycle: LifecycleAdapter;
+  log: LogAdapter;
   network: NetworkAdapter;
   secureStorage: SecureStorageAdapter;
 }

@@ -47,8 +47,9 @@ export interface CoreServices {
 }
 
 /** Touches neither storage nor network until `start`. */
-export function createCoreServices(adapters: AppAdapters, logger = createLogger()): CoreServices {
+export function createCoreServices(adapters: AppAdapters): CoreServices {
   const { files, ids, network } = adapters;
+  const logger = createLogger(adapters.log);
   const database = createDatabase(adapters.database);
   const sessionStore = createSessionStore();
   const syncStore = createSyncStore();

@@ -1,5 +1,4 @@
-import { consoleTransport, logger as loggerFactory } from 'react-native-logs';
-
+import type { LogAdapter } from '@/adapters/log';
 import { ApiError } from '@/api/api-error';
 
 export interface Logger {
@@ -13,7 +12,6 @@ function describeError(error: unknown): string {
   return error instanceof Error ? error.name : typeof error;
 }
 
-export function createLogger(): Logger {
-  const log = loggerFactory.createLogger({ transport: consoleTransport, severity: 'info' });
-  return { logFailure: (event, error) => log.info(`${event}: ${describeError(error)}`) };
+export function createLogger(log: LogAdapter): Logger {
+  return { logFailure: (event, error) => log.writeLine(`${event}: ${describeError(error)}`) };
 }

@@ -91,8 +91,12 @@ export async function createTestServices(options: TestServicesOptions = {}): Pro
 
   function launchApp(): TestServices {
     const coreAdapters = createFakeCoreAdapters({ device, storage, serverUrl, fetch });
-    const adapters = { ...coreAdapters, ...options.adapters } as AppAdapters;
-    const services = createCoreServices(adapters, { logFailure: () => undefined });
+    const adapters = {
+      ...coreAdapters,
+      log: { writeLine: () => undefined },
+      ...options.adapters,
+    } as AppAdapters;
+    const services = createCoreServices(adapters);
     runningServices.add(services);
 
     async function restart() {

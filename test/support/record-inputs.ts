@@ -1,7 +1,10 @@
 import type { PhotoReference } from '@/api/generated/schema';
 import type { FormInput } from '@/db/repositories/forms';
 import type { WaypointInput } from '@/db/repositories/waypoints';
+import type { FormRecord } from '@/db/schema/forms';
+import type { Message } from '@/db/schema/messages';
 import type { PhotoOwnerType } from '@/db/schema/photos';
+import { type Track, trackPoints } from '@/db/schema/tracks';
 import type { FormValues } from '@/lib/forms/template';
 import type { CoreServices } from '@/services/core-services';
 
@@ -49,4 +52,36 @@ export async function addPhoto(
     height: 1,
     takenAt,
   });
+}
+
+/** Saves and queues a complete form with `photoCount` photos. */
+export async function enqueueForm(
+  services: CoreServices,
+  { photoCount = 0, values = {} as FormValues } = {},
+): Promise<FormRecord> {
+  const id = services.adapters.ids.createId();
+  const photos: PhotoReference[] = [];
+  while (photos.length < photoCount) photos.push(await addPhoto(services, id));
+  return services.repositories.forms.saveAndEnqueue({ ...createFormInput(values), id, photos });
+}
+
+export function enqueueMessage({ repositories }: CoreServices, text: string): Message {
+  return repositories.messages.saveAndEnqueue({ text, sentAt: new Date().toISOString() });
+}
+
+export function enqueueTrack(services: CoreServices, pointCount = 3): Track {
+  const { database, repositories, getScope } = services;
+  const time = new Date().toISOString();
+  const input = { name: 'Sector B sweep', startedAt: time, endedAt: time, pointCount };
+  const track = repositories.tracks.save(input);
+  const owner = { accountId: getScope().accountId, trackId: track.id };
+  for (let seq = 0; seq < pointCount; seq += 1) {
+    const point = { seq, segmentIndex: 0, lat: 36.2 + seq / 1e4, lon: 36.16, time, accuracyM: 4 };
+    database.orm
+      .insert(trackPoints)
+      .values({ ...owner, ...point })
+      .run();
+  }
+  repositories.tracks.enqueue(track.id);
+  return track;
 }

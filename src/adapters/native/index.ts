@@ -11,6 +11,7 @@ import { createNativeIdsAdapter } from './ids';
 import { createNativeImagesAdapter } from './images';
 import { createNativeLifecycleAdapter } from './lifecycle';
 import { createNativeLocationAdapter } from './location';
+import { createNativeLogAdapter } from './log';
 import { createNativeMapAdapter } from './map';
 import { createNativeNetworkAdapter } from './network';
 import { createNativePdfAdapter } from './pdf';
@@ -32,6 +33,7 @@ export function createNativeAdapters(): AppAdapters {
     images: createNativeImagesAdapter(),
     lifecycle: createNativeLifecycleAdapter(),
     location: createNativeLocationAdapter(),
+    log: createNativeLogAdapter(),
     map: createNativeMapAdapter(),
     network: createNativeNetworkAdapter(),
     pdf: createNativePdfAdapter(),

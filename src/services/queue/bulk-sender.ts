@@ -47,7 +47,7 @@ export function createBulkSender(
     if (track) return { key: getRetryKey(track), send: () => sendBatch(context, link, [track]) };
 
     const photos = queue.listQueuedPhotos(link, limit);
-    if (photos.length === 0) store.setState({ isPhotoHoldLifted: false });
+    if (photos.length === 0) store.setState({ isPhotoHoldLifted: false, sentPhotoCount: 0 });
     if (arePhotosHeld(store.getState(), settings.store.getState().holdsPhotosUntilWifi))
       return null;
     const photo = photos.find((candidate) => isDue(getRetryKey(candidate)));

@@ -39,6 +39,7 @@ export async function sendPhoto(
       link.connection.runAuthorized((options) => uploadPhoto(options, transfer)),
     );
     recordOutcome(context, [photo], () => ledger.accept(photo, remotePath));
+    store.setState(({ sentPhotoCount }) => ({ sentPhotoCount: sentPhotoCount + 1 }));
     return 'continue';
   } catch (error) {
     if (hasStarted()) recordOutcome(context, [], () => ledger.setUploading(photo, false));

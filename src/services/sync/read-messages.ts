@@ -6,6 +6,7 @@ import type { TeamLink } from '@/services/session/active-account';
 import type { SyncContext } from './sync-context';
 
 const pageSize = 50;
+const beforeFirstMessage = new Date(0).toISOString();
 
 interface MessageRange {
   receivedAfter?: string;
@@ -23,7 +24,7 @@ async function fetchMessagePage(link: TeamLink, range: MessageRange) {
 }
 
 function computeCursors({ messages, hasMore }: MessagePage, range: MessageRange): Partial<Team> {
-  const newest = { newestMessageAt: messages.at(-1)?.receivedAt };
+  const newest = { newestMessageAt: messages.at(-1)?.receivedAt ?? beforeFirstMessage };
   const oldest = { oldestMessageAt: messages[0]?.receivedAt, hasOlderMessages: hasMore };
   if (range.receivedAfter) return newest;
   return range.receivedBefore ? oldest : { ...newest, ...oldest };
@@ -38,7 +39,7 @@ async function readMessagePage(context: SyncContext, link: TeamLink, range: Mess
   const team = activeAccount.isCurrent(link) ? accounts.findTeam(link) : null;
   // A recovery that began meanwhile has reset the cursors, and this page must not move them.
   const isStale = !team || (teamBefore?.newestMessageAt && !team.newestMessageAt);
-  if (isStale || (page.messages.length === 0 && !range.receivedBefore)) return false;
+  if (isStale || (page.messages.length === 0 && range.receivedAfter)) return false;
 
   database.runTransaction(() => {
     feed.applyMessages(link, page.messages);

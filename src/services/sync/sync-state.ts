@@ -18,6 +18,8 @@ export interface SyncState {
   sendingSequences: number[];
   /** The fraction sent, from 0 to 1, of each photo in flight. */
   photoProgress: Record<string, number>;
+  /** The photos sent since none was left to send. */
+  sentPhotoCount: number;
   /** When each waiting upload is due, by `performance.now()`, which no change of the date moves. */
   retryDueAt: Record<string, number>;
   /** The user chose to send the waiting photos without Wi-Fi. */
@@ -36,6 +38,7 @@ export function createSyncStore(): SyncStore {
     isStorageFull: false,
     sendingSequences: [],
     photoProgress: {},
+    sentPhotoCount: 0,
     retryDueAt: {},
     isPhotoHoldLifted: false,
   }));

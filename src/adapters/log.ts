@@ -1,0 +1,3 @@
+export interface LogAdapter {
+  writeLine(line: string): void;
+}

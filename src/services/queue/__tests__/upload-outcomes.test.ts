@@ -1,0 +1,309 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
+
+import { readJson } from '../../../../dev/fake-api/read-json';
+import { type TestServices } from '../../../../test/support/create-test-services';
+import type {
+  createFakeDeployment,
+  type FakeDeployment,
+  Interceptor,
+} from '../../../../test/support/fake-deployment';
+import { enqueueForm, waypointInput } from '../../../../test/support/record-inputs';
+import {
+  answerNever,
+  answerWithError,
+  answerWithLoginPage,
+  anyRequest,
+  dropConnection,
+  limitTo,
+  mutationRequests,
+} from '../../../../test/support/request-faults';
+import {
+  advanceTime,
+  installSimulatedTime,
+  settlePromises,
+} from '../../../../test/support/simulated-time';
+
+installSimulatedTime();
+
+let deployment: FakeDeployment;
+let phone: TestServices;
+
+beforeEach(async () => {
+  deployment = createFakeDeployment();
+  phone = await deployment.addPhone();
+});
+
+const allRetriesMs = 10 * SECOND_MS + 6 * MINUTE_MS;
+
+function getItem(recordId: string) {
+  return phone.repositories.outbox.get(recordId);
+}
+
+function failBatchesWith(recordId: string, fault: Interceptor): Interceptor {
+  return async (request, next) => {
+    const body = JSON.stringify(await readJson(request.clone()));
+    return body.includes(recordId) ? fault(request, next) : next(request);
+  };
+}
+
+function enqueueWaypoints(count: number) {
+  return Array.from(
+    { length: count },
+    () => phone.repositories.waypoints.saveAndEnqueue(waypointInput).id,
+  );
+}
+
+describe('without a connection', () => {
+  it('keeps the item queued and uses no attempt', async () => {
+    phone.device.setState({ isAirplaneMode: true });
+    const { id } = await enqueueForm(phone);
+
+    await advanceTime(allRetriesMs);
+
+    expect(getItem(id)).toMatchObject({ state: 'queued', attemptCount: 0 });
+  });
+
+  it('keeps the item queued behind a login page, and says why', async () => {
+    deployment.intercept(anyRequest, answerWithLoginPage);
+    const { id } = await enqueueForm(phone);
+
+    await advanceTime(allRetriesMs);
+
+    expect(getItem(id)).toMatchObject({ state: 'queued', attemptCount: 0 });
+    expect(phone.teamSync.store.getState().serverStatus).toBe('captivePortal');
+  });
+
+  it('does not take JSON from another service for an acknowledgement', async () => {
+    deployment.intercept(mutationRequests, () => Response.json({ results: [] }));
+    const { id } = await enqueueForm(phone);
+
+    await settlePromises();
+
+    expect(getItem(id)?.state).toBe('queued');
+  });
+
+  it('sends an item again when its connection broke although the server answers', async () => {
+    deployment.intercept(mutationRequests, limitTo(1, dropConnection));
+    const { id } = await enqueueForm(phone);
+
+    await advanceTime(5 * SECOND_MS);
+
+    expect(getItem(id)?.state).toBe('uploaded');
+  });
+});
+
+describe('after a timeout or a server error', () => {
+  it('keeps the item queued when the request times out', async () => {
+    deployment.intercept(mutationRequests, answerNever);
+    const { id } = await enqueueForm(phone);
+
+    await advanceTime(30 * SECOND_MS);
+
+    expect(getItem(id)).toMatchObject({ state: 'queued', attemptCount: 1, errorCode: 'timeout' });
+  });
+
+  it('retries after 10 s, 60 s and 5 min', async () => {
+    const requestTimesMs: number[] = [];
+    const startedAt = performance.now();
+    deployment.intercept(mutationRequests, (request, next) => {
+      requestTimesMs.push(performance.now() - startedAt);
+      return answerWithError(503)(request, next);
+    });
+    await enqueueForm(phone);
+
+    await advanceTime(2 * allRetriesMs);
+
+    expect(requestTimesMs).toEqual([0, 10_000, 70_000, 370_000]);
+  });
+
+  it('marks the record failed after the third retry', async () => {
+    deployment.intercept(mutationRequests, answerWithError(500));
+    const { id } = await enqueueForm(phone);
+
+    await advanceTime(allRetriesMs);
+
+    expect(phone.repositories.forms.get(id)?.state).toBe('failed');
+  });
+
+  it('starts the count again on a manual retry', async () => {
+    deployment.intercept(mutationRequests, answerWithError(500));
+    const { id } = await enqueueForm(phone);
+    await advanceTime(allRetriesMs);
+
+    phone.uploadQueue.retryRecord(id);
+    await settlePromises();
+
+    expect(getItem(id)).toMatchObject({ state: 'queued', attemptCount: 1 });
+  });
+
+  it('sends a failed item by itself once an unreachable server is back', async () => {
+    const endOutage = deployment.intercept(anyRequest, answerWithError(502));
+    const { id } = await enqueueForm(phone);
+    await advanceTime(allRetriesMs);
+    expect(getItem(id)?.state).toBe('failed');
+
+    endOutage();
+    await advanceTime(5 * SECOND_MS);
+
+    expect(getItem(id)?.state).toBe('uploaded');
+  });
+
+  it('skips the wait on Send now', async () => {
+    deployment.intercept(mutationRequests, limitTo(1, answerWithError(503)));
+    const { id } = await enqueueForm(phone);
+    await settlePromises();
+
+    await phone.teamSync.syncNow();
+
+    expect(getItem(id)?.state).toBe('uploaded');
+  });
+
+  it('sends another record while one waits for its retry', async () => {
+    deployment.intercept(mutationRequests, limitTo(1, answerWithError(503)));
+    await enqueueForm(phone);
+    await settlePromises();
+
+    const { id } = await enqueueForm(phone);
+    await settlePromises();
+
+    expect(getItem(id)?.state).toBe('uploaded');
+  });
+
+  it('still retries when the clock jumps to 2000 and then two days ahead', async () => {
+    const realTime = Date.now();
+    deployment.intercept(mutationRequests, limitTo(2, answerWithError(503)));
+    const { id } = await enqueueForm(phone);
+    await settlePromises();
+
+    jest.setSystemTime(new Date('2000-01-01'));
+    await advanceTime(10 * SECOND_MS);
+    jest.setSystemTime(realTime + 2 * DAY_MS);
+    await advanceTime(MINUTE_MS);
+
+    expect(getItem(id)?.state).toBe('uploaded');
+  });
+});
+
+describe('when one item breaks its batch', () => {
+  it('isolates the item after a 500, and only it uses an attempt', async () => {
+    const ids = enqueueWaypoints(5);
+    deployment.intercept(mutationRequests, failBatchesWith(ids[2] ?? '', answerWithError(500)));
+
+    await settlePromises();
+
+    expect(ids.map((id) => `${getItem(id)?.state} ${getItem(id)?.attemptCount}`)).toEqual([
+      'uploaded 0',
+      'uploaded 0',
+      'queued 1',
+      'uploaded 0',
+      'uploaded 0',
+    ]);
+  });
+
+  it('fails the item at once after an unlisted 4xx', async () => {
+    const [goodId = '', badId = ''] = enqueueWaypoints(2);
+    const refusal = answerWithError(413, 'request_too_large');
+    deployment.intercept(mutationRequests, failBatchesWith(badId, refusal));
+
+    await settlePromises();
+
+    expect(getItem(goodId)?.state).toBe('uploaded');
+    expect(getItem(badId)).toMatchObject({ state: 'failed', errorCode: 'request_too_large' });
+  });
+
+  it('fails a rejected item with its reason and accepts the others', async () => {
+    const badId = phone.repositories.waypoints.saveAndEnqueue({ ...waypointInput, lat: 91 }).id;
+    const [goodId = ''] = enqueueWaypoints(1);
+
+    await settlePromises();
+
+    expect(getItem(badId)).toMatchObject({ state: 'failed', errorCode: 'invalid_payload' });
+    expect(getItem(goodId)?.state).toBe('uploaded');
+  });
+
+  it('uploads the correction of a rejected record', async () => {
+    const { waypoints } = phone.repositories;
+    const { id } = waypoints.saveAndEnqueue({ ...waypointInput, lat: 91 });
+    await settlePromises();
+
+    waypoints.saveAndEnqueue({ ...waypointInput, id });
+    await settlePromises();
+
+    expect(waypoints.get(id)?.state).toBe('uploaded');
+  });
+});
+
+describe('after a 429', () => {
+  const throttle = answerWithError(429, 'too_many_attempts', { 'retry-after': '45' });
+
+  it('sends nothing before Retry-After, not even on Send now, and uses no attempt', async () => {
+    deployment.intercept(mutationRequests, throttle);
+    const { id } = await enqueueForm(phone);
+
+    await advanceTime(44 * SECOND_MS);
+    await phone.teamSync.syncNow();
+
+    expect(deployment.batches).toHaveLength(1);
+    expect(getItem(id)).toMatchObject({ state: 'queued', attemptCount: 0 });
+  });
+
+  it('sends when Retry-After has passed', async () => {
+    deployment.intercept(mutationRequests, limitTo(1, throttle));
+    const { id } = await enqueueForm(phone);
+
+    await advanceTime(45 * SECOND_MS);
+
+    expect(getItem(id)?.state).toBe('uploaded');
+  });
+});
+
+describe('after a 403', () => {
+  it('fails the item at once and does not retry', async () => {
+    deployment.setMembership(phone, 'removed');
+    const { id } = await enqueueForm(phone);
+
+    await advanceTime(2 * MINUTE_MS);
+
+    expect(getItem(id)).toMatchObject({ state: 'failed', errorCode: 'not_approved_member' });
+    expect(deployment.batches).toHaveLength(1);
+  });
+
+  it('queues the item again when a sync reads approved', async () => {
+    deployment.intercept(mutationRequests, limitTo(1, answerWithError(403, 'not_approved_member')));
+    const { id } = await enqueueForm(phone);
+    await settlePromises();
+
+    await phone.teamSync.sync();
+
+    expect(getItem(id)?.state).toBe('uploaded');
+  });
+});
+
+describe('with full phone storage', () => {
+  async function fillStorageWithQueuedForms() {
+    phone.device.setState({ isAirplaneMode: true });
+    const values = { notes: 'x'.repeat(40_000) };
+    const forms = [await enqueueForm(phone, { values }), await enqueueForm(phone, { values })];
+    await settlePromises();
+    phone.device.setState({ isStorageFull: true, isAirplaneMode: false });
+    await settlePromises();
+    return forms;
+  }
+
+  it('still delivers every batch, and reports the full storage', async () => {
+    await fillStorageWithQueuedForms();
+
+    expect(deployment.team.records.size).toBe(2);
+    expect(phone.teamSync.store.getState().isStorageFull).toBe(true);
+  });
+
+  it('empties the outbox once there is space again', async () => {
+    await fillStorageWithQueuedForms();
+
+    phone.device.setState({ isStorageFull: false });
+    await advanceTime(MINUTE_MS);
+
+    expect(phone.repositories.outbox.countUnsent()).toBe(0);
+    expect(phone.teamSync.store.getState().isStorageFull).toBe(false);
+  });
+});
