@@ -58,3 +58,8 @@ export const deleteAccountSchema = z.object({ password: currentPassword });
 export const joinTeamSchema = z.object({
   teamCode: z.string().check(z.overwrite(normalizeCode), z.regex(/^[A-Z0-9]{6,10}$/, 'teamCode')),
 });
+
+export const profileSchema = z.object({
+  displayName: displayNameSchema,
+  title: z.string().check(z.trim(), z.maxLength(MAX_DISPLAY_NAME_LENGTH, 'nameTooLong')),
+});

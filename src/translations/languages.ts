@@ -8,3 +8,10 @@ export const languageNames: Record<Language, string> = {
   es: 'Español',
   fr: 'Français',
 };
+
+/** Returns the first of `languageCodes` that the app speaks, or English. */
+export function chooseLanguage(languageCodes: (string | null)[]): Language {
+  const isSupported = (code: string | null): code is Language =>
+    languages.some((language) => language === code);
+  return languageCodes.find(isSupported) ?? 'en';
+}

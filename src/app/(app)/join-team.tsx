@@ -1,0 +1,5 @@
+import { JoinTeamScreen } from '@/components/team/join-team-screen';
+
+export default function JoinTeamRoute() {
+  return <JoinTeamScreen />;
+}

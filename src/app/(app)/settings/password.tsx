@@ -1,0 +1,5 @@
+import { PasswordScreen } from '@/components/settings/password-screen';
+
+export default function PasswordRoute() {
+  return <PasswordScreen />;
+}

@@ -1,0 +1,71 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useState } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/icon-button';
+import { TextField, type TextFieldProps } from '@/components/ui/text-field';
+import type { en } from '@/translations/en';
+
+interface AccountFieldProps<Values extends FieldValues> extends TextFieldProps {
+  control: Control<Values>;
+  name: FieldPath<Values>;
+}
+
+/** A text field of a form whose rules are in `lib/account-schemas`. */
+export function AccountField<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: AccountFieldProps<Values>) {
+  const { t } = useTranslation('auth');
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const messageKey = fieldState.error?.message as keyof typeof en.auth.validation | undefined;
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={messageKey && t(`validation.${messageKey}`)}
+      autoCapitalize="none"
+      autoCorrect={false}
+      {...props}
+    />
+  );
+}
+
+export function EmailField<Values extends FieldValues>(
+  props: Omit<AccountFieldProps<Values>, 'label'>,
+) {
+  const { t } = useTranslation('auth');
+  return <AccountField label={t('email')} inputMode="email" autoComplete="email" {...props} />;
+}
+
+export function PasswordField<Values extends FieldValues>({
+  isNew = false,
+  ...props
+}: AccountFieldProps<Values> & { isNew?: boolean }) {
+  const { t } = useTranslation('auth');
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <AccountField
+      secureTextEntry={!isVisible}
+      autoComplete={isNew ? 'new-password' : 'current-password'}
+      helpText={isNew ? t('passwordHelp') : undefined}
+      trailing={
+        <IconButton
+          icon={isVisible ? EyeOff : Eye}
+          color="muted"
+          label={isVisible ? t('hidePassword') : t('showPassword')}
+          onPress={() => setIsVisible(!isVisible)}
+        />
+      }
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { LucideIcon } from 'lucide-react-native';
+import { View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Pressable } from '@/components/ui/pressable';
+import { Text } from '@/components/ui/text';
+
+// The basis is in rem, so tiles go from two a row to one as the text grows.
+const tileClass = 'min-w-[40%] max-w-full grow basis-[8.5rem]';
+
+interface TileProps {
+  icon: LucideIcon;
+  title: string;
+  summary: string;
+  onPress: () => void;
+}
+
+export function PrimaryTile({
+  icon,
+  title,
+  summary,
+  onPress,
+  backgroundClass,
+}: TileProps & { backgroundClass: string }) {
+  return (
+    <Pressable
+      onPress={onPress}
+      className={`min-h-34 justify-between gap-3 rounded-card p-4 pe-2 ${tileClass} ${backgroundClass}`}
+    >
+      <Icon as={icon} size={34} color="onAccent" />
+      <View className="gap-0.5">
+        <Text variant="heading" color="onAccent">
+          {title}
+        </Text>
+        <Text variant="caption" color="onAccent">
+          {summary}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
+
+export function HomeTile({
+  icon,
+  title,
+  summary,
+  onPress,
+  isActive = false,
+}: TileProps & { isActive?: boolean }) {
+  return (
+    <Card
+      onPress={onPress}
+      className={`min-h-20 flex-row items-center gap-2.5 p-2.5 pe-1 ${tileClass} ${isActive ? 'border-accent-text' : ''}`}
+    >
+      <View
+        className={`size-11 items-center justify-center rounded-card ${isActive ? 'bg-accent' : 'bg-inset'}`}
+      >
+        <Icon as={icon} color={isActive ? 'onAccent' : 'foreground'} />
+      </View>
+      <View className="flex-1">
+        <Text variant="strong">{title}</Text>
+        <Text variant="caption" numberOfLines={2}>
+          {summary}
+        </Text>
+      </View>
+    </Card>
+  );
+}
