@@ -19,6 +19,7 @@ export async function runServerCommand(
   environment: ServerEnvironment,
 ): Promise<string> {
   const { stdout } = await promisify(execFile)(serverCliPath, commandArguments, {
+    cwd: 'server',
     env: { ...process.env, ...environment },
   });
   return stdout;
@@ -38,6 +39,7 @@ export async function startServerProcess({
   serveArguments = [],
 }: ServeOptions): Promise<ChildProcess> {
   const child = spawn(serverCliPath, ['serve', '--port', String(port), ...serveArguments], {
+    cwd: 'server',
     env: { ...process.env, ...environment },
     stdio,
   });
