@@ -59,7 +59,10 @@ const stagesByState: Record<FormState, FormStage> = {
 function matchStage(stage: FormStage): SQL | undefined {
   const states = Object.keys(stagesByState) as FormState[];
   const stageStates = states.filter((state) => stagesByState[state] === stage);
-  return stage === 'all' ? undefined : inArray(forms.state, stageStates);
+  const condition = inArray(forms.state, stageStates);
+  // Without the hint SQLite reads every form in date order to find the few that are unsent.
+  if (stage === 'completed') return sql`unlikely(${condition})`;
+  return stage === 'all' ? undefined : condition;
 }
 
 export function createFormRepository(context: RepositoryContext): FormRepository {

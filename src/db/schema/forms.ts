@@ -31,7 +31,8 @@ export const forms = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.accountId, table.id] }),
     index('forms_by_update').on(table.accountId, table.updatedAt),
-    index('forms_by_state').on(table.accountId, table.state, table.updatedAt),
+    // With the incident, the index alone answers the counts of the list's tabs.
+    index('forms_by_state').on(table.accountId, table.state, table.updatedAt, table.incidentId),
   ],
 );
 

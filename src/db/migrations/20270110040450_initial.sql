@@ -71,7 +71,7 @@ CREATE TABLE `forms` (
 );
 --> statement-breakpoint
 CREATE INDEX `forms_by_update` ON `forms` (`account_id`,`updated_at`);--> statement-breakpoint
-CREATE INDEX `forms_by_state` ON `forms` (`account_id`,`state`,`updated_at`);--> statement-breakpoint
+CREATE INDEX `forms_by_state` ON `forms` (`account_id`,`state`,`updated_at`,`incident_id`);--> statement-breakpoint
 CREATE TABLE `markings` (
 	`account_id` text NOT NULL,
 	`id` text NOT NULL,
