@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Maximize from 'lucide-react-native/icons/maximize';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -13,7 +13,11 @@ import { LoadingState } from '@/components/ui/loading-state';
 import { Text } from '@/components/ui/text';
 import type { PdfMap } from '@/db/schema/pdf-maps';
 import type { PdfViewerCommand, PdfViewerEvent, PdfViewerFailure } from '@/lib/pdf/viewer-protocol';
+import { SECOND_MS } from '@/lib/time';
 import { useServices } from '@/stores/use-services';
+
+/** A WebView that is too old for pdf.js loads the page, but the page never answers. */
+const firstEventTimeoutMs = 45 * SECOND_MS;
 
 export type PdfMapFailure = PdfViewerFailure | 'missing';
 
@@ -84,12 +88,21 @@ export function PdfPageView({ pdfMap, onFailure }: PdfPageViewProps) {
   const { adapters, pdfMapLibrary } = useServices();
   const viewerRef = useRef<PdfViewerHandle>(null);
   const [position, setPosition] = useState<PagePosition | null>(null);
+  const [hasAnswered, setHasAnswered] = useState(false);
+  const onTimeout = useEffectEvent(() => onFailure('viewerFailed'));
+
+  useEffect(() => {
+    if (hasAnswered) return;
+    const timer = setTimeout(() => onTimeout(), firstEventTimeoutMs);
+    return () => clearTimeout(timer);
+  }, [hasAnswered]);
 
   function sendCommand(command: PdfViewerCommand) {
     viewerRef.current?.sendCommand(command);
   }
 
   function handleEvent(event: PdfViewerEvent) {
+    setHasAnswered(true);
     if (event.type === 'chunkRequested') {
       pdfMapLibrary.readChunkAsBase64(pdfMap.id, event).then(
         (base64) => sendCommand({ type: 'appendChunk', base64 }),

@@ -1,0 +1,1 @@
+export { RecordTrackScreen as default } from '@/components/tracks/record-track-screen';
