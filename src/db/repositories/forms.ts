@@ -1,4 +1,4 @@
-import { and, count, eq, inArray, notInArray, type SQL, sql } from 'drizzle-orm';
+import { and, count, eq, notInArray, sql } from 'drizzle-orm';
 
 import type { RepositoryContext } from '@/db/records/context';
 import { formDefinition } from '@/db/records/definitions';
@@ -56,27 +56,30 @@ const stagesByState: Record<FormState, FormStage> = {
   uploaded: 'uploaded',
 };
 
-function matchStage(stage: FormStage): SQL | undefined {
-  const states = Object.keys(stagesByState) as FormState[];
-  const stageStates = states.filter((state) => stagesByState[state] === stage);
-  const condition = inArray(forms.state, stageStates);
-  // Without the hint SQLite reads every form in date order to find the few that are unsent.
-  if (stage === 'completed') return sql`unlikely(${condition})`;
-  return stage === 'all' ? undefined : condition;
-}
+const formStates = Object.keys(stagesByState) as FormState[];
 
 export function createFormRepository(context: RepositoryContext): FormRepository {
   const records = createRecordRepository<FormRecord, FormInput>(context, formDefinition);
 
   function matchFilter(filter: FormFilter) {
-    const { stage = 'all', templateId, query = '', isOwnOnly, excludedIds = [] } = filter;
+    const { templateId, query = '', isOwnOnly, excludedIds = [] } = filter;
     return and(
-      matchStage(stage),
       templateId ? eq(forms.templateId, templateId) : undefined,
       isOwnOnly ? eq(forms.authorId, context.getScope().accountId) : undefined,
       excludedIds.length > 0 ? notInArray(forms.id, excludedIds) : undefined,
       ...splitSearchTerms(query).map((term) => sql`instr(${forms.searchText}, ${term}) > 0`),
     );
+  }
+
+  function listMatching({ stage = 'all', ...filter }: FormFilter, limit: number) {
+    const where = matchFilter(filter);
+    if (stage === 'all') return records.list({ where, limit });
+    // One query for each state: given several, SQLite reads every form in date order instead.
+    return formStates
+      .filter((state) => stagesByState[state] === stage)
+      .flatMap((state) => records.list({ where: and(eq(forms.state, state), where), limit }))
+      .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))
+      .slice(0, limit);
   }
 
   function countByStage(filter: FormFilter) {
@@ -116,7 +119,7 @@ export function createFormRepository(context: RepositoryContext): FormRepository
 
   return {
     ...records,
-    listMatching: (filter, limit) => records.list({ where: matchFilter(filter), limit }),
+    listMatching,
     countByStage,
     listByTemplate: (templateId) => records.list({ where: eq(forms.templateId, templateId) }),
     saveWorkingCopy,
