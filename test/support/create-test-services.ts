@@ -50,7 +50,7 @@ export function stopTestServices(): void {
 }
 
 // Benchmarks use this module outside Jest.
-if (typeof afterEach === 'function') afterEach(stopTestServices);
+(globalThis as { afterEach?: (cleanUp: () => void) => void }).afterEach?.(stopTestServices);
 
 function createMembership(state: MembershipState): CurrentMembership {
   return {

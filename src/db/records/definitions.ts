@@ -12,6 +12,7 @@ import { type Track, tracks } from '@/db/schema/tracks';
 import { type Waypoint, waypoints } from '@/db/schema/waypoints';
 import { hasLiveVictims } from '@/lib/forms/live-victims';
 import { createFormSearchText } from '@/lib/forms/search-text';
+import { createWaypointSearchText } from '@/lib/waypoints/search-text';
 
 export type RecordTable = SQLiteTable & Record<RecordColumnName | 'state', SQLiteColumn>;
 
@@ -31,8 +32,8 @@ export interface RecordDefinition<Row extends StoredRecord = StoredRecord> {
   localFields: readonly string[];
   /** Newest first. */
   listOrder: SQL[];
-  /** Returns the columns that are computed from `fields`, wherever those are written. */
-  deriveColumns?(fields: Partial<Row>): Partial<Row>;
+  /** Returns the columns that are computed from the others, wherever a row is written. */
+  deriveColumns?(row: Partial<Row>): Partial<Row>;
   getPriority(row: Row): number;
   buildPayload(row: Row): object;
 }
@@ -49,7 +50,7 @@ export const formDefinition: RecordDefinition<FormRecord> = {
   uploadedState: 'uploaded',
   localFields: ['correction'],
   listOrder: [desc(forms.updatedAt)],
-  deriveColumns: ({ values }) => (values ? { searchText: createFormSearchText(values) } : {}),
+  deriveColumns: ({ values = {} }) => ({ searchText: createFormSearchText(values) }),
   getPriority: ({ values }) =>
     hasLiveVictims(values) ? uploadPriorities.urgent : uploadPriorities.normal,
   buildPayload: (form): Api.FormPayload => ({
@@ -72,6 +73,9 @@ export const waypointDefinition: RecordDefinition<Waypoint> = {
   uploadedState: 'uploaded',
   localFields: [],
   listOrder: [desc(waypoints.createdAt)],
+  deriveColumns: ({ name = '', note = '' }) => ({
+    searchText: createWaypointSearchText(name, note),
+  }),
   getPriority: () => uploadPriorities.normal,
   buildPayload: (waypoint): Api.WaypointPayload => ({
     iconId: waypoint.iconId,

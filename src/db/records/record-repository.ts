@@ -91,9 +91,9 @@ export function createRecordRepository<
       .orderBy(...definition.listOrder);
   }
 
-  function prepareColumns(input: Partial<Input>) {
+  function prepareColumns(input: Partial<Input>, record?: Row) {
     const { id: _id, ...fields } = sanitizeText(input);
-    return { ...fields, ...definition.deriveColumns?.(fields as Partial<Row>) };
+    return { ...fields, ...definition.deriveColumns?.({ ...record, ...fields } as Partial<Row>) };
   }
 
   function insertRecord(input: Input) {
@@ -121,8 +121,10 @@ export function createRecordRepository<
 
   function updateRecord(id: string, input: Partial<Input>) {
     const record = requireLocalRecord(id);
-    const changes = prepareColumns(input);
-    const isLocalChange = Object.keys(changes).every((key) => definition.localFields.includes(key));
+    const changes = prepareColumns(input, record);
+    const isLocalChange = Object.entries(input).every(
+      ([key, value]) => key === 'id' || value === undefined || definition.localFields.includes(key),
+    );
     const editedState = queueStates.includes(record.state) ? readyState : record.state;
     const editMarks = isLocalChange
       ? { state: record.state }

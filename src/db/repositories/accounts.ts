@@ -8,6 +8,8 @@ import { outbox } from '@/db/schema/outbox';
 import { pdfMaps } from '@/db/schema/pdf-maps';
 import { preferences } from '@/db/schema/preferences';
 
+import { getPdfMapPath } from './pdf-maps';
+
 type Profile = Pick<Account, 'id' | 'serverUrl' | 'email' | 'displayName'>;
 
 export interface AccountRepository {
@@ -31,7 +33,7 @@ function matchTeam({ accountId, teamId }: TeamKey) {
 }
 
 export function createAccountRepository(context: RepositoryContext): AccountRepository {
-  const { orm, runTransaction } = context.database;
+  const { orm, runAfterCommit, runTransaction } = context.database;
   const definitions = Object.values(recordDefinitions);
 
   function signOut() {
@@ -68,7 +70,9 @@ export function createAccountRepository(context: RepositoryContext): AccountRepo
     erase: (accountId) =>
       runTransaction(() => {
         purgeRecords(accountId, () => true);
-        for (const table of [outbox, teams, pdfMaps]) {
+        const maps = orm.delete(pdfMaps).where(eq(pdfMaps.accountId, accountId)).returning().all();
+        runAfterCommit(() => maps.forEach(({ id }) => context.files.deleteFile(getPdfMapPath(id))));
+        for (const table of [outbox, teams]) {
           orm.delete(table).where(eq(table.accountId, accountId)).run();
         }
         orm.delete(preferences).where(eq(preferences.ownerId, accountId)).run();

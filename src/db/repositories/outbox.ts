@@ -22,8 +22,8 @@ export interface OutboxRepository {
   get(recordId: string): OutboxItem | null;
   /** What the account has queued and the server does not have in full, in sending order. */
   listPending(): OutboxItem[];
-  /** The photos that pending items list, whether sent or not. */
-  listPendingPhotos(): Photo[];
+  /** The photos that pending items list, or one of those items, whether sent or not. */
+  listPendingPhotos(recordId?: string): Photo[];
   /** Finished records that the user has not queued. */
   listReady(): RecordReference[];
   countPending(): number;
@@ -73,7 +73,7 @@ export function createOutboxRepository(context: RepositoryContext): OutboxReposi
         .where(matchPending())
         .orderBy(asc(outbox.priority), asc(outbox.sequence))
         .all(),
-    listPendingPhotos: () =>
+    listPendingPhotos: (recordId) =>
       orm
         .select({ photo: photos })
         .from(outbox)
@@ -81,6 +81,7 @@ export function createOutboxRepository(context: RepositoryContext): OutboxReposi
         .where(
           and(
             matchPending(),
+            recordId === undefined ? undefined : eq(outbox.recordId, recordId),
             eq(photos.accountId, outbox.accountId),
             eq(photos.ownerId, outbox.recordId),
             eq(photos.isListed, true),

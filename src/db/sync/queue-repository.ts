@@ -1,6 +1,6 @@
 import { and, asc, eq, gt, inArray, lt, ne, type SQL, sql } from 'drizzle-orm';
 
-import type { DeleteMutation, TrackPoint, UpsertMutation } from '@/api/generated/schema';
+import type { DeleteMutation, UpsertMutation } from '@/api/generated/schema';
 import type { RepositoryContext, TeamKey } from '@/db/records/context';
 import {
   completeAcceptedItem,
@@ -9,7 +9,8 @@ import {
   updateOutboxItems,
 } from '@/db/records/outbox-rows';
 import { matchPhoto } from '@/db/records/photo-rows';
-import { matchOutboxItem, matchOwnedPhotos, matchTrackPoints } from '@/db/records/record-rows';
+import { matchOutboxItem, matchOwnedPhotos } from '@/db/records/record-rows';
+import { selectTrackPoints } from '@/db/records/track-point-rows';
 import {
   outbox,
   type OutboxItem,
@@ -17,7 +18,6 @@ import {
   uploadPriorities,
 } from '@/db/schema/outbox';
 import { type Photo, photos } from '@/db/schema/photos';
-import { trackPoints } from '@/db/schema/tracks';
 
 export type Mutation = UpsertMutation | Omit<DeleteMutation, 'payload'>;
 
@@ -73,16 +73,6 @@ export function createQueueRepository(context: RepositoryContext): QueueReposito
       .where(and(matchTeamItems(team), eq(outbox.state, 'queued'), priority))
       .orderBy(asc(outbox.priority), asc(outbox.sequence))
       .limit(limit)
-      .all();
-  }
-
-  function listTrackPoints({ accountId, recordId }: OutboxItem): TrackPoint[] {
-    const { seq, segmentIndex, lat, lon, ele, time, accuracyM } = trackPoints;
-    return orm
-      .select({ seq, segmentIndex, lat, lon, ele, time, accuracyM })
-      .from(trackPoints)
-      .where(matchTrackPoints({ accountId, id: recordId }))
-      .orderBy(asc(seq))
       .all();
   }
 
@@ -182,7 +172,12 @@ export function createQueueRepository(context: RepositoryContext): QueueReposito
     buildMutation(item) {
       const { recordType, recordId, revision, operation } = item;
       const payload = item.payload === null ? undefined : JSON.parse(item.payload);
-      if (recordType === 'track' && payload) payload.points = listTrackPoints(item);
+      if (recordType === 'track' && payload) {
+        payload.points = selectTrackPoints(context.database, {
+          accountId: item.accountId,
+          id: recordId,
+        });
+      }
       return { recordType, recordId, revision, operation, payload } as Mutation;
     },
     resetAttempts: (accountId) =>

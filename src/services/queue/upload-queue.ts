@@ -61,9 +61,7 @@ export function createUploadQueue(syncContext: SyncContext): UploadQueue {
     retryRecord(recordId) {
       queue.retryRecord(activeAccount.requireLink().accountId, recordId);
       const item = repositories.outbox.get(recordId);
-      const photos = repositories.outbox
-        .listPendingPhotos()
-        .filter(({ ownerId }) => ownerId === recordId);
+      const photos = repositories.outbox.listPendingPhotos(recordId);
       schedule.release([...(item ? [item] : []), ...photos].map(getRetryKey));
       void sendRecords();
     },
