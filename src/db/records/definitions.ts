@@ -18,8 +18,7 @@ export type RecordTable = SQLiteTable & Record<RecordColumnName | 'state', SQLit
 
 /** A row of any record type. */
 export type StoredRecord = Pick<FormRecord, RecordColumnName> &
-  Partial<Pick<FormRecord, 'photos' | 'correction'>> &
-  Partial<Pick<Marking, 'imagePath'>> & { state: string };
+  Partial<Pick<FormRecord, 'photos' | 'correction'>> & { state: string };
 
 /** All that storage, the queue and the feed need to know about one record type. */
 export interface RecordDefinition<Row extends StoredRecord = StoredRecord> {
@@ -112,7 +111,7 @@ export const markingDefinition: RecordDefinition<Marking> = {
   table: markings,
   readyState: 'local',
   uploadedState: 'uploaded',
-  localFields: ['imagePath'],
+  localFields: [],
   listOrder: [desc(markings.createdAt)],
   getPriority: () => uploadPriorities.normal,
   buildPayload: ({ fields, formId, createdAt, updatedAt }): Api.MarkingPayload => ({

@@ -42,18 +42,16 @@ export function findOutboxItem({ database }: RepositoryContext, key: RecordKey):
   return database.orm.select().from(outbox).where(matchOutboxItem(key)).get() ?? null;
 }
 
-/** Removes a record from the phone with its photos, points and image. The outbox is not touched. */
+/** Removes a record from the phone with its photos and points. The outbox is not touched. */
 export function purgeRecord(
   context: RepositoryContext,
   { table }: RecordDefinition,
-  record: RecordKey & Pick<StoredRecord, 'imagePath'>,
+  record: RecordKey,
 ): void {
-  const { database, files } = context;
-  const { imagePath } = record;
+  const { database } = context;
   database.orm.delete(table).where(matchRecord(table, record)).run();
   database.orm.delete(trackPoints).where(matchTrackPoints(record)).run();
   deletePhotoRows(context, matchOwnedPhotos(record));
-  if (imagePath) database.runAfterCommit(() => files.deleteFile(imagePath));
 }
 
 function replaceOutboxItem(

@@ -13,8 +13,6 @@ export const markings = sqliteTable(
     state: text('state').$type<MarkingState>().notNull(),
     formId: text('form_id'),
     fields: text('fields', { mode: 'json' }).$type<MarkingContent>().notNull(),
-    /** The rendered image, as a path of the files adapter. It stays on the phone. */
-    imagePath: text('image_path'),
   },
   (table) => [
     primaryKey({ columns: [table.accountId, table.id] }),

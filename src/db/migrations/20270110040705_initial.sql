@@ -88,7 +88,6 @@ CREATE TABLE `markings` (
 	`state` text NOT NULL,
 	`form_id` text,
 	`fields` text NOT NULL,
-	`image_path` text,
 	PRIMARY KEY(`account_id`, `id`)
 );
 --> statement-breakpoint
