@@ -14,7 +14,8 @@ describe('createSampleRecords', () => {
   it('generates only forms that satisfy their templates', () => {
     const errors = createSampleRecords({ minFormCount: 300 }).forms.flatMap(({ payload }) => {
       const template = getTemplate(payload.templateId, payload.templateVersion);
-      return template ? validateFormValues(template, payload.values) : ['unknown template'];
+      if (!template) throw new Error(`No template has templateId ${payload.templateId}`);
+      return validateFormValues(template, payload.values);
     });
 
     expect(errors).toEqual([]);

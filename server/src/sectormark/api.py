@@ -6,6 +6,7 @@ from starlette.types import Lifespan
 from sectormark.addresses.router import router as addresses_router
 from sectormark.auth.router import browser_router
 from sectormark.auth.router import router as auth_router
+from sectormark.browse.router import router as browse_router
 from sectormark.errors import ErrorBody
 from sectormark.exports.router import router as exports_router
 from sectormark.messages.router import router as messages_router
@@ -29,6 +30,7 @@ ROUTERS: tuple[APIRouter, ...] = (
     browser_router,
     users_router,
     teams_router,
+    browse_router,
     addresses_router,
     exports_router,
 )

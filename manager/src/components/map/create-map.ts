@@ -1,0 +1,96 @@
+import 'maplibre-gl/dist/maplibre-gl.css';
+
+import { createMapStyle } from '@manager/lib/map-style';
+import {
+  AttributionControl,
+  type GeoJSONSource,
+  Map as MapLibreMap,
+  type Point,
+  ScaleControl,
+  setWorkerUrl,
+} from 'maplibre-gl';
+import workerUrl from 'maplibre-gl/dist/maplibre-gl-csp-worker.js?url';
+
+import { symbolPixelRatio } from '@/lib/icons/map-symbols';
+import { worldCamera } from '@/lib/map/camera';
+import type { MapFeatureReference } from '@/lib/map/layer-data';
+import { pressableLayerIds } from '@/lib/map/layer-styles';
+import { pressRadius, resolvePress } from '@/lib/map/resolve-press';
+
+// MapLibre's default worker is a blob: URL, which the content security policy forbids.
+setWorkerUrl(workerUrl);
+
+const symbolRetryDelayMs = 3000;
+const symbolDirectory = '../../../../assets/symbols';
+const symbolUrls = import.meta.glob<string>('../../../../assets/symbols/*.png', {
+  eager: true,
+  query: '?url',
+  import: 'default',
+});
+
+/** Loads each symbol when a marker first needs it. A failure is retried, or the marker is unseen. */
+function loadSymbolsOnDemand(map: MapLibreMap): void {
+  const requestedNames = new Set<string>();
+  let isRemoved = false;
+
+  async function loadSymbol(name: string, url: string) {
+    try {
+      const { data } = await map.loadImage(url);
+      if (!isRemoved) map.addImage(name, data, { pixelRatio: symbolPixelRatio });
+    } catch {
+      if (!isRemoved) setTimeout(() => void loadSymbol(name, url), symbolRetryDelayMs);
+    }
+  }
+
+  map.on('remove', () => (isRemoved = true));
+  map.on('styleimagemissing', ({ id: name }) => {
+    const url = symbolUrls[`${symbolDirectory}/${name}.png`];
+    if (!url || requestedNames.has(name)) return;
+    requestedNames.add(name);
+    void loadSymbol(name, url);
+  });
+}
+
+/** Throws when the browser has no WebGL. */
+export function createMap(container: HTMLElement, mapboxToken: string | null): MapLibreMap {
+  const map = new MapLibreMap({
+    container,
+    style: createMapStyle(mapboxToken),
+    center: worldCamera.center,
+    zoom: worldCamera.zoom,
+    maxZoom: 20,
+    // North stays up, which the graticule relies on.
+    dragRotate: false,
+    maxPitch: 0,
+    attributionControl: false,
+    // Mapbox checks a token's URL restriction against the referrer.
+    transformRequest: (url) => ({ url, referrerPolicy: 'strict-origin' }),
+  });
+  map.touchZoomRotate.disableRotation();
+  map.keyboard.disableRotation();
+  if (mapboxToken) map.addControl(new AttributionControl({ compact: false }));
+  map.addControl(new ScaleControl({ unit: 'metric' }), 'bottom-left');
+  loadSymbolsOnDemand(map);
+  return map;
+}
+
+export function queryPressableFeatures(map: MapLibreMap, { x, y }: Point) {
+  return map.queryRenderedFeatures(
+    [
+      [x - pressRadius, y - pressRadius],
+      [x + pressRadius, y + pressRadius],
+    ],
+    { layers: pressableLayerIds },
+  );
+}
+
+/** Returns the records at `point`. A cluster there is zoomed into, and gives none. */
+export async function pressMap(map: MapLibreMap, point: Point): Promise<MapFeatureReference[]> {
+  const target = resolvePress(queryPressableFeatures(map, point));
+  if (target.type === 'features') return target.references;
+  const zoom = await map
+    .getSource<GeoJSONSource>('markers')
+    ?.getClusterExpansionZoom(target.feature.properties?.cluster_id);
+  map.easeTo({ center: map.unproject(point), zoom });
+  return [];
+}

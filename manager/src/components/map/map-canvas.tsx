@@ -1,0 +1,117 @@
+import type { GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+
+import { type Bounds, fitCamera } from '@/lib/map/camera';
+import {
+  emptyFeatureCollection,
+  type MapFeatureReference,
+  type MapLayerData,
+  type MapSourceId,
+  mapSourceIds,
+} from '@/lib/map/layer-data';
+
+import { createMap, pressMap, queryPressableFeatures } from './create-map';
+import { BaseMapControl, ZoomControls } from './map-controls';
+import { CalloutLayer, CoordinateReadout, GraticuleLayer, type MapCallout } from './map-overlays';
+
+export interface MapCanvasProps {
+  layerData: MapLayerData;
+  /** The camera follows these bounds until the user moves the map. */
+  bounds: Bounds | null;
+  callouts?: MapCallout[];
+  onPress?: (references: MapFeatureReference[]) => void;
+}
+
+interface SourceDataProps {
+  map: MapLibreMap;
+  sourceId: MapSourceId;
+  data: MapLayerData[MapSourceId];
+}
+
+function SourceData({ map, sourceId, data = emptyFeatureCollection }: SourceDataProps) {
+  useEffect(() => {
+    void map.getSource<GeoJSONSource>(sourceId)?.setData(data);
+  }, [map, sourceId, data]);
+  return null;
+}
+
+function useFittedCamera(map: MapLibreMap, bounds: Bounds | null): () => void {
+  const [isFollowing, setIsFollowing] = useState(true);
+
+  useEffect(() => {
+    if (!isFollowing || !bounds) return;
+    const fitBounds = () => {
+      const { clientWidth: width, clientHeight: height } = map.getContainer();
+      map.jumpTo(fitCamera(bounds, { width, height }));
+    };
+    fitBounds();
+    const subscriptions = [
+      map.on('resize', fitBounds),
+      map.on('movestart', (event) => event.originalEvent && setIsFollowing(false)),
+      map.on('wheel', () => setIsFollowing(false)),
+      map.on('click', () => setIsFollowing(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+  }, [map, bounds, isFollowing]);
+
+  return () => setIsFollowing(true);
+}
+
+function MapContent({
+  map,
+  layerData,
+  bounds,
+  callouts,
+  onPress,
+}: MapCanvasProps & { map: MapLibreMap }) {
+  const followBounds = useFittedCamera(map, bounds);
+  const isPressable = onPress !== undefined;
+  const emitPress = useEffectEvent((references: MapFeatureReference[]) => onPress?.(references));
+
+  useEffect(() => {
+    if (!isPressable) return;
+    const subscriptions = [
+      map.on('click', ({ point }) => void pressMap(map, point).then(emitPress)),
+      map.on('mousemove', ({ point }) => {
+        const isOverFeature = queryPressableFeatures(map, point).length > 0;
+        map.getCanvas().classList.toggle('cursor-pointer', isOverFeature);
+      }),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
+  }, [map, isPressable]);
+
+  return (
+    <>
+      {mapSourceIds.map((sourceId) => (
+        <SourceData key={sourceId} map={map} sourceId={sourceId} data={layerData[sourceId]} />
+      ))}
+      {callouts ? <CalloutLayer map={map} callouts={callouts} /> : null}
+      <CoordinateReadout map={map} />
+      <ZoomControls map={map} onFit={followBounds} />
+    </>
+  );
+}
+
+export function MapCanvas({
+  mapboxToken,
+  ...props
+}: MapCanvasProps & { mapboxToken: string | null }) {
+  const containerRef = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+
+  useEffect(() => {
+    if (!containerRef.current) return;
+    const newMap = createMap(containerRef.current, mapboxToken);
+    void newMap.once('style.load', () => setMap(newMap));
+    return () => newMap.remove();
+  }, [mapboxToken]);
+
+  return (
+    <>
+      {map ? <GraticuleLayer map={map} /> : null}
+      <div ref={containerRef} className="!absolute inset-0" />
+      {map ? <MapContent map={map} {...props} /> : null}
+      {map && mapboxToken ? <BaseMapControl map={map} /> : null}
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+"""Paged lists and details of records, for the web manager."""
