@@ -111,7 +111,8 @@ class Team:
 
     def add_applicant(self, display_name: str = "Aroha Ngata") -> Member:
         account = sign_up(self.admin.account.client, display_name)
-        return Member(account, self.id, account.join_team(self.code).json()["id"])
+        membership = account.join_team(self.admin.get_json("/code")["code"]).json()
+        return Member(account, self.id, membership["id"])
 
     def add_member(self, display_name: str = "Aroha Ngata") -> Member:
         member = self.add_applicant(display_name)
@@ -141,3 +142,11 @@ def create_test_team(client: Client, settings: Settings) -> Team:
     return Team(
         team["id"], code, team["currentIncident"]["id"], Member(admin, team["id"], membership["id"])
     )
+
+
+def sign_in(client: Client, email: str, password: str = PASSWORD) -> Response:
+    return client.post("/api/v1/auth/sign-in", json={"email": email, "password": password})
+
+
+def refresh_tokens(client: Client, refresh_token: str) -> Response:
+    return client.post("/api/v1/auth/refresh", json={"refreshToken": refresh_token})

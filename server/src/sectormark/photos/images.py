@@ -4,7 +4,6 @@ import io
 from pathlib import Path
 
 from PIL import Image, ImageOps
-from PIL.JpegImagePlugin import JpegImageFile
 
 from sectormark.errors import ApiError, ErrorCode
 
@@ -12,12 +11,14 @@ MAX_PIXEL_COUNT = 40_000_000
 THUMBNAIL_SIZE = (480, 480)
 THUMBNAIL_QUALITY = 75
 
+# `check_jpeg_header` enforces a lower limit than Pillow's, with an error that names it.
+Image.MAX_IMAGE_PIXELS = None
+
 
 def check_jpeg_header(content: bytes) -> None:
     """Read only the header, so a small file that claims a huge image costs no memory."""
     try:
-        # Not `Image.open`, which warns or raises on a huge image before we can name our limit.
-        width, height = JpegImageFile(io.BytesIO(content)).size
+        width, height = Image.open(io.BytesIO(content), formats=["JPEG"]).size
     except (OSError, SyntaxError, ValueError) as error:
         raise ApiError(ErrorCode.INVALID_PHOTO, "file is not a JPEG image.") from error
     if width * height > MAX_PIXEL_COUNT:

@@ -29,6 +29,8 @@ def drop_null_answers(values: object) -> object:
 AnswerKey = Annotated[str, constrain_text(80, min_length=1)]
 AnswerText = Annotated[str, Strict(), constrain_text(MAX_ANSWER_LENGTH)]
 NUMBER_RANGE = Field(ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER, strict=True)
+# Without fail_fast, a body of invalid answers makes millions of error objects.
+ANSWER_MAP_LIMITS = Field(max_length=MAX_ANSWER_COUNT, fail_fast=True)
 
 Answer = TypeAliasType(
     "Answer",
@@ -40,11 +42,11 @@ Answer = TypeAliasType(
     | Position,
 )
 AnswerRow = Annotated[
-    dict[AnswerKey, Answer], Field(max_length=MAX_ANSWER_COUNT), BeforeValidator(drop_null_answers)
+    dict[AnswerKey, Answer], ANSWER_MAP_LIMITS, BeforeValidator(drop_null_answers)
 ]
 AnswerRows = Annotated[list[AnswerRow], Field(max_length=MAX_ROW_COUNT, fail_fast=True)]
 FormValues = Annotated[
     dict[AnswerKey, Answer | AnswerRows],
-    Field(max_length=MAX_ANSWER_COUNT),
+    ANSWER_MAP_LIMITS,
     BeforeValidator(drop_null_answers),
 ]
