@@ -25,11 +25,6 @@ export function getField(phone: Page, path: string): Locator {
   return phone.getByTestId(`field-${path}`);
 }
 
-/** An answer of the read view. */
-export function getAnswer(phone: Page, path: string): Locator {
-  return phone.getByTestId(`answer-${path}`);
-}
-
 /** Types into text and number fields of the open section, by key. */
 export async function typeAnswers(phone: Page, textsByPath: Record<string, string>) {
   for (const [path, text] of Object.entries(textsByPath)) {

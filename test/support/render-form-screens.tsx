@@ -5,6 +5,7 @@ import EditFormRoute from '@/app/(app)/forms/[id]/edit';
 import FormRoute from '@/app/(app)/forms/[id]/index';
 import NewFormRoute from '@/app/(app)/forms/new';
 
+import { deviceStore } from '../../dev/device-state';
 import type { TestServices } from './create-test-services';
 import { renderRoutes } from './render-routes';
 
@@ -17,6 +18,8 @@ const formRoutes = {
 
 /** Renders the form screens. The Forms list is at `/`. */
 export function renderFormScreens(services: TestServices, initialUrl: string): void {
+  // A fix would arrive after the test has ended.
+  deviceStore.setState({ gpsMode: 'none' });
   renderRoutes(services, formRoutes, initialUrl);
 }
 

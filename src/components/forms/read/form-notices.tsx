@@ -1,10 +1,10 @@
-import { useRouter } from 'expo-router';
 import Ban from 'lucide-react-native/icons/ban';
 import Clock from 'lucide-react-native/icons/clock';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
+import { UploadNotice } from '@/components/outbox/upload-notice';
 import { Notice } from '@/components/ui/notice';
 import type { Annotation } from '@/db/schema/annotations';
 import type { FormRecord } from '@/db/schema/forms';
@@ -34,22 +34,6 @@ function AnnotationNotice({ annotation }: { annotation: Annotation }) {
   );
 }
 
-function UploadNotice({ state }: { state: FormRecord['state'] }) {
-  const { t } = useTranslation('forms');
-  const router = useRouter();
-  const action = { label: t('read.openOutbox'), onPress: () => router.dismissTo('/outbox') };
-  switch (state) {
-    case 'complete':
-      return <Notice tone="info" message={t('read.notSent')} />;
-    case 'queued':
-      return <Notice tone="warning" icon={Clock} message={t('read.queued')} action={action} />;
-    case 'failed':
-      return <Notice tone="danger" message={t('read.failed')} action={action} />;
-    default:
-      return null;
-  }
-}
-
 /** What a reader must know before trusting the answers. */
 export function FormNotices({ form }: { form: FormRecord }) {
   const { t } = useTranslation('forms');
@@ -66,7 +50,11 @@ export function FormNotices({ form }: { form: FormRecord }) {
       {form.correction ? (
         <Notice tone="warning" icon={Pencil} message={t('correction.unfinished')} />
       ) : null}
-      <UploadNotice state={form.state} />
+      {form.state === 'complete' ? <Notice tone="info" message={t('read.notSent')} /> : null}
+      {form.state === 'queued' ? (
+        <Notice tone="warning" icon={Clock} message={t('read.queued')} />
+      ) : null}
+      <UploadNotice recordId={form.id} />
       {getTemplate(form.templateId, form.templateVersion) ? null : (
         <Notice tone="info" message={t('read.unknownVersion')} />
       )}

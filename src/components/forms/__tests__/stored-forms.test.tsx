@@ -1,0 +1,117 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import type { FormInput } from '@/db/repositories/forms';
+import { readWorksites } from '@/hooks/use-worksites';
+
+import type { TestServices } from '../../../../test/support/create-test-services';
+import { createFormContent } from '../../../../test/support/form-values';
+import {
+  openSection,
+  pressByLabel,
+  renderFormScreens,
+} from '../../../../test/support/render-form-screens';
+import { createScreenServices } from '../../../../test/support/render-routes';
+
+let services: TestServices;
+
+beforeEach(async () => {
+  jest.useRealTimers();
+  services = await createScreenServices();
+});
+
+function storeTriage(changes: Partial<FormInput> = {}) {
+  const content = createFormContent('structure-triage');
+  services.repositories.forms.save({ ...content, id: 'form', state: 'complete', ...changes });
+}
+
+describe('the list', () => {
+  function renderTwoForms() {
+    storeTriage();
+    const extrication = createFormContent('victim-extrication', { worksiteId: 'B-2' });
+    services.repositories.forms.save({ ...extrication, state: 'draft' });
+    renderFormScreens(services, '/');
+  }
+
+  const listTitles = () => screen.queryAllByText(/^(NZL01|B-2)/).map(({ props }) => props.children);
+
+  it('shows one stage with its count', () => {
+    renderTwoForms();
+
+    fireEvent.press(screen.getByText('Drafts 1'));
+
+    expect(listTitles()).toEqual(['B-2 · Victim 1']);
+  });
+
+  it('filters by type', () => {
+    renderTwoForms();
+
+    pressByLabel('Filter forms');
+    pressByLabel('Structure Triage');
+
+    expect(listTitles()).toEqual(['NZL01-0056']);
+  });
+
+  it('says when a search finds nothing', () => {
+    renderTwoForms();
+
+    fireEvent.changeText(screen.getByLabelText('Search worksite or address'), 'harbour');
+
+    expect(screen.getByText('No forms match')).toBeOnTheScreen();
+  });
+});
+
+describe('the read view', () => {
+  it('shows a blank count of people as unknown', () => {
+    storeTriage();
+
+    renderFormScreens(services, '/forms/form');
+
+    expect(screen.getByTestId('answer-deceasedCount')).toHaveTextContent(/Unknown$/);
+  });
+
+  it('opens a draft of a template version that this build lacks', () => {
+    storeTriage({ state: 'draft', templateVersion: 99, values: { craneCount: 2 } });
+
+    renderFormScreens(services, '/forms/form/edit');
+
+    expect(screen.getByText(/another version of the app/)).toBeOnTheScreen();
+    expect(screen.getByTestId('answer-craneCount')).toHaveTextContent('Crane count2');
+  });
+
+  it('says who marked the form as a duplicate', () => {
+    storeTriage();
+    services.repositories.annotations.save({ targetRecordId: 'form', status: 'duplicate' });
+
+    renderFormScreens(services, '/forms/form');
+
+    expect(screen.getByText(/^Marked by Aroha Ngata/)).toBeOnTheScreen();
+  });
+
+  it('deletes nothing until the user confirms', () => {
+    storeTriage();
+    renderFormScreens(services, '/forms/form');
+
+    pressByLabel('Delete form');
+    pressByLabel('Cancel');
+
+    expect(services.repositories.forms.get('form')).not.toBeNull();
+  });
+
+  it('says that a form is gone', () => {
+    renderFormScreens(services, '/forms/deleted');
+
+    expect(screen.getByText('This form is not on this phone')).toBeOnTheScreen();
+  });
+});
+
+it('keeps a form in its worksite, with its old count, during a correction', () => {
+  storeTriage();
+  renderFormScreens(services, '/forms/form/edit');
+
+  openSection('Victims');
+  fireEvent.changeText(screen.getByLabelText('Confirmed live victims'), '');
+  pressByLabel('Finish later');
+
+  expect(services.repositories.forms.get('form')?.correction).not.toBeNull();
+  expect(readWorksites(services.repositories)).toMatchObject([{ live: { value: 2 } }]);
+});
