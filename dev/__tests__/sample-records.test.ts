@@ -1,6 +1,6 @@
 import { getTemplate } from '@/lib/forms/template-registry';
 import { validateFormValues } from '@/lib/forms/validate-form-values';
-import { isKnownIcon } from '@/lib/icons/catalog';
+import { isKnownIcon } from '@/lib/icons/icon-ids';
 
 import { createSampleRecords } from '../sample-records';
 

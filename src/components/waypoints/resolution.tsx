@@ -13,7 +13,7 @@ import type { AnnotatedWaypoint } from '@/db/repositories/waypoints';
 import type { Annotation } from '@/db/schema/annotations';
 import { useSaveAction } from '@/hooks/use-save-action';
 import { useDescribeRecord } from '@/hooks/waypoints/use-describe-record';
-import { getIcon } from '@/lib/icons/catalog';
+import { isLiveVictimIcon } from '@/lib/icons/icon-ids';
 import { maxNoteLength } from '@/lib/waypoints/waypoint-entry';
 import { setWaypointStatus } from '@/services/waypoints/waypoint-actions';
 import { useServices } from '@/stores/use-services';
@@ -50,7 +50,7 @@ function ResolveForm({ waypoint, onClose }: ResolveFormProps) {
   return (
     <>
       <Text color="muted">{t('resolution.message', { name: waypoint.name })}</Text>
-      {getIcon(waypoint.iconId).isLiveVictim ? (
+      {isLiveVictimIcon(waypoint.iconId) ? (
         <Notice tone="warning" message={t('resolution.liveVictimWarning')} />
       ) : null}
       <TextField

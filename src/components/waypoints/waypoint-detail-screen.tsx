@@ -32,7 +32,7 @@ import { useServices } from '@/stores/use-services';
 
 import { MissingWaypointScreen } from './missing-waypoint';
 import { ResolutionButton, ResolutionNotice } from './resolution';
-import { UploadNotice } from './upload-notice';
+import { UnsentNotice } from './unsent-notice';
 import { WaypointRow } from './waypoint-row';
 
 function DistanceTiles({ destination }: { destination: Coordinates }) {
@@ -123,7 +123,7 @@ export function WaypointDetailScreen({ waypointId }: { waypointId: string }) {
         </Text>
       </Card>
       {resolution ? <ResolutionNotice resolution={resolution} /> : null}
-      <UploadNotice waypoint={waypoint} />
+      <UnsentNotice waypoint={waypoint} />
       {note ? (
         <Card>
           <Field label={t('note')}>

@@ -12,23 +12,12 @@ import { MissingWaypoint } from './missing-waypoint';
 import { ResolutionButton, ResolutionNotice } from './resolution';
 import { WaypointRow } from './waypoint-row';
 
-interface WaypointSummaryProps {
-  waypointId: string;
-  /** Called before the detail screen opens, so that the sheet around the summary can close. */
-  onNavigate?: () => void;
-}
-
 /** The body of the map's sheet for a waypoint. */
-export function WaypointSummary({ waypointId, onNavigate }: WaypointSummaryProps) {
+export function WaypointSummary({ waypointId }: { waypointId: string }) {
   const { t } = useTranslation('waypoints');
   const router = useRouter();
   const waypoint = useWaypoint(waypointId);
   const ownPosition = useOwnPosition();
-
-  function openDetail() {
-    onNavigate?.();
-    router.push(`/waypoints/${waypointId}`);
-  }
 
   if (!waypoint) return <MissingWaypoint />;
   return (
@@ -41,7 +30,11 @@ export function WaypointSummary({ waypointId, onNavigate }: WaypointSummaryProps
         </View>
       ) : null}
       <ButtonRow>
-        <Button variant="secondary" label={t('openDetail')} onPress={openDetail} />
+        <Button
+          variant="secondary"
+          label={t('openDetail')}
+          onPress={() => router.push(`/waypoints/${waypointId}`)}
+        />
         <ResolutionButton waypoint={waypoint} />
       </ButtonRow>
     </View>

@@ -12,6 +12,7 @@ import { type Track, tracks } from '@/db/schema/tracks';
 import { type Waypoint, waypoints } from '@/db/schema/waypoints';
 import { hasLiveVictims } from '@/lib/forms/live-victims';
 import { createFormSearchText } from '@/lib/forms/search-text';
+import { isLiveVictimIcon } from '@/lib/icons/icon-ids';
 import { createWaypointSearchText } from '@/lib/waypoints/search-text';
 
 export type RecordTable = SQLiteTable & Record<RecordColumnName | 'state', SQLiteColumn>;
@@ -75,7 +76,8 @@ export const waypointDefinition: RecordDefinition<Waypoint> = {
   deriveColumns: ({ name = '', note = '' }) => ({
     searchText: createWaypointSearchText(name, note),
   }),
-  getPriority: () => uploadPriorities.normal,
+  getPriority: ({ iconId }) =>
+    isLiveVictimIcon(iconId) ? uploadPriorities.urgent : uploadPriorities.normal,
   buildPayload: (waypoint): Api.WaypointPayload => ({
     iconId: waypoint.iconId,
     name: waypoint.name,

@@ -11,9 +11,9 @@ import { type Annotation, annotations } from '@/db/schema/annotations';
 import { type Waypoint, waypoints } from '@/db/schema/waypoints';
 import { mapEffectiveAnnotations } from '@/lib/annotations';
 import type { Coordinates } from '@/lib/coordinates/coordinates';
-import { liveVictimIconIds } from '@/lib/icons/catalog';
+import { liveVictimIconIds } from '@/lib/icons/icon-ids';
 import { findIconIdsByLabel } from '@/lib/icons/icon-text';
-import { createContainsPattern } from '@/lib/waypoints/glob-pattern';
+import { foldText } from '@/lib/text';
 import type { Language } from '@/translations/languages';
 
 export type WaypointInput = RecordInput<typeof waypoints>;
@@ -21,16 +21,12 @@ export type WaypointInput = RecordInput<typeof waypoints>;
 /** `resolution` is the annotation that resolved the waypoint, or null while it is active. */
 export type AnnotatedWaypoint = Waypoint & { resolution: Annotation | null };
 
-export type MapWaypoint = Pick<Waypoint, 'id' | 'iconId' | 'name' | 'lat' | 'lon'> & {
-  isResolved: boolean;
-};
-
 export const waypointFilters = ['all', 'active', 'liveVictims', 'resolved'] as const;
 
 export type WaypointFilter = (typeof waypointFilters)[number];
 
 export interface WaypointQuery {
-  /** Each word must be in the name, the note, the author's name or the icon's label. */
+  /** Each word must be in the name, the note or the icon's label. */
   text: string;
   language: Language;
   filter: WaypointFilter;
@@ -42,17 +38,13 @@ export interface WaypointQuery {
 export interface WaypointRepository extends RecordRepository<Waypoint, WaypointInput> {
   getAnnotated(id: string): AnnotatedWaypoint | null;
   search(query: WaypointQuery): AnnotatedWaypoint[];
-  listForMap(): MapWaypoint[];
   /** The waypoints whose saved content has not been queued for upload. */
   listUnqueuedIds(): string[];
 }
 
 function matchWord(word: string, language: Language): SQL | undefined {
-  const pattern = createContainsPattern(word);
   return or(
-    ...[waypoints.name, waypoints.note, waypoints.authorName].map(
-      (column) => sql`${column} glob ${pattern}`,
-    ),
+    sql`instr(${waypoints.searchText}, ${word}) > 0`,
     inArray(waypoints.iconId, findIconIdsByLabel(word, language)),
   );
 }
@@ -104,7 +96,7 @@ export function createWaypointRepository(context: RepositoryContext): WaypointRe
       return row && (addResolutions([row])[0] ?? null);
     },
     search({ text, language, filter, origin, limit }) {
-      const words = text.match(/\S+/g) ?? [];
+      const words = foldText(text).match(/\S+/g) ?? [];
       const matchWords = words.map((word) => matchWord(word, language));
       const rows = orm
         .select()
@@ -114,16 +106,6 @@ export function createWaypointRepository(context: RepositoryContext): WaypointRe
         .limit(limit)
         .all();
       return addResolutions(rows);
-    },
-    listForMap() {
-      const resolutions = mapResolutions();
-      const { id, iconId, name, lat, lon } = waypoints;
-      return orm
-        .select({ id, iconId, name, lat, lon })
-        .from(waypoints)
-        .where(records.matchVisible())
-        .all()
-        .map((row) => ({ ...row, isResolved: resolutions.has(row.id) }));
     },
     listUnqueuedIds: () =>
       records.list({ where: eq(waypoints.state, 'local') }).map((row) => row.id),

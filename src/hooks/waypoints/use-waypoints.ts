@@ -1,4 +1,4 @@
-import type { AnnotatedWaypoint, MapWaypoint, WaypointQuery } from '@/db/repositories/waypoints';
+import type { AnnotatedWaypoint, WaypointQuery } from '@/db/repositories/waypoints';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import {
   findUnsavedEntry,
@@ -20,22 +20,6 @@ export function useWaypointSearch(query: WaypointQuery): AnnotatedWaypoint[] {
     key: ['waypoints', 'search', query],
     tables: ['waypoints', 'annotations'],
     read: ({ waypoints }) => waypoints.search(query),
-  });
-}
-
-export function useMapWaypoints(): MapWaypoint[] {
-  return useLocalQuery({
-    key: ['waypoints', 'map'],
-    tables: ['waypoints', 'annotations'],
-    read: ({ waypoints }) => waypoints.listForMap(),
-  });
-}
-
-export function useWaypointCount(): number {
-  return useLocalQuery({
-    key: ['waypoints', 'count'],
-    tables: ['waypoints'],
-    read: ({ waypoints }) => waypoints.count(),
   });
 }
 

@@ -5,6 +5,7 @@ import type { Drawing } from '@/lib/drawing';
 import { placesGlyphs } from './humanitarian/places';
 import { reliefGlyphs } from './humanitarian/relief';
 import { situationGlyphs } from './humanitarian/situation';
+import { isLiveVictimIcon } from './icon-ids';
 import type { CatalogIcon, IconGroup, IconId } from './icon-types';
 import { sarSymbols } from './sar-symbols';
 import {
@@ -80,21 +81,9 @@ export const genericPin: Drawing = createSymbol(
   { kind: 'circle', cx: 24, cy: 18, r: 5.5, fill: white },
 );
 
-/** Icons that mark a person who is, or may be, alive and waiting for help. */
-export const liveVictimIconIds: readonly IconId[] = [
-  'sar-victim-detected',
-  'sar-victim-confirmed',
-  'ocha-injured',
-  'ocha-missing',
-];
-
 /** Returns undefined for an id that this build does not know. */
 export function findIcon(iconId: string): CatalogIcon | undefined {
   return iconsById.get(iconId);
-}
-
-export function isKnownIcon(iconId: string): iconId is IconId {
-  return iconsById.has(iconId);
 }
 
 /** Returns what any stored `iconId` looks like and means; an unknown id gets the generic pin. */
@@ -102,6 +91,6 @@ export function getIcon(iconId: string): { id: string; drawing: Drawing; isLiveV
   return {
     id: iconId,
     drawing: findIcon(iconId)?.drawing ?? genericPin,
-    isLiveVictim: liveVictimIconIds.some((id) => id === iconId),
+    isLiveVictim: isLiveVictimIcon(iconId),
   };
 }

@@ -4,7 +4,7 @@ import es from '@/translations/es/icons.json';
 import fr from '@/translations/fr/icons.json';
 import type { Language } from '@/translations/languages';
 
-import { icons, isKnownIcon } from './catalog';
+import { iconIds, isKnownIcon } from './icon-ids';
 import type { CatalogIcon, IconGroup, IconId, LocalizedIcon } from './icon-types';
 
 interface CatalogEntry {
@@ -52,7 +52,5 @@ export function localizeIcon(icon: CatalogIcon, language: Language): LocalizedIc
 /** Returns the ids of the icons whose label contains `text`, ignoring case and accents. */
 export function findIconIdsByLabel(text: string, language: Language): IconId[] {
   const foldedText = foldText(text);
-  return icons
-    .map((icon) => icon.id)
-    .filter((iconId) => foldText(getIconLabel(iconId, language)).includes(foldedText));
+  return iconIds.filter((iconId) => foldText(getIconLabel(iconId, language)).includes(foldedText));
 }

@@ -1,4 +1,4 @@
-import { isKnownIcon } from './catalog';
+import { isKnownIcon } from './icon-ids';
 
 /** A symbol's name is its file name in assets/symbols, and its image name in a map style. */
 export const genericPinSymbolName = 'pin';

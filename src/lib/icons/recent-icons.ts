@@ -1,4 +1,4 @@
-import { isKnownIcon } from './catalog';
+import { isKnownIcon } from './icon-ids';
 import type { IconId } from './icon-types';
 
 const maxRecentCount = 12;

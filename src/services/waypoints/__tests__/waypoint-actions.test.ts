@@ -1,3 +1,4 @@
+import { uploadPriorities } from '@/db/schema/outbox';
 import { createEmptyEntry } from '@/lib/waypoints/waypoint-entry';
 
 import {
@@ -56,6 +57,15 @@ describe('saveWaypoint', () => {
     saveWaypoint(repositories, waypoint, { shouldUpload: true });
 
     expect(repositories.waypoints.get(waypoint.id)?.state).toBe('queued');
+  });
+
+  it.each([
+    ['sar-victim-confirmed', uploadPriorities.urgent],
+    ['ocha-road-barrier', uploadPriorities.normal],
+  ])('queues a waypoint with the icon %s at priority %d', (iconId, expectedPriority) => {
+    saveWaypoint(repositories, { ...waypoint, iconId }, { shouldUpload: true });
+
+    expect(repositories.outbox.get(waypoint.id)?.priority).toBe(expectedPriority);
   });
 
   it('remembers the icon as recent', () => {

@@ -2,13 +2,14 @@ import { useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
+import { UploadNotice } from '@/components/outbox/upload-notice';
 import { Notice } from '@/components/ui/notice';
 import type { Waypoint } from '@/db/schema/waypoints';
 import { useUploadWaypoints } from '@/hooks/waypoints/use-upload-waypoints';
 import { useUnsavedEntry } from '@/hooks/waypoints/use-waypoints';
 
 /** Says what stands between a waypoint and the team, and offers the next step. */
-export function UploadNotice({ waypoint }: { waypoint: Waypoint }) {
+export function UnsentNotice({ waypoint }: { waypoint: Waypoint }) {
   const { t } = useTranslation(['waypoints', 'common']);
   const router = useRouter();
   const uploadWaypoints = useUploadWaypoints();
@@ -34,18 +35,5 @@ export function UploadNotice({ waypoint }: { waypoint: Waypoint }) {
       />
     );
   }
-  if (waypoint.state === 'failed') {
-    return (
-      <Notice
-        tone="danger"
-        title={t('detail.failed.title')}
-        message={t('detail.failed.message')}
-        action={{
-          label: t('detail.failed.openOutbox'),
-          onPress: () => router.dismissTo('/outbox'),
-        }}
-      />
-    );
-  }
-  return null;
+  return <UploadNotice recordId={waypoint.id} />;
 }
