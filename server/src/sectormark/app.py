@@ -1,5 +1,6 @@
 """The ASGI application: the API, its middleware, the scheduled jobs and the web manager."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from pathlib import Path
@@ -56,4 +57,7 @@ def create_app_from_environment() -> FastAPI:
     """The factory that each Uvicorn worker calls."""
     settings = Settings()
     configure_logging(settings.log_level)
-    return create_app(settings)
+    app = create_app(settings)
+    # What exists by now lives as long as the process, so the collector need not scan it again.
+    gc.freeze()
+    return app

@@ -29,6 +29,11 @@ def match_ids(column: SQLColumnExpression[Any], ids: Collection[UUID]) -> Column
     return column == any_(bindparam(None, list(ids), ARRAY(Uuid)))
 
 
+def match_id_parameter(column: SQLColumnExpression[Any], name: str) -> ColumnElement[bool]:
+    """`match_ids` for a statement that is built once and receives its ids as parameter `name`."""
+    return column == any_(bindparam(name, type_=ARRAY(Uuid)))
+
+
 class BulkUpsert:
     """Inserts or updates any number of rows with one statement and one JSON parameter."""
 

@@ -13,7 +13,6 @@ from sectormark.settings import Settings
 from tests.support.cli import build_environment
 from tests.support.ports import find_free_port
 
-CLI_PATH = Path(sys.executable).with_name("sectormark")
 # The limit counts reserved thread stacks too, so it is above the resident size that we aim for.
 MEMORY_LIMIT_KILOBYTES = 512 * 1024
 TIMEOUT_SECONDS = 120
@@ -37,10 +36,12 @@ class ServerProcess:
         self.start_process()
 
     def start_process(self) -> None:
-        script = f'ulimit -d {MEMORY_LIMIT_KILOBYTES}; exec "$0" serve --port {self.port}'
+        script = (
+            f'ulimit -d {MEMORY_LIMIT_KILOBYTES}; exec "$0" -m sectormark serve --port {self.port}'
+        )
         with self.log_path.open("ab") as log:
             self.process = subprocess.Popen(
-                ["/bin/sh", "-c", script, CLI_PATH],
+                ["/bin/sh", "-c", script, sys.executable],
                 env=build_environment(self.settings),
                 stderr=log,
             )

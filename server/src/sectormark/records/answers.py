@@ -2,7 +2,7 @@
 
 from typing import Annotated, NotRequired
 
-from pydantic import BeforeValidator, Field, Strict
+from pydantic import BeforeValidator, Field, SerializeAsAny, Strict
 from typing_extensions import TypeAliasType, TypedDict
 
 from sectormark.schemas import MAX_SAFE_INTEGER, Latitude, Longitude, Meters, constrain_text
@@ -32,21 +32,29 @@ NUMBER_RANGE = Field(ge=-MAX_SAFE_INTEGER, le=MAX_SAFE_INTEGER, strict=True)
 # Without fail_fast, a body of invalid answers makes millions of error objects.
 ANSWER_MAP_LIMITS = Field(max_length=MAX_ANSWER_COUNT, fail_fast=True)
 
+# The members are strict, so at most one matches and the rest need not be tried.
+FIRST_MATCH = Field(union_mode="left_to_right")
+
 Answer = TypeAliasType(
     "Answer",
-    AnswerText
-    | Annotated[bool, Strict()]
-    | Annotated[int, NUMBER_RANGE]
-    | Annotated[float, NUMBER_RANGE]
-    | Annotated[list[AnswerText], Field(max_length=MAX_CHOICE_COUNT, fail_fast=True)]
-    | Position,
+    Annotated[
+        AnswerText
+        | Annotated[int, NUMBER_RANGE]
+        | Annotated[bool, Strict()]
+        | Annotated[float, NUMBER_RANGE]
+        | Annotated[list[AnswerText], Field(max_length=MAX_CHOICE_COUNT, fail_fast=True)]
+        | Position,
+        FIRST_MATCH,
+    ],
 )
 AnswerRow = Annotated[
     dict[AnswerKey, Answer], ANSWER_MAP_LIMITS, BeforeValidator(drop_null_answers)
 ]
 AnswerRows = Annotated[list[AnswerRow], Field(max_length=MAX_ROW_COUNT, fail_fast=True)]
 FormValues = Annotated[
-    dict[AnswerKey, Answer | AnswerRows],
+    dict[AnswerKey, Annotated[Answer | AnswerRows, FIRST_MATCH]],
     ANSWER_MAP_LIMITS,
     BeforeValidator(drop_null_answers),
+    # Answers are plain JSON values, so serializing them need not search the union.
+    SerializeAsAny(),
 ]

@@ -3,10 +3,10 @@
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
-from sqlalchemy import delete, or_, select
+from sqlalchemy import bindparam, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
-from sectormark.bulk import match_ids
+from sectormark.bulk import match_id_parameter, match_ids
 from sectormark.photos.models import Photo
 from sectormark.photos.storage import PhotoStorage
 from sectormark.records.models import RecordVersion
@@ -17,6 +17,24 @@ from sectormark.records.planning import BatchPlan, RecordState
 from sectormark.records.sequence import reserve_sequences
 from sectormark.records.writing import BatchWriter
 from sectormark.teams.access import TeamAccess
+
+# Built once: they run under the team's lock, and building one costs more than running it.
+STATES_QUERY = select(
+    RecordVersion.id,
+    RecordVersion.record_type,
+    RecordVersion.author_id,
+    RecordVersion.incident_id,
+    RecordVersion.revision,
+    RecordVersion.is_deleted,
+    RecordVersion.content_hash,
+).where(
+    RecordVersion.team_id == bindparam("team_id"),
+    match_id_parameter(RecordVersion.id, "record_ids"),
+)
+PHOTO_OWNERS_QUERY = select(Photo.id, Photo.owner_id).where(
+    Photo.team_id == bindparam("team_id"),
+    or_(match_id_parameter(Photo.id, "photo_ids"), match_id_parameter(Photo.owner_id, "owner_ids")),
+)
 
 
 async def apply_mutations(
@@ -68,17 +86,7 @@ async def load_states(
         for content in list_contents(mutations)
         if isinstance(content.payload, AnnotationPayload)
     ]
-    rows = await connection.execute(
-        select(
-            RecordVersion.id,
-            RecordVersion.record_type,
-            RecordVersion.author_id,
-            RecordVersion.incident_id,
-            RecordVersion.revision,
-            RecordVersion.is_deleted,
-            RecordVersion.content_hash,
-        ).where(RecordVersion.team_id == team_id, match_ids(RecordVersion.id, record_ids))
-    )
+    rows = await connection.execute(STATES_QUERY, {"team_id": team_id, "record_ids": record_ids})
     return {row.id: RecordState(*row[1:]) for row in rows}
 
 
@@ -93,10 +101,8 @@ async def load_photo_owners(
     if not photo_ids and not stored_record_ids:
         return {}
     rows = await connection.execute(
-        select(Photo.id, Photo.owner_id).where(
-            Photo.team_id == team_id,
-            or_(match_ids(Photo.id, photo_ids), match_ids(Photo.owner_id, stored_record_ids)),
-        )
+        PHOTO_OWNERS_QUERY,
+        {"team_id": team_id, "photo_ids": photo_ids, "owner_ids": list(stored_record_ids)},
     )
     return {row.id: row.owner_id for row in rows}
 

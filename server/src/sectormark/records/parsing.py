@@ -86,14 +86,11 @@ def parse_content(record_type: RecordType, raw_payload: object) -> Content | Err
 
 
 def sort_answers(values: dict[str, Any]) -> dict[str, Any]:
-    return {
-        key: [sort_answers(row) for row in answer] if is_row_list(answer) else answer
-        for key, answer in sorted(values.items())
-    }
-
-
-def is_row_list(answer: object) -> bool:
-    return isinstance(answer, list) and bool(answer) and isinstance(answer[0], dict)
+    sorted_values = {key: values[key] for key in sorted(values)}
+    for key, answer in values.items():
+        if isinstance(answer, list) and answer and isinstance(answer[0], dict):
+            sorted_values[key] = [sort_answers(row) for row in answer]
+    return sorted_values
 
 
 def create_error_body(code: ErrorCode, error: ValidationError) -> ErrorBody:

@@ -4,11 +4,12 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, SerializeAsAny, SkipValidation
 from typing_extensions import TypeAliasType
 
 from sectormark.photos.schemas import PhotoRecord
 from sectormark.records import payloads
+from sectormark.records.answers import FormValues
 from sectormark.schemas import ApiModel, Instant
 
 
@@ -40,6 +41,8 @@ class RecordOrigin(ApiModel):
 
 
 class FormRecord(payloads.FormContent, RecordOrigin):
+    # Validated on arrival. Doing so again would be most of the cost of a feed page.
+    values: Annotated[FormValues, SkipValidation, SerializeAsAny()]
     photos: list[PhotoRecord]
 
 

@@ -17,9 +17,9 @@ from sectormark.teams.models import Team
 
 RESERVE_STATEMENT = (
     update(Team)
-    .where(Team.id == bindparam("team_id"))
+    .where(Team.id == bindparam("reserved_team_id"))
     .values(change_sequence=Team.change_sequence + bindparam("change_count"))
-    .returning(Team.change_sequence, Team.current_incident_id, Team.last_message_at)
+    .returning(Team.id, Team.change_sequence, Team.current_incident_id, Team.last_message_at)
 )
 REPUBLISH_STATEMENT = (
     update(RecordVersion)
@@ -43,11 +43,11 @@ class Reservation:
 async def reserve_sequences(session: AsyncSession, team_id: UUID, change_count: int) -> Reservation:
     connection = await session.connection()
     result = await connection.execute(
-        RESERVE_STATEMENT, {"team_id": team_id, "change_count": change_count}
+        RESERVE_STATEMENT, {"reserved_team_id": team_id, "change_count": change_count}
     )
-    last_sequence, current_incident_id, last_message_at = result.one()
-    sequences = range(last_sequence - change_count + 1, last_sequence + 1)
-    return Reservation(sequences, current_incident_id, last_message_at)
+    team = result.one()
+    sequences = range(team.change_sequence - change_count + 1, team.change_sequence + 1)
+    return Reservation(sequences, team.current_incident_id, team.last_message_at)
 
 
 async def republish_records(
