@@ -69,11 +69,12 @@ export function enqueueMessage({ repositories }: CoreServices, text: string): Me
   return repositories.messages.saveAndEnqueue({ text, sentAt: new Date().toISOString() });
 }
 
-export function enqueueTrack(services: CoreServices, pointCount = 3): Track {
-  const { database, repositories, getScope } = services;
+export function saveTrack(
+  { database, repositories, getScope }: CoreServices,
+  { id = undefined as string | undefined, name = 'Sector B sweep', pointCount = 3 } = {},
+): Track {
   const time = new Date().toISOString();
-  const input = { name: 'Sector B sweep', startedAt: time, endedAt: time, pointCount };
-  const track = repositories.tracks.save(input);
+  const track = repositories.tracks.save({ id, name, startedAt: time, endedAt: time, pointCount });
   const owner = { accountId: getScope().accountId, trackId: track.id };
   for (let seq = 0; seq < pointCount; seq += 1) {
     const point = { seq, segmentIndex: 0, lat: 36.2 + seq / 1e4, lon: 36.16, time, accuracyM: 4 };
@@ -82,6 +83,11 @@ export function enqueueTrack(services: CoreServices, pointCount = 3): Track {
       .values({ ...owner, ...point })
       .run();
   }
-  repositories.tracks.enqueue(track.id);
+  return track;
+}
+
+export function enqueueTrack(services: CoreServices, pointCount = 3): Track {
+  const track = saveTrack(services, { pointCount });
+  services.repositories.tracks.enqueue(track.id);
   return track;
 }

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, lte, notInArray, sql } from 'drizzle-orm';
+import { and, eq, lte, notInArray, sql } from 'drizzle-orm';
 
 import type { Change, MessageRecord, TrackPoint } from '@/api/generated/schema';
 import type { RepositoryContext, TeamKey } from '@/db/records/context';
@@ -8,7 +8,7 @@ import {
   recordDefinitions,
   trackDefinition,
 } from '@/db/records/definitions';
-import { updateOutboxItems } from '@/db/records/outbox-rows';
+import { completeAcceptedItem, freshAttempts, updateOutboxItems } from '@/db/records/outbox-rows';
 import { deletePhotoRows, matchPhoto } from '@/db/records/photo-rows';
 import {
   findOutboxItem,
@@ -82,6 +82,22 @@ export function createFeedRepository(context: RepositoryContext): FeedRepository
     }
   }
 
+  function confirmLocalPhotos(owner: RecordKey, remote: RemoteRecord) {
+    // On a very slow link a photo can arrive after its request has timed out. Then it is done.
+    const isCurrent = findOutboxItem(context, owner)?.revision === remote.revision;
+    const progress = isCurrent ? ({ ...freshAttempts, state: 'uploaded' } as const) : {};
+    for (const { id, remotePath } of remote.photos) {
+      if (!remotePath) continue;
+      const photo = and(matchPhoto({ accountId: owner.accountId, id }), eq(photos.isListed, true));
+      orm
+        .update(photos)
+        .set({ ...progress, remotePath })
+        .where(photo)
+        .run();
+    }
+    if (isCurrent && remote.photos.length > 0) completeAcceptedItem(context, owner);
+  }
+
   /** This phone is the record's only writer, so only what the server added is taken. */
   function confirmLocalRecord(key: RecordKey, { table }: RecordDefinition, remote: RemoteRecord) {
     orm.update(table).set(remote.origin).where(matchRecord(table, key)).run();
@@ -96,11 +112,7 @@ export function createFeedRepository(context: RepositoryContext): FeedRepository
         ),
       )
       .run();
-    for (const { id, remotePath } of remote.photos) {
-      if (!remotePath) continue;
-      const photo = and(matchPhoto({ accountId: key.accountId, id }), isNotNull(photos.localPath));
-      orm.update(photos).set({ remotePath }).where(photo).run();
-    }
+    confirmLocalPhotos(key, remote);
   }
 
   function applyUpsert(team: TeamKey, definition: RecordDefinition, remote: RemoteRecord) {

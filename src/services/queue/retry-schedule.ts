@@ -5,6 +5,8 @@ import type { SyncStore } from '@/services/sync/sync-state';
 
 export const retryDelaysMs = [10 * SECOND_MS, MINUTE_MS, 5 * MINUTE_MS];
 
+const interruptionDelayMs = 5 * SECOND_MS;
+
 /** While this key waits, the server has asked for a pause and nothing is sent. */
 export const throttleKey = 'throttle';
 
@@ -23,6 +25,8 @@ export function getRetryKey(upload: OutboxItem | Photo): string {
  */
 export interface RetrySchedule {
   postpone(keys: string[], delayMs: number): void;
+  /** For a broken connection: the first time the uploads stay due, from then on they wait. */
+  noteInterruption(keys: string[]): void;
   isWaiting(key: string): boolean;
   countWaiting(): number;
   /** Ends the given waits, or all of them. A pause that the server asked for stays. */
@@ -32,12 +36,14 @@ export interface RetrySchedule {
 
 export function createRetrySchedule(store: SyncStore, onDue: () => void): RetrySchedule {
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let isStopped = false;
+  const interruptedKeys = new Set<string>();
   const listWaits = () => Object.entries(store.getState().retryDueAt);
 
   function replaceWaits(waits: [key: string, dueAt: number][]) {
     store.setState({ retryDueAt: Object.fromEntries(waits) });
     clearTimeout(timer);
-    if (waits.length === 0) return;
+    if (waits.length === 0 || isStopped) return;
     const firstDueAt = waits.reduce((earliest, [, dueAt]) => Math.min(earliest, dueAt), Infinity);
     timer = setTimeout(() => {
       const now = Math.max(firstDueAt, performance.now());
@@ -46,11 +52,20 @@ export function createRetrySchedule(store: SyncStore, onDue: () => void): RetryS
     }, firstDueAt - performance.now());
   }
 
+  function postpone(keys: string[], delayMs: number) {
+    const dueAt = performance.now() + delayMs;
+    const otherWaits = listWaits().filter(([key]) => !keys.includes(key));
+    replaceWaits([...otherWaits, ...keys.map((key): [string, number] => [key, dueAt])]);
+  }
+
   return {
-    postpone(keys, delayMs) {
-      const dueAt = performance.now() + delayMs;
-      const otherWaits = listWaits().filter(([key]) => !keys.includes(key));
-      replaceWaits([...otherWaits, ...keys.map((key): [string, number] => [key, dueAt])]);
+    postpone,
+    noteInterruption(keys) {
+      postpone(
+        keys.filter((key) => interruptedKeys.has(key)),
+        interruptionDelayMs,
+      );
+      keys.forEach((key) => interruptedKeys.add(key));
     },
     // Timers do not fire in a suspended app, so the time is checked as well.
     isWaiting: (key) => (store.getState().retryDueAt[key] ?? 0) > performance.now(),
@@ -59,6 +74,9 @@ export function createRetrySchedule(store: SyncStore, onDue: () => void): RetryS
       replaceWaits(
         listWaits().filter(([key]) => key === throttleKey || (keys && !keys.includes(key))),
       ),
-    stop: () => clearTimeout(timer),
+    stop() {
+      isStopped = true;
+      clearTimeout(timer);
+    },
   };
 }

@@ -2,7 +2,7 @@ import { ApiError, hasErrorCode } from '@/api/api-error';
 import type { OutboxItem, UploadErrorCode } from '@/db/schema/outbox';
 import type { Photo } from '@/db/schema/photos';
 import type { UploadLedger } from '@/db/sync/queue-repository';
-import { MINUTE_MS, SECOND_MS } from '@/lib/time';
+import { MINUTE_MS } from '@/lib/time';
 import { reportSyncFailure, type SyncContext } from '@/services/sync/sync-context';
 
 import {
@@ -12,8 +12,6 @@ import {
   throttleKey,
 } from './retry-schedule';
 
-/** The wait of an upload whose connection broke although the server answers. */
-const interruptionDelayMs = 5 * SECOND_MS;
 /** The wait of an upload whose outcome could not be stored. */
 const unrecordedDelayMs = MINUTE_MS;
 
@@ -75,7 +73,7 @@ export function handleUploadFailure<Item extends Upload>(
   }
   if (hasErrorCode(error, 'no_connection', 'captive_portal')) {
     if (!monitor.isReachable()) return 'halt';
-    schedule.postpone(uploads.map(getRetryKey), interruptionDelayMs);
+    schedule.noteInterruption(uploads.map(getRetryKey));
     return 'continue';
   }
   const apiError = error instanceof ApiError ? error : new ApiError('internal_error');

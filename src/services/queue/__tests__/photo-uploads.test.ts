@@ -97,6 +97,20 @@ it('sends the other photos while the connection of one keeps breaking', async ()
   expect(deployment.team.photoFiles.size).toBe(2);
 });
 
+it('does not resend a photo that the feed shows to have arrived', async () => {
+  deployment.intercept(photoUploads, async (request, next) => {
+    await next(request);
+    return answerWithError(504)(request, next);
+  });
+  const { id } = await enqueueForm(phone, { photoCount: 1 });
+  await settlePromises();
+
+  await phone.teamSync.sync();
+
+  expect(phone.repositories.forms.get(id)?.state).toBe('uploaded');
+  expect(listPhotoRequests()).toHaveLength(1);
+});
+
 it('does not resend the photos of a corrected form', async () => {
   const { id, photos } = await enqueueForm(phone, { photoCount: 2 });
   await settlePromises();

@@ -2,10 +2,10 @@ import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
 
 import { readJson } from '../../../../dev/fake-api/read-json';
 import { type TestServices } from '../../../../test/support/create-test-services';
-import type {
+import {
   createFakeDeployment,
   type FakeDeployment,
-  Interceptor,
+  type Interceptor,
 } from '../../../../test/support/fake-deployment';
 import { enqueueForm, waypointInput } from '../../../../test/support/record-inputs';
 import {
@@ -82,13 +82,22 @@ describe('without a connection', () => {
     expect(getItem(id)?.state).toBe('queued');
   });
 
-  it('sends an item again when its connection broke although the server answers', async () => {
+  it('sends an item again at once when its connection broke although the server answers', async () => {
     deployment.intercept(mutationRequests, limitTo(1, dropConnection));
     const { id } = await enqueueForm(phone);
 
-    await advanceTime(5 * SECOND_MS);
+    await settlePromises();
 
     expect(getItem(id)?.state).toBe('uploaded');
+  });
+
+  it('waits 5 s between tries of an item whose connection keeps breaking', async () => {
+    deployment.intercept(mutationRequests, dropConnection);
+    await enqueueForm(phone);
+
+    await advanceTime(10 * SECOND_MS);
+
+    expect(deployment.batches).toHaveLength(4);
   });
 });
 
