@@ -76,7 +76,7 @@ module.exports = defineConfig(
   },
   expoConfig,
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     plugins: { 'simple-import-sort': simpleImportSort },
     rules: {
       ...typescriptEslint.configs.recommended.at(-1).rules,

@@ -14,7 +14,13 @@ const untranspiledPackages = [
 ];
 
 const sharedConfig = {
-  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/test', '<rootDir>/manager'],
+  roots: [
+    '<rootDir>/src',
+    '<rootDir>/dev',
+    '<rootDir>/test',
+    '<rootDir>/manager',
+    '<rootDir>/theme',
+  ],
   modulePathIgnorePatterns: ['<rootDir>/dev/package.json', '<rootDir>/dev/dist'],
   moduleNameMapper: {
     '\\.css$': '<rootDir>/test/support/empty-module.js',

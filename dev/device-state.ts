@@ -20,6 +20,8 @@ export interface DeviceState {
   photoLibraryPermission: (typeof mediaPermissions)[number];
   hasMapboxToken: boolean;
   isStorageFull: boolean;
+  /** The phone's text size setting, where 1 is the default. */
+  textScale: number;
 }
 
 export const deviceStore = createStore<DeviceState>(() => ({
@@ -33,4 +35,5 @@ export const deviceStore = createStore<DeviceState>(() => ({
   photoLibraryPermission: 'granted',
   hasMapboxToken: true,
   isStorageFull: false,
+  textScale: 1,
 }));

@@ -9,11 +9,12 @@ import { createAppServices } from '@/services/app-services';
 import { createFakeAdapters } from './adapters';
 import { deviceStore } from './device-state';
 import { DevPanel } from './panel/dev-panel';
-import { persistDeviceState, simulateWalk } from './simulate-device';
+import { persistDeviceState, simulateTextScale, simulateWalk } from './simulate-device';
 
 async function startPreview() {
   persistDeviceState();
   simulateWalk();
+  simulateTextScale();
   const services = createAppServices(await createFakeAdapters());
   window.sectormarkDev = { services, router, setDeviceState: deviceStore.setState };
   registerRootComponent(() => (

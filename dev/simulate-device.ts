@@ -1,6 +1,6 @@
-import { deviceStore } from './device-state';
+import { type DeviceState, deviceStore } from './device-state';
 
-export const DEVICE_STATE_KEY = 'sectormark-dev-device';
+const DEVICE_STATE_KEY = 'sectormark-dev-device';
 
 const WALK_INTERVAL_MS = 1000;
 const WALK_STEP_DEGREES = 0.00003;
@@ -23,4 +23,13 @@ export function simulateWalk(): void {
       gpsPosition: { ...gpsPosition, [axis]: gpsPosition[axis] + WALK_STEP_DEGREES },
     });
   }, WALK_INTERVAL_MS);
+}
+
+/** Font sizes are in rem, so the root font size stands for the phone's text size setting. */
+export function simulateTextScale(): void {
+  const applyScale = ({ textScale }: DeviceState) => {
+    document.documentElement.style.fontSize = `${textScale * 100}%`;
+  };
+  applyScale(deviceStore.getState());
+  deviceStore.subscribe(applyScale);
 }

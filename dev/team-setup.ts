@@ -6,7 +6,7 @@ import { sendApiRequest } from './api-request';
 
 export const TEST_PASSWORD = 'sectormark-dev';
 
-interface Server {
+export interface Server {
   url: string;
   runCommand(...commandArguments: string[]): Promise<string>;
 }

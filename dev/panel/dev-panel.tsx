@@ -10,6 +10,7 @@ import {
   mediaPermissions,
   networkTypes,
 } from '../device-state';
+import { fakeLogin, fakeTeamCode } from '../fake-api/preview-fetch';
 import { devPanelStore } from './panel-store';
 
 const switches = [
@@ -86,6 +87,9 @@ function DeviceControls() {
           </select>
         </label>
       ))}
+      <p style={styles.row}>
+        Fake API: {fakeLogin.email}, {fakeLogin.password}, code {fakeTeamCode}
+      </p>
     </>
   );
 }

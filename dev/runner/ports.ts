@@ -6,12 +6,22 @@ import { setTimeout as sleep } from 'node:timers/promises';
 const STARTUP_TIMEOUT_MS = 120_000;
 const POLL_INTERVAL_MS = 100;
 
-export async function findFreePort(): Promise<number> {
-  const server = createServer().listen(0, '127.0.0.1');
+async function probePort(requestedPort: number): Promise<number> {
+  const server = createServer().listen(requestedPort, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
   await once(server.close(), 'close');
   return port;
+}
+
+export function findFreePort(): Promise<number> {
+  return probePort(0);
+}
+
+export async function assertPortIsFree(port: number, variableName: string): Promise<void> {
+  await probePort(port).catch(() => {
+    throw new Error(`Port ${port} is in use. Stop what uses it, or set ${variableName}`);
+  });
 }
 
 /** Resolves when `url` answers, and rejects if `child`, which should serve it, exits first. */

@@ -24,12 +24,12 @@ const variants = [
 ] as const;
 
 async function applyVariant(page: Page, variant: (typeof variants)[number]) {
-  await page.setViewportSize({ width: variant.width, height: variant.height });
   await page.emulateMedia({ colorScheme: variant.scheme });
   await page.evaluate(({ language, textScale }) => {
-    document.documentElement.style.fontSize = `${textScale * 100}%`;
+    window.sectormarkDev.setDeviceState({ textScale });
     window.sectormarkDev.services.settings.update({ language });
   }, variant);
+  await page.setViewportSize({ width: variant.width, height: variant.height });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
 }
 

@@ -1,11 +1,12 @@
 import { openSettings } from 'expo-linking';
-import { BackHandler } from 'react-native';
+import { BackHandler, PixelRatio } from 'react-native';
 
 import type { SystemAdapter } from '@/adapters/system';
 
 export function createNativeSystemAdapter(): SystemAdapter {
   return {
     openSettings,
+    getTextScale: () => PixelRatio.getFontScale(),
     interceptBackButton(listener) {
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
         listener();

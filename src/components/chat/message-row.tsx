@@ -35,7 +35,6 @@ export function MessageRow({ row }: { row: ChatRow<Message> }) {
         <SectionHeading title={getDayLabel(shownAt)} className="pb-3 text-center" />
       ) : null}
       <View
-        testID="chat-message"
         accessible
         className={`max-w-[85%] gap-0.5 rounded-[16px] border px-3 py-2 ${isOwn ? 'self-end rounded-ee-[4px] border-slate-fill bg-slate-fill' : 'self-start rounded-ss-[4px] border-border bg-surface'}`}
       >
@@ -44,7 +43,7 @@ export function MessageRow({ row }: { row: ChatRow<Message> }) {
             {message.authorName ?? t('common:formerMember')}
           </Text>
         ) : null}
-        <Text selectable color={isOwn ? 'onBanner' : 'foreground'}>
+        <Text testID="chat-text" selectable color={isOwn ? 'onBanner' : 'foreground'}>
           {message.text}
         </Text>
         {isLate ? (

@@ -5,9 +5,15 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useTextScale } from '@/hooks/use-text-scale';
 
-// The basis is in rem, so tiles go from two a row to one as the text grows.
-const tileClass = 'min-w-[40%] max-w-full grow basis-[8.5rem]';
+const MIN_TILE_WIDTH = 136;
+
+/** Two tiles a row, or one when the text is large. */
+function useTileStyle() {
+  const flexBasis = MIN_TILE_WIDTH * useTextScale();
+  return { flexBasis, flexGrow: 1, minWidth: '40%', maxWidth: '100%' } as const;
+}
 
 interface TileProps {
   icon: LucideIcon;
@@ -23,10 +29,12 @@ export function PrimaryTile({
   onPress,
   backgroundClass,
 }: TileProps & { backgroundClass: string }) {
+  const tileStyle = useTileStyle();
   return (
     <Pressable
       onPress={onPress}
-      className={`min-h-34 justify-between gap-3 rounded-card p-4 pe-2 ${tileClass} ${backgroundClass}`}
+      style={tileStyle}
+      className={`min-h-34 justify-between gap-3 rounded-card p-4 pe-2 ${backgroundClass}`}
     >
       <Icon as={icon} size={34} color="onAccent" />
       <View className="gap-0.5">
@@ -48,10 +56,12 @@ export function HomeTile({
   onPress,
   isActive = false,
 }: TileProps & { isActive?: boolean }) {
+  const tileStyle = useTileStyle();
   return (
     <Card
       onPress={onPress}
-      className={`min-h-20 flex-row items-center gap-2.5 p-2.5 pe-1 ${tileClass} ${isActive ? 'border-accent-text' : ''}`}
+      style={tileStyle}
+      className={`min-h-20 flex-row items-center gap-2.5 p-2.5 pe-1 ${isActive ? 'border-accent-text' : ''}`}
     >
       <View
         className={`size-11 items-center justify-center rounded-card ${isActive ? 'bg-accent' : 'bg-inset'}`}

@@ -70,7 +70,12 @@ export function MemberList() {
                   aria-hidden
                   className="size-11 items-center justify-center rounded-full bg-inset"
                 >
-                  <Text variant="label" color="muted" maxFontSizeMultiplier={1.2}>
+                  <Text
+                    variant="label"
+                    color="muted"
+                    allowFontScaling={false}
+                    className="text-[15px]"
+                  >
                     {getInitials(member.displayName)}
                   </Text>
                 </View>

@@ -9,7 +9,12 @@ export function CountBadge({ count }: { count: number }) {
   if (count === 0) return null;
   return (
     <View className="min-w-5 items-center justify-center rounded-full bg-danger-fill px-1.5 py-px">
-      <Text variant="caption" color="onAccent" className="font-bold" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="caption"
+        color="onAccent"
+        className="font-bold text-[12px] leading-[18px]"
+        allowFontScaling={false}
+      >
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </Text>
     </View>

@@ -5,9 +5,10 @@ import { fontSizes } from '@theme/tokens';
 const classGroups = {
   'font-size': [{ text: Object.keys(fontSizes) }],
   'font-weight': ['font-regular'],
+  size: [{ size: [() => true] }],
 };
 
-const resolveClasses = tva({ base: '' }, { twMergeConfig: { extend: { classGroups } } });
+const resolveClasses = tva({ base: '' }, { twMergeConfig: { classGroups } });
 
 /** Joins class names. Where two set the same property, the later one wins. */
 export function mergeClasses(...classNames: (string | false | undefined)[]): string {
