@@ -1,0 +1,112 @@
+import type { Page } from '@playwright/test';
+
+import { createSampleRecords } from '../../dev/sample-records';
+import { getStreetPosition, sampleOrigin } from '../../dev/samples/sample-source';
+import { uploadMutations } from '../../dev/samples/upload-samples';
+import { expect, test } from '../support/fixtures';
+import { listRenderedMarkers, moveMap, tapMap, waitForMap } from '../support/map-steps';
+import { openRoute, openTab, pressButton, restartApp, setDeviceState, syncPhone } from '../support/phone-steps';
+import { captureScreen } from '../support/screenshots';
+
+async function captureMap(phone: Page, name: string) {
+  await waitForMap(phone);
+  await captureScreen(phone, `map/${name}`);
+}
+
+async function chooseLayersAction(phone: Page, name: string) {
+  await pressButton(phone, 'Layers');
+  await pressButton(phone, name);
+}
+
+test.describe('with records', () => {
+  let records: ReturnType<typeof createSampleRecords>;
+
+  test.beforeEach(async ({ phone, server, team }, { line, testId }) => {
+    const seed = parseInt(testId.slice(-6), 16) + line;
+    records = createSampleRecords({ seed, waypointCount: 27 });
+    const target = { serverUrl: server.url, teamId: team.id, accessToken: team.admin.accessToken };
+    await uploadMutations(target, [...records.forms, ...records.waypoints, ...records.tracks]);
+    await syncPhone(phone);
+    const gpsPosition = { ...getStreetPosition(-100, -60), accuracyM: 18, altitudeM: 89 };
+    await setDeviceState(phone, { gpsPosition });
+    await openTab(phone, 'Map');
+    await moveMap(phone, sampleOrigin, 15.6);
+  });
+
+  test('base maps', async ({ phone }) => {
+    await captureMap(phone, 'street');
+    await phone.getByRole('radio', { name: 'Satellite' }).click();
+    await captureMap(phone, 'satellite');
+    await phone.getByRole('radio', { name: 'Street' }).click();
+    await moveMap(phone, sampleOrigin, 14);
+    await captureMap(phone, 'clusters');
+    await setDeviceState(phone, { isAirplaneMode: true });
+    await expect(phone.getByText('Offline.', { exact: false })).toBeVisible();
+    await captureMap(phone, 'offline');
+  });
+
+  test('details', async ({ phone }) => {
+    await moveMap(phone, sampleOrigin, 14);
+    await tapMap(phone, sampleOrigin);
+    await captureMap(phone, 'details-choice');
+    await pressButton(phone, 'Close details');
+    await moveMap(phone, sampleOrigin, 15.6);
+    const markers = await listRenderedMarkers(phone);
+    const [trackLon = 0, trackLat = 0] = records.tracks[0]?.payload.simplifiedLine[0]?.[0] ?? [];
+    const targets = {
+      worksite: markers.find(({ symbolId }) => symbolId === 'triage-a'),
+      waypoint: records.waypoints[1]?.payload,
+      form: markers.find(({ kind }) => kind === 'form'),
+      track: { lat: trackLat, lon: trackLon },
+    };
+    for (const [name, target = sampleOrigin] of Object.entries(targets)) {
+      await moveMap(phone, target, 17);
+      await tapMap(phone, target);
+      await captureMap(phone, `details-${name}`);
+      await pressButton(phone, 'Close details');
+    }
+  });
+
+  test('layers and list', async ({ phone }) => {
+    await pressButton(phone, 'Layers');
+    await phone.getByRole('checkbox', { name: /^Team tracks/ }).click();
+    await captureMap(phone, 'layers');
+    await pressButton(phone, 'Close');
+    await captureMap(phone, 'layers-hidden');
+    await chooseLayersAction(phone, 'List by distance');
+    await captureScreen(phone, 'map/list');
+    await setDeviceState(phone, { hasMapboxToken: false });
+    await restartApp(phone);
+    await openTab(phone, 'Map');
+    await captureScreen(phone, 'map/no-token');
+  });
+});
+
+test('empty map', async ({ phone }) => {
+  await setDeviceState(phone, { locationPermission: 'denied', hasMapboxToken: false });
+  await restartApp(phone);
+  await openTab(phone, 'Map');
+  await captureScreen(phone, 'map/no-token-empty');
+});
+
+test('offline maps', async ({ phone }) => {
+  await openRoute(phone, '/offline-maps');
+  await captureScreen(phone, 'map/packs-empty');
+  await pressButton(phone, 'Choose an area on the map');
+  await moveMap(phone, sampleOrigin, 7);
+  await chooseLayersAction(phone, 'Save this area');
+  await captureMap(phone, 'download-too-large');
+  await pressButton(phone, 'Close');
+
+  for (const change of [{}, { isStorageFull: true }, { isStorageFull: false, networkType: 'cellular' }] as const) {
+    await moveMap(phone, sampleOrigin, 13);
+    await chooseLayersAction(phone, 'Save this area');
+    if (!('isStorageFull' in change)) await captureMap(phone, 'download');
+    await setDeviceState(phone, change);
+    await pressButton(phone, 'Download');
+    if ('networkType' in change) break;
+    await expect(phone.getByRole('progressbar')).toBeHidden();
+    await pressButton(phone, 'Choose an area on the map');
+  }
+  await captureScreen(phone, 'map/packs');
+});
