@@ -96,15 +96,19 @@ interface SourceDataProps {
   data: FeatureCollection;
 }
 
+/** Renders a hidden element until the map has the data, which Playwright waits out. */
 function SourceData({ map, id, data }: SourceDataProps) {
+  const [drawnData, setDrawnData] = useState(emptyFeatureCollection);
   useEffect(() => {
     let isCurrent = true;
     void loadSymbols(map, data).then(() => {
-      if (isCurrent) map.getSource<GeoJSONSource>(id)?.setData(data);
+      if (!isCurrent) return;
+      map.getSource<GeoJSONSource>(id)?.setData(data);
+      setDrawnData(data);
     });
     return () => {
       isCurrent = false;
     };
   }, [map, id, data]);
-  return null;
+  return data === drawnData ? null : <span hidden data-pending-source={id} />;
 }

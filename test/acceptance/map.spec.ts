@@ -26,7 +26,8 @@ const nearbyPoint = getStreetPosition(60, -40);
 async function saveWaypoints(phone: Page, waypoints: (Coordinates & { iconId: string })[]) {
   await phone.evaluate((inputs) => {
     const { repositories } = window.sectormarkDev.services;
-    for (const input of inputs) repositories.waypoints.save({ name: input.iconId, note: '', ...input });
+    for (const input of inputs)
+      repositories.waypoints.save({ name: input.iconId, note: '', ...input });
   }, waypoints);
 }
 
@@ -67,7 +68,9 @@ test(
   },
 );
 
-test('offline with no tile pack, a blank map has a notice, markers and long-press', async ({ phone }) => {
+test('offline with no tile pack, a blank map has a notice, markers and long-press', async ({
+  phone,
+}) => {
   await setDeviceState(phone, { isAirplaneMode: true });
   await saveWaypoints(phone, [{ iconId: 'sar-fire', ...getStreetPosition(-60, 40) }]);
   await openTab(phone, 'Map');
@@ -112,7 +115,9 @@ test('"Show on map" centers the map on the position', async ({ phone }) => {
   await pressButton(phone, /^sar-fire/);
   await pressButton(phone, 'Show on map');
 
-  await expect(phone.getByRole('button', { name: 'Copy map centre: 36.25000, 36.10000' })).toBeVisible();
+  await expect(
+    phone.getByRole('button', { name: 'Copy map centre: 36.25000, 36.10000' }),
+  ).toBeVisible();
   await expect.poll(() => listRenderedSymbols(phone)).toEqual(['sar-fire']);
 });
 

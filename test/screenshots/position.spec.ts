@@ -1,7 +1,12 @@
 import { sampleOrigin } from '../../dev/samples/sample-source';
 import { expect, test } from '../support/fixtures';
-import { waitForMap } from '../support/map-steps';
-import { getVisibleText, openRoute, pressButton, restartApp, setDeviceState } from '../support/phone-steps';
+import {
+  getVisibleText,
+  openRoute,
+  pressButton,
+  restartApp,
+  setDeviceState,
+} from '../support/phone-steps';
 import { captureScreen } from '../support/screenshots';
 
 const noFixTimeout = { timeout: 45_000 };
@@ -48,7 +53,6 @@ test('position field', async ({ phone }) => {
   await pressButton(phone, 'Close');
 
   await pressButton(phone, 'Pick on map');
-  await waitForMap(phone);
   await captureScreen(phone, 'position/picker');
   await pressButton(phone, 'Use this position');
 

@@ -22,8 +22,13 @@ export function getMap(phone: Page): Locator {
 
 /** Waits until the map stands still and has drawn its current data. */
 export async function waitForMap(phone: Page): Promise<void> {
-  const isIdle = ({ map }: MapElement) => Boolean(map?.loaded() && !map.isMoving());
-  await expect.poll(() => getMap(phone).evaluate(isIdle)).toBe(true);
+  function isIdle(element: MapElement): boolean {
+    const { map } = element;
+    return Boolean(
+      map?.loaded() && !map.isMoving() && !element.querySelector('[data-pending-source]'),
+    );
+  }
+  await expect.poll(() => getMap(phone).evaluate(isIdle), { intervals: [100] }).toBe(true);
 }
 
 function queryLayers(phone: Page, layerIds: string[]) {

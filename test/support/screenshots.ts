@@ -4,6 +4,7 @@ import { dirname } from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import { getMap, waitForMap } from './map-steps';
 import { PHONE_VIEWPORT } from './phone-steps';
 
 const GAP = 16;
@@ -31,6 +32,8 @@ async function applyVariant(page: Page, variant: (typeof variants)[number]) {
   }, variant);
   await page.setViewportSize({ width: variant.width, height: variant.height });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
+  // A change of theme mounts a new map.
+  if (await getMap(page).count()) await waitForMap(page);
 }
 
 /**

@@ -3,24 +3,25 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useThemeColors } from '@/hooks/use-theme';
 
-const arms = 'M32 4v18M32 42v18M4 32h18M42 32h18';
+const size = 72;
+// The middle stays open, so that a marker under the crosshair can be read.
+const ticks = 'M36 4v9M36 59v9M4 36h9M59 36h9';
 
-/** Marks the center of a map, with a halo that shows on any ground. */
-export function Crosshair({ isLarge = false }: { isLarge?: boolean }) {
+/** Marks the center of a map, with a halo that shows on any ground. A picker adds a ring and a dot. */
+export function Crosshair({ isPicking = false }: { isPicking?: boolean }) {
   const colors = useThemeColors();
-  const size = isLarge ? 64 : 30;
   const strokes = [
-    { stroke: colors.onAccent, strokeWidth: isLarge ? 6 : 9 },
-    { stroke: isLarge ? colors.accent : colors.scrim, strokeWidth: isLarge ? 3 : 4 },
+    { stroke: colors.onAccent, strokeWidth: isPicking ? 6 : 4.5 },
+    { stroke: isPicking ? colors.accent : colors.slateFill, strokeWidth: isPicking ? 3 : 2 },
   ];
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0 items-center justify-center">
-      <Svg width={size} height={size} viewBox="-2 -2 68 68">
+      <Svg width={size} height={size}>
         {strokes.map((stroke) => (
           <G key={stroke.stroke} fill="none" strokeLinecap="round" {...stroke}>
-            <Path d={arms} />
-            {isLarge ? <Circle cx={32} cy={32} r={18} /> : null}
-            {isLarge ? <Circle cx={32} cy={32} r={1} /> : null}
+            <Path d={ticks} />
+            {isPicking ? <Circle cx={size / 2} cy={size / 2} r={22} /> : null}
+            {isPicking ? <Circle cx={size / 2} cy={size / 2} r={1.5} /> : null}
           </G>
         ))}
       </Svg>

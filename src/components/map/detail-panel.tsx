@@ -7,7 +7,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useThemeColors } from '@/hooks/use-theme';
 
-const maximumHeightFraction = 0.55;
+const maximumHeightFraction = 0.6;
 
 interface DetailPanelProps {
   onClose: () => void;

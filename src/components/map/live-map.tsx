@@ -3,18 +3,20 @@ import { useIsFocused, useRouter } from 'expo-router';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
 import Layers from 'lucide-react-native/icons/layers';
-import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLiveTrackData } from '@/hooks/map/use-live-track-data';
 import { useMapLayerData } from '@/hooks/map/use-map-layer-data';
 import type { MapRecords } from '@/hooks/map/use-map-records';
+import { useMapSelection } from '@/hooks/map/use-map-selection';
 import { computeRecordBounds, useStartBounds } from '@/hooks/map/use-start-bounds';
 import { type Coordinates, roundCoordinates } from '@/lib/coordinates/coordinates';
 import { type Bounds, streetZoom } from '@/lib/map/camera';
 import type { FilterGroup } from '@/lib/map/filter-groups';
-import { buildSelectionData, getFeatureKey, type MapFeatureReference } from '@/lib/map/layer-data';
+import { getFeatureKey } from '@/lib/map/layer-data';
 
 import { CoordinateReadout, readoutHeight } from './coordinate-readout';
 import { DetailPanel } from './detail-panel';
@@ -45,25 +47,20 @@ export function LiveMap({ records, focus, onFocusShown, onShowList, onOpenPdfMap
   const [hiddenGroups, setHiddenGroups] = useState<readonly FilterGroup[]>([]);
   const [isLayersSheetOpen, setIsLayersSheetOpen] = useState(false);
   const [downloadBounds, setDownloadBounds] = useState<Bounds | null>(null);
-  const [pressedReferences, setPressedReferences] = useState<MapFeatureReference[]>([]);
   const [panelHeight, setPanelHeight] = useState(0);
-  if (focus && pressedReferences.length > 0) setPressedReferences([]);
-
-  // A record can be deleted, here or by a sync, while its panel is open.
-  const references = pressedReferences.filter(
-    (reference) =>
-      records.markersByKey.has(getFeatureKey(reference)) || records.tracksById.has(reference.id),
-  );
-  const selectedKey = references.length === 1 ? references.map(getFeatureKey)[0] : undefined;
-  const selectedMarker = records.markersByKey.get(selectedKey ?? '') ?? null;
-  const selection = useMemo(() => buildSelectionData(selectedMarker), [selectedMarker]);
-  const layerData = { ...useMapLayerData(records, hiddenGroups), ...useLiveTrackData(), selection };
+  const { references, marker, select, layerData: selectionData } = useMapSelection(records);
   const isPanelOpen = references.length > 0;
+  if (focus && isPanelOpen) select([]);
 
-  const revealSelection = useEffectEvent(() => {
-    if (selectedMarker) canvasRef.current?.showPoint(selectedMarker, { bottomInset: panelHeight });
+  const recordData = useMapLayerData(records, hiddenGroups);
+  const liveTrackData = useLiveTrackData();
+  const startBounds = useStartBounds(records);
+
+  const markerKey = marker && getFeatureKey(marker);
+  const revealMarker = useEffectEvent(() => {
+    if (marker) canvasRef.current?.showPoint(marker, { bottomInset: panelHeight });
   });
-  useEffect(() => revealSelection(), [selectedKey, panelHeight]);
+  useEffect(() => revealMarker(), [markerKey, panelHeight]);
 
   const reportFocusShown = useEffectEvent(onFocusShown);
   useEffect(() => {
@@ -86,16 +83,17 @@ export function LiveMap({ records, focus, onFocusShown, onShowList, onOpenPdfMap
     <>
       <MapCanvas
         ref={canvasRef}
-        layerData={layerData}
-        fitBounds={useStartBounds(records)}
+        layerData={{ ...recordData, ...liveTrackData, ...selectionData }}
+        fitBounds={startBounds}
         showsOwnPosition
         bottomInset={isPanelOpen ? panelHeight : readoutHeight}
-        onPress={setPressedReferences}
+        onPress={select}
         onLongPress={markWaypoint}
       >
         {isPanelOpen ? null : <CoordinateReadout onMark={markWaypoint} />}
+        {/* Keeps the status bar legible over satellite imagery. */}
+        <View className="bg-surface/70" style={{ height: insets.top }} />
         <MapControls
-          topInset={insets.top}
           notice={
             hiddenGroups.length > 0 ? (
               <MapNotice
@@ -111,11 +109,11 @@ export function LiveMap({ records, focus, onFocusShown, onShowList, onOpenPdfMap
         </MapControls>
       </MapCanvas>
       {isPanelOpen && isFocused ? (
-        <DetailPanel onClose={() => setPressedReferences([])} onHeightChange={setPanelHeight}>
+        <DetailPanel onClose={() => select([])} onHeightChange={setPanelHeight}>
           <MapRecordDetails
             records={records}
             references={references}
-            onChoose={(reference) => setPressedReferences([reference])}
+            onChoose={(reference) => select([reference])}
           />
         </DetailPanel>
       ) : null}

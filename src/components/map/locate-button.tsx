@@ -18,9 +18,11 @@ export function LocateButton() {
   const { showPoint } = useMapCanvas();
   const status = usePositionStore((state) => state.status);
   const problem = usePositionProblem(status);
-  const { startCapture } = useFixCapture(false, (fix) =>
+  const { isCapturing, startCapture, cancelCapture } = useFixCapture(false, (fix) =>
     showPoint(fix, { minimumZoom: streetZoom }),
   );
+  // A fix that comes minutes later must not pull the map away from what the user is reading.
+  if (isCapturing && status === 'noFix') cancelCapture();
 
   function handlePress() {
     if (problem && status !== 'undetermined') {

@@ -6,7 +6,6 @@ import { BaseMapToggle } from './base-map-toggle';
 import { LocateButton } from './locate-button';
 
 interface MapControlsProps {
-  topInset?: number;
   /** Shown under the base map's own notice. */
   notice?: ReactNode;
   /** `MapButton`s, stacked above the locate button. */
@@ -14,13 +13,9 @@ interface MapControlsProps {
 }
 
 /** The controls along the top of a `MapCanvas`. */
-export function MapControls({ topInset = 0, notice, children }: MapControlsProps) {
+export function MapControls({ notice, children }: MapControlsProps) {
   return (
-    <View
-      pointerEvents="box-none"
-      className="flex-row items-start gap-2.5 p-4"
-      style={{ marginTop: topInset }}
-    >
+    <View pointerEvents="box-none" className="flex-row items-start gap-2.5 p-4">
       <View pointerEvents="box-none" className="flex-1 items-start gap-2.5">
         <BaseMapToggle />
         <BaseMapNotice />

@@ -38,7 +38,7 @@ export function MapRecordRow({ records, reference }: MapRecordRowProps) {
   const waypoint = records.waypointsById.get(id);
   if (waypoint) return <WaypointRow marker={marker} waypoint={waypoint} />;
   const worksite = records.worksitesByKey.get(id);
-  if (worksite) return <WorksiteRow marker={marker} worksite={worksite} />;
+  if (worksite) return <WorksiteRow worksite={worksite} />;
   const form = records.formsById.get(id);
   return form ? <FormRow marker={marker} form={form} /> : null;
 }
@@ -49,11 +49,8 @@ function useDistanceText(marker: MapMarker): string | null {
   return ownPosition && formatDistanceAndBearing(ownPosition, marker, language);
 }
 
-function LiveVictimBadge({ marker }: { marker: MapMarker }) {
-  const { t } = useTranslation('map');
-  return marker.hasLiveVictims ? (
-    <Badge tone="danger" icon={HeartPulse} label={t('liveVictims')} />
-  ) : null;
+function LiveBadge({ label }: { label: string }) {
+  return <Badge tone="danger" icon={HeartPulse} label={label} />;
 }
 
 function WaypointRow({ marker, waypoint }: { marker: MapMarker; waypoint: Waypoint }) {
@@ -68,25 +65,21 @@ function WaypointRow({ marker, waypoint }: { marker: MapMarker; waypoint: Waypoi
       }
       title={waypoint.name}
       details={[joinDetails(useDistanceText(marker), iconLabel !== waypoint.name && iconLabel)]}
-      trailing={
-        marker.isDimmed ? (
-          <Badge tone="neutral" label={t('resolved')} />
-        ) : (
-          <LiveVictimBadge marker={marker} />
-        )
-      }
+      trailing={marker.isDimmed ? <Badge tone="neutral" label={t('resolved')} /> : null}
     />
   );
 }
 
-function WorksiteRow({ marker, worksite }: { marker: MapMarker; worksite: Worksite }) {
+function WorksiteRow({ worksite }: { worksite: Worksite }) {
+  const { t } = useTranslation('forms');
   const { title, distance, status } = useWorksiteText(worksite);
+  const liveCount = worksite.live?.value;
   return (
     <RecordRow
       leading={<CategoryBadge category={worksite.category} />}
       title={title}
       details={[joinDetails(distance, status)]}
-      trailing={<LiveVictimBadge marker={marker} />}
+      trailing={liveCount ? <LiveBadge label={t('summary.live', { count: liveCount })} /> : null}
     />
   );
 }
@@ -94,7 +87,8 @@ function WorksiteRow({ marker, worksite }: { marker: MapMarker; worksite: Worksi
 function FormRow({ marker, form }: { marker: MapMarker; form: FormRecord }) {
   const { t } = useTranslation('map');
   const { title, templateName, detail } = summarizeForm(form, useLanguage());
-  const { rowIndex } = marker;
+  const { rowIndex, hasLiveVictims } = marker;
+  const liveBadge = hasLiveVictims ? <LiveBadge label={t('liveVictims')} /> : null;
   return (
     <RecordRow
       leading={<FormIcon form={form} />}
@@ -103,9 +97,7 @@ function FormRow({ marker, form }: { marker: MapMarker; form: FormRecord }) {
         joinDetails(useDistanceText(marker), templateName),
         rowIndex === undefined ? detail : t('possibleWorksite', { number: rowIndex + 1 }),
       ]}
-      trailing={
-        form.state === 'draft' ? <StatusBadge state="draft" /> : <LiveVictimBadge marker={marker} />
-      }
+      trailing={form.state === 'draft' ? <StatusBadge state="draft" /> : liveBadge}
     />
   );
 }

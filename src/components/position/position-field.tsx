@@ -13,8 +13,8 @@ import { Notice } from '@/components/ui/notice';
 import { useFixCapture } from '@/hooks/position/use-fix-capture';
 import { useReceiver } from '@/hooks/position/use-position';
 import type { Position } from '@/lib/coordinates/coordinates';
+import { computeDistanceM } from '@/lib/coordinates/geodesic';
 import { convertFixToPosition, poorAccuracyM } from '@/services/position/position-state';
-import { showToast } from '@/stores/toast-store';
 import { useServices } from '@/stores/use-services';
 
 import { CaptureStatus } from './capture-status';
@@ -43,10 +43,11 @@ export function PositionField({
   takesFirstFix = false,
   ...fieldProps
 }: PositionFieldProps) {
-  const { t } = useTranslation(['position', 'common']);
+  const { t } = useTranslation('position');
   const { map } = useServices().adapters;
   const [openSheet, setOpenSheet] = useState<'entry' | 'picker' | null>(null);
   const [takenFix, setTakenFix] = useState<LocationFix | null>(null);
+  const [clearedPosition, setClearedPosition] = useState<Position>();
   const { isCapturing, startCapture, cancelCapture } = useFixCapture(
     takesFirstFix && !value,
     applyFix,
@@ -73,18 +74,19 @@ export function PositionField({
 
   function clearPosition() {
     applyPosition(undefined);
-    const action = { label: t('common:undo'), onPress: () => applyPosition(value) };
-    showToast({ tone: 'info', message: t('field.cleared'), action });
+    setClearedPosition(value);
   }
 
+  const isTakenFixShown = takenFix && value && computeDistanceM(takenFix, value) < 1;
   const hasPoorAccuracy = (value?.accuracyM ?? 0) > poorAccuracyM;
   return (
     <Field annotation={code} {...fieldProps}>
       <PositionValue
         position={value}
-        measuredAtMs={takenFix?.timestampMs}
+        measuredAtMs={isTakenFixShown ? takenFix.timestampMs : undefined}
         isInvalid={Boolean(fieldProps.error)}
         onClear={clearPosition}
+        onUndoClear={clearedPosition && (() => applyPosition(clearedPosition))}
       />
       {isCapturing ? <CaptureStatus onUseLastFix={applyLastFix} onCancel={cancelCapture} /> : null}
       {hasPoorAccuracy && !isCapturing ? (

@@ -61,7 +61,7 @@ function PositionPicker({
           onCameraChange={setCamera}
           onLongPress={(point) => canvasRef.current?.showPoint(point)}
         >
-          <Crosshair isLarge />
+          <Crosshair isPicking />
           <MapControls />
         </MapCanvas>
       </View>

@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
@@ -17,11 +18,19 @@ interface PositionValueProps {
   measuredAtMs: number | undefined;
   isInvalid: boolean;
   onClear: () => void;
+  /** Present once a position has been cleared. */
+  onUndoClear?: () => void;
 }
 
 /** The box of a `PositionField` that shows its value. */
-export function PositionValue({ position, measuredAtMs, isInvalid, onClear }: PositionValueProps) {
-  const { t } = useTranslation('position');
+export function PositionValue({
+  position,
+  measuredAtMs,
+  isInvalid,
+  onClear,
+  onUndoClear,
+}: PositionValueProps) {
+  const { t } = useTranslation(['position', 'common']);
   const coordinateFormat = useSettingsStore((state) => state.coordinateFormat);
   return (
     <View
@@ -39,9 +48,19 @@ export function PositionValue({ position, measuredAtMs, isInvalid, onClear }: Po
           <IconButton icon={X} color="muted" label={t('field.clear')} onPress={onClear} />
         </>
       ) : (
-        <Text color="muted" className="flex-1">
-          {t('field.empty')}
-        </Text>
+        <>
+          <Text color="muted" className="flex-1">
+            {t(onUndoClear ? 'field.cleared' : 'field.empty')}
+          </Text>
+          {onUndoClear ? (
+            <Button
+              variant="link"
+              className="px-3"
+              label={t('common:undo')}
+              onPress={onUndoClear}
+            />
+          ) : null}
+        </>
       )}
     </View>
   );

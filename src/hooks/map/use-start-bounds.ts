@@ -7,7 +7,7 @@ import { usePositionStore } from '@/stores/position-store';
 import type { MapRecords } from './use-map-records';
 
 const focusRadiusM = 80;
-const ownPositionRadiusM = 200;
+const ownPositionRadiusM = 120;
 
 /** Returns the box around every marker and track, or null when there are none. */
 export function computeRecordBounds({ markers, trackLines }: MapRecords): Bounds | null {

@@ -30,6 +30,7 @@ export interface MapTrack {
 
 export const mapSourceIds = [
   'tracks',
+  'selectedTrack',
   'liveTrack',
   'ownPosition',
   'markers',
@@ -88,7 +89,7 @@ export function buildSelectionData(marker: MapMarker | null): FeatureCollection 
   return marker ? collectFeatures([createMarkerFeature(marker)]) : emptyFeatureCollection;
 }
 
-/** Builds the `tracks` or `liveTrack` source. A segment of one position is drawn as a dot. */
+/** Builds a source of tracks. A segment of one position is drawn as a dot. */
 export function buildTrackData(tracks: readonly MapTrack[]): FeatureCollection {
   return collectFeatures(
     tracks.flatMap(({ id, segments, isOwn }) =>

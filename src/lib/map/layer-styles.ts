@@ -20,19 +20,27 @@ export type MapLayer = { source: MapSourceId } & (
 );
 
 /** GeoJSON source options of `markers`, the only clustered source. */
-export const clusterOptions = { cluster: true, clusterRadius: 40, clusterMaxZoom: 16 };
+export const clusterOptions = { cluster: true, clusterRadius: 40, clusterMaxZoom: 15 };
 
 const { accent, info, onAccent: halo, outline } = themeColors.light;
 
 const isCluster: ExpressionSpecification = ['has', 'point_count'];
+const isMarker: ExpressionSpecification = ['has', 'symbolId'];
 const isPoint: ExpressionSpecification = ['==', ['geometry-type'], 'Point'];
 const isPolygon: ExpressionSpecification = ['==', ['geometry-type'], 'Polygon'];
 const trackColor: ExpressionSpecification = ['case', ['get', 'isOwn'], accent, info];
 
+const stackingOrder: ExpressionSpecification = [
+  'case',
+  ['get', 'isDimmed'],
+  0,
+  ['match', ['get', 'kind'], 'worksite', 3, 'waypoint', 2, 1],
+];
+
 // Collision detection would drop a marker that touches another.
 const alwaysDrawn = { 'icon-allow-overlap': true, 'icon-ignore-placement': true };
 
-function createTrackLayers(source: 'tracks' | 'liveTrack'): MapLayer[] {
+function createTrackLayers(source: MapSourceId, widthScale = 1): MapLayer[] {
   const layout = { 'line-cap': 'round', 'line-join': 'round' } as const;
   return [
     {
@@ -40,14 +48,20 @@ function createTrackLayers(source: 'tracks' | 'liveTrack'): MapLayer[] {
       source,
       type: 'line',
       layout,
-      paint: { 'line-color': halo, 'line-width': ['case', ['get', 'isOwn'], 7, 5.5] },
+      paint: {
+        'line-color': halo,
+        'line-width': ['case', ['get', 'isOwn'], 7 * widthScale, 5.5 * widthScale],
+      },
     },
     {
       id: `${source}Line`,
       source,
       type: 'line',
       layout,
-      paint: { 'line-color': trackColor, 'line-width': ['case', ['get', 'isOwn'], 4.5, 3] },
+      paint: {
+        'line-color': trackColor,
+        'line-width': ['case', ['get', 'isOwn'], 4.5 * widthScale, 3 * widthScale],
+      },
     },
     {
       id: `${source}Dot`,
@@ -73,6 +87,20 @@ const ownPositionLayers: MapLayer[] = [
     paint: { 'fill-color': themeColors.dark.info, 'fill-opacity': 0.3 },
   },
   {
+    // Wider than a marker, so that the position shows around a waypoint just marked on it.
+    id: 'ownPositionHalo',
+    source: 'ownPosition',
+    type: 'circle',
+    filter: ['all', isPoint, ['!', ['get', 'isStale']]],
+    paint: {
+      'circle-color': info,
+      'circle-opacity': 0.18,
+      'circle-radius': 26,
+      'circle-stroke-color': halo,
+      'circle-stroke-width': 1,
+    },
+  },
+  {
     id: 'ownPositionDot',
     source: 'ownPosition',
     type: 'circle',
@@ -91,12 +119,12 @@ function createSymbolLayer(source: MapSourceId, size: number): MapLayer {
     id: `${source}Symbol`,
     source,
     type: 'symbol',
-    filter: ['!', isCluster],
+    filter: isMarker,
     layout: {
       ...alwaysDrawn,
       'icon-image': ['get', 'symbolId'],
       'icon-size': size,
-      'symbol-sort-key': ['case', ['get', 'isDimmed'], 0, 1],
+      'symbol-sort-key': stackingOrder,
     },
     paint: { 'icon-opacity': ['case', ['get', 'isDimmed'], 0.45, 1] },
   };
@@ -124,6 +152,7 @@ const selectionHaloLayer: MapLayer = {
   id: 'selectionHalo',
   source: 'selection',
   type: 'circle',
+  filter: isMarker,
   paint: {
     'circle-color': halo,
     'circle-opacity': 0.75,
@@ -136,6 +165,7 @@ const selectionHaloLayer: MapLayer = {
 /** Bottom to top, with the layers of each source together and in the order of `mapSourceIds`. */
 export const mapLayers: MapLayer[] = [
   ...createTrackLayers('tracks'),
+  ...createTrackLayers('selectedTrack', 2),
   ...createTrackLayers('liveTrack'),
   ...ownPositionLayers,
   clusterLayer,

@@ -1,12 +1,16 @@
-import { areCoordinatesInRange, type Coordinates } from '@/lib/coordinates/coordinates';
-import { isPosition, readRows } from '@/lib/forms/answer-checks';
+import type { Coordinates } from '@/lib/coordinates/coordinates';
+import { readRows } from '@/lib/forms/answer-checks';
 import { hasLiveVictims } from '@/lib/forms/live-victims';
-import { getIcon } from '@/lib/icons/catalog';
+import type { FormValues } from '@/lib/forms/template';
+import { isLiveVictimIcon } from '@/lib/icons/icon-ids';
 import {
   formSymbolName,
   getTriageSymbolName,
   getWaypointSymbolName,
 } from '@/lib/icons/map-symbols';
+import { readPosition } from '@/lib/worksites/answers';
+import { estimateDistanceM, FAR_FORM_DISTANCE_M } from '@/lib/worksites/distance';
+import { findWorksiteForValues } from '@/lib/worksites/find-worksite';
 import type { Worksite } from '@/lib/worksites/types';
 
 import type { MapMarker } from './layer-data';
@@ -39,57 +43,86 @@ function createWaypointMarker(waypoint: MappedWaypoint, isResolved: boolean): Ma
     lat,
     lon,
     symbolId: getWaypointSymbolName(iconId),
-    hasLiveVictims: !isResolved && getIcon(iconId).isLiveVictim,
+    hasLiveVictims: !isResolved && isLiveVictimIcon(iconId),
     isDimmed: isResolved,
   };
 }
 
+function isAwaitingRescue({ rankCategory, live, isClosed }: Worksite): boolean {
+  return (live?.value ?? 0) > 0 || (!isClosed && (rankCategory === 'A' || rankCategory === 'B'));
+}
+
 function createWorksiteMarker(worksite: Worksite, { lat, lon }: Coordinates): MapMarker {
-  const { key, category, rankCategory, live, isClosed } = worksite;
-  const isRescueOpen = !isClosed && (rankCategory === 'A' || rankCategory === 'B');
-  const hasLiveCount = (live?.value ?? 0) > 0;
   return {
     kind: 'worksite',
-    id: key,
+    id: worksite.key,
     lat,
     lon,
-    symbolId: getTriageSymbolName(category),
-    hasLiveVictims: isRescueOpen || hasLiveCount,
-    isDimmed: isClosed && !hasLiveCount,
+    symbolId: getTriageSymbolName(worksite.category),
+    hasLiveVictims: isAwaitingRescue(worksite),
+    isDimmed: worksite.isClosed && !isAwaitingRescue(worksite),
   };
 }
 
+/**
+ * Whether a worksite's marker stands for a row of a sector assessment. A row that reports someone
+ * alive keeps its own marker until the worksite says the same or has a later report.
+ */
+function isRowSuperseded(
+  row: FormValues,
+  form: MappedForm,
+  worksites: readonly Worksite[],
+): boolean {
+  const worksite = findWorksiteForValues(worksites, row);
+  const position = readPosition(row);
+  if (!worksite?.position || !position) return false;
+  if (estimateDistanceM(worksite.position, position) > FAR_FORM_DISTANCE_M) return false;
+  const hasLaterReport =
+    Date.parse(worksite.lastReportedAt) >= Date.parse(String(form.values.assessedAt));
+  return hasLaterReport || isAwaitingRescue(worksite) || !hasLiveVictims({ worksites: [row] });
+}
+
 /** Returns the form's own marker, and one for each possible worksite of a sector assessment. */
-function createFormMarkers(form: MappedForm, isExcluded: boolean): MapMarker[] {
-  const { id, values, state } = form;
-  const parts = [
-    { position: values.position, values, rowIndex: undefined },
-    ...readRows(values.worksites).map((row, rowIndex) => ({
-      position: row.position,
-      values: { worksites: [row] },
-      rowIndex,
-    })),
-  ];
-  return parts.flatMap(({ position, values: partValues, rowIndex }): MapMarker[] => {
-    if (!isPosition(position) || !areCoordinatesInRange(position)) return [];
+function createFormMarkers(
+  form: MappedForm,
+  { worksites, annotatedIds }: MappedRecords,
+): MapMarker[] {
+  const isExcluded = annotatedIds.has(form.id);
+
+  function createMarker(
+    position: Coordinates | null,
+    isLive: boolean,
+    rowIndex?: number,
+  ): MapMarker[] {
+    if (!position) return [];
     return [
       {
         kind: 'form',
-        id,
+        id: form.id,
         rowIndex,
         lat: position.lat,
         lon: position.lon,
         symbolId: formSymbolName,
-        hasLiveVictims: !isExcluded && hasLiveVictims(partValues),
-        isDimmed: isExcluded || state === 'draft',
+        hasLiveVictims: isLive && !isExcluded,
+        isDimmed: isExcluded || form.state === 'draft',
       },
     ];
-  });
+  }
+
+  const rows = readRows(form.values.worksites);
+  const rowMarkers = rows.flatMap((row, rowIndex) =>
+    isRowSuperseded(row, form, worksites)
+      ? []
+      : createMarker(readPosition(row), hasLiveVictims({ worksites: [row] }), rowIndex),
+  );
+  const rowsWithoutPosition = rows.filter((row) => !readPosition(row));
+  const isLive = hasLiveVictims({ ...form.values, worksites: rowsWithoutPosition });
+  return [...createMarker(readPosition(form.values), isLive), ...rowMarkers];
 }
 
 /**
  * Returns one marker for each worksite, each waypoint, and each form that no worksite marker stands
- * for: a sector assessment, a draft, or a form far from its worksite. Runs in linear time.
+ * for: a sector assessment, a draft, or a form far from its worksite.
  */
 export function buildMarkers(records: MappedRecords): MapMarker[] {
   const { waypoints, worksites, forms, annotatedIds } = records;
@@ -108,7 +141,7 @@ export function buildMarkers(records: MappedRecords): MapMarker[] {
   }
   for (const form of forms) {
     if (representedFormIds.has(form.id)) continue;
-    markers.push(...createFormMarkers(form, annotatedIds.has(form.id)));
+    markers.push(...createFormMarkers(form, records));
   }
   return markers;
 }

@@ -4,6 +4,7 @@ import type { WorksiteForm } from '@/lib/worksites/types';
 import {
   createClosingReport,
   createReport,
+  createSiteTime,
   createTriage,
   sitePosition as position,
 } from '../../../../test/support/worksite-forms';
@@ -97,5 +98,19 @@ describe('form markers', () => {
       { rowIndex: 0, ...position, hasLiveVictims: false },
       { rowIndex: 1, ...farPosition, hasLiveVictims: true },
     ]);
+  });
+
+  describe('a row that names a triaged worksite and reports someone alive', () => {
+    const worksites = [{ worksiteId: 'NZL01-0056', position, possibleVictims: 'confirmedAlive' }];
+
+    it.each([
+      ['gives way to a later triage', '08:00', 'C', ['worksite']],
+      ['gives way to a worksite that awaits rescue', '10:00', 'A', ['worksite']],
+      ['stays beside an earlier triage that found nobody', '10:00', 'C', ['worksite', 'form']],
+    ])('%s', (_description, time, triageCategory, expectedKinds) => {
+      const assessment = createSectorAssessment({ assessedAt: createSiteTime(time), worksites });
+      const markers = buildFormMarkers([createTriage({ triageCategory }), assessment]);
+      expect(markers.map(({ kind }) => kind)).toEqual(expectedKinds);
+    });
   });
 });
