@@ -56,3 +56,20 @@ export async function takeCameraPhoto(page: Page, expectedCount = 1): Promise<vo
   await page.getByRole('button', { name: 'Take photo' }).click();
   await expect(page.getByText(`Saved: ${expectedCount} of 10`)).toBeVisible();
 }
+
+/** Returns the files of a form's photos, in the order of its list. */
+export async function readStoredPhotos(page: Page, formId: string): Promise<Buffer[]> {
+  const encodedFiles = await page.evaluate((id) => {
+    const { repositories, adapters } = window.sectormarkDev.services;
+    const paths = (repositories.forms.get(id)?.photos ?? []).map(
+      (photo) => repositories.photos.get(photo.id)?.localPath ?? '',
+    );
+    return Promise.all(
+      paths.map(async (path) => {
+        const bytes = await adapters.files.readBytes(path);
+        return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+      }),
+    );
+  }, formId);
+  return encodedFiles.map((base64) => Buffer.from(base64, 'base64'));
+}

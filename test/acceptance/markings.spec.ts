@@ -1,0 +1,172 @@
+import { readFile } from 'node:fs/promises';
+
+import sharp from 'sharp';
+
+import { expect, test } from '../support/fixtures';
+import { submitTriage } from '../support/form-steps';
+import { createFormContent } from '../support/form-values';
+import { getMarkingPicture, getTextBox, pickTime, readSearchRegions, storeMarking } from '../support/marking-steps';
+import { getVisibleText, openRoute, pressButton, restartApp, setDeviceState, syncPhone } from '../support/phone-steps';
+
+const paintedDate = expect.stringMatching(/^\d\d [A-Z]{3}$/);
+
+test('a marking with 2 live, 1 dead and gas has the standard layout, on the form and on the manager', { tag: '@check-09' }, async ({ phone, team, openManager }) => {
+  const formId = await submitTriage(phone);
+  await openRoute(phone, `/forms/${formId}`);
+  await pressButton(phone, 'Add marking');
+
+  await getTextBox(phone, 'Live inside').fill('2');
+  await pressButton(phone, 'Increase: Dead inside');
+  await getTextBox(phone, 'Hazards').fill('gas');
+  await phone.getByRole('switch', { name: 'Searched completely' }).click();
+  await getTextBox(phone, 'Team ID').fill('NZL01');
+  await pickTime(phone, 'Time in', '13:35');
+  await pickTime(phone, 'Time out', '14:20');
+
+  const expectedRegions = {
+    left: ['NZL01', paintedDate, '13:35'],
+    top: [paintedDate, '14:20'],
+    right: ['GAS'],
+    bottom: ['2 L', '1 D'],
+    box: ['ALL'],
+  };
+  expect(await readSearchRegions(getMarkingPicture(phone))).toEqual(expectedRegions);
+
+  await pressButton(phone, 'Save to form');
+  await expect(phone).toHaveURL(`/forms/${formId}`);
+  expect(await readSearchRegions(getMarkingPicture(phone))).toEqual(expectedRegions);
+
+  await syncPhone(phone);
+  const manager = await openManager(team.admin, `/forms/${formId}`);
+  const managerPicture = manager.getByRole('img', { name: /^Search/ }).first();
+  expect(await readSearchRegions(managerPicture)).toEqual(expectedRegions);
+});
+
+test('a marking saved at UTC+05:45 keeps its local time when edited three times in New York', async ({ openPhone, member }) => {
+  const phone = await openPhone({ account: member, context: { timezoneId: 'America/New_York' } });
+  const times = { timeIn: '2027-01-09T23:35:00+05:45', timeOut: '2027-01-10T00:20:00+05:45' };
+  const markingId = await storeMarking(phone, {
+    kind: 'search',
+    teamIdLabel: 'NEP01',
+    hazards: '',
+    complete: true,
+    searchedArea: '',
+    ...times,
+  });
+  await openRoute(phone, `/markings/${markingId}`);
+
+  for (const liveCount of ['1', '2', '3']) {
+    await pressButton(phone, 'Edit');
+    await getTextBox(phone, 'Live inside').fill(liveCount);
+    await pressButton(phone, 'Save marking');
+    await expect(getVisibleText(phone, `Searched · ${liveCount} live`)).toBeVisible();
+  }
+
+  expect(await readSearchRegions(getMarkingPicture(phone))).toMatchObject({
+    left: ['NEP01', '09 JAN', '23:35'],
+    top: ['10 JAN', '00:20'],
+  });
+});
+
+test('a time out before the time in is refused', async ({ phone }) => {
+  await openRoute(phone, '/markings/new');
+  await getTextBox(phone, 'Team ID').fill('NZL01');
+  await pickTime(phone, 'Time in', '14:20');
+  await pickTime(phone, 'Time out', '13:35');
+  await pressButton(phone, 'Save marking');
+
+  await expect(getVisibleText(phone, 'Time out is before time in').first()).toBeInViewport();
+  await expect(phone).toHaveURL('/markings/new');
+});
+
+test('an unsaved marking survives full storage and a restart', async ({ phone }) => {
+  await openRoute(phone, '/markings/new');
+  await phone.getByRole('tab', { name: 'Victim' }).click();
+  await getTextBox(phone, 'Confirmed live').fill('2');
+  await pressButton(phone, 'One removed');
+  await setDeviceState(phone, { isStorageFull: true });
+  await pressButton(phone, 'Save marking');
+  await expect(getVisibleText(phone, 'Not saved')).toBeVisible();
+
+  await setDeviceState(phone, { isStorageFull: false });
+  await restartApp(phone);
+  await openRoute(phone, '/markings/new');
+
+  await expect(getMarkingPicture(phone, 'Victim marking').locator('text')).toHaveText(['L-2', 'L-1']);
+});
+
+test('the next marking opens on the last kind, with no count carried over', async ({ phone }) => {
+  await openRoute(phone, '/markings/new');
+  await phone.getByRole('tab', { name: 'Victim' }).click();
+  await getTextBox(phone, 'Confirmed live').fill('2');
+  await pressButton(phone, 'Save marking');
+  await expect(phone.getByRole('button', { name: 'Edit' })).toBeVisible();
+
+  await openRoute(phone, '/markings/new');
+
+  await expect(getTextBox(phone, 'Confirmed live')).toHaveValue('');
+});
+
+test('a marking painted on entry is completed on exit', async ({ phone }) => {
+  await openRoute(phone, '/markings/new');
+  await phone.getByRole('tab', { name: 'Going in' }).click();
+  await getTextBox(phone, 'Team ID').fill('NZL01');
+  await pressButton(phone, 'Save marking');
+  await pressButton(phone, 'Record exit');
+  await pressButton(phone, 'Decrease: Live inside');
+  await pressButton(phone, 'Save marking');
+
+  await expect(getVisibleText(phone, 'Partly searched · 0 live')).toBeVisible();
+  expect(await readSearchRegions(getMarkingPicture(phone))).toMatchObject({
+    bottom: ['0 L', '? D'],
+    box: ['PARTIAL'],
+  });
+});
+
+test('choosing a form with missing persons refuses a clearance marking', async ({ phone }) => {
+  await phone.evaluate(
+    (form) => window.sectormarkDev.services.repositories.forms.save({ ...form, state: 'draft' }),
+    createFormContent('structure-triage', { worksiteId: 'NZL01-0053', missingCount: 4 }),
+  );
+  await openRoute(phone, '/markings/new');
+  await phone.getByRole('tab', { name: 'Cleared' }).click();
+  await phone.getByRole('radio', { name: /^C: nobody/ }).click();
+  await getTextBox(phone, 'Team ID').fill('NZL01');
+  await pressButton(phone, /^Structure form/);
+  await pressButton(phone, /NZL01-0053/);
+  await pressButton(phone, 'Save to form');
+
+  await expect(getVisibleText(phone, 'cannot be marked as cleared')).toBeVisible();
+  await expect(phone).toHaveURL('/markings/new');
+});
+
+test('a marking is shared as an opaque PNG with its strokes', async ({ phone }) => {
+  const markingId = await storeMarking(phone, { kind: 'victim', liveCounts: [2], deadCounts: [] });
+  await openRoute(phone, `/markings/${markingId}`);
+  await expect(getMarkingPicture(phone, 'Victim marking')).toBeVisible();
+  const download = phone.waitForEvent('download');
+  await pressButton(phone, 'Share');
+
+  const image = sharp(await readFile(await (await download).path()));
+  const { channels } = await image.stats();
+  expect(await image.metadata()).toMatchObject({ format: 'png', width: 960 });
+  // Orange paint is low in blue, and the white background is opaque.
+  expect(channels[2]?.min).toBeLessThan(20);
+  expect(channels[3]?.mean).toBeGreaterThan(250);
+});
+
+test("a deleted marking leaves a teammate's phone too", async ({ phone, team, openPhone }) => {
+  const markingId = await storeMarking(phone, { kind: 'victim', liveCounts: [], deadCounts: [] });
+  await syncPhone(phone);
+  const teammatePhone = await openPhone({ account: team.admin });
+  await openRoute(teammatePhone, '/markings');
+  await expect(getVisibleText(teammatePhone, 'Possible victim')).toBeVisible();
+
+  await openRoute(phone, `/markings/${markingId}`);
+  await pressButton(phone, 'Delete marking');
+  await pressButton(phone, 'Delete');
+  await syncPhone(phone);
+  await syncPhone(teammatePhone);
+
+  await expect(getVisibleText(teammatePhone, 'No markings yet')).toBeVisible();
+});
