@@ -119,7 +119,7 @@ export function useMarkingEntry(origin: MarkingOrigin): MarkingEntryState {
     },
     attachForm(nextForm) {
       const nextEntry = nextForm
-        ? attachEntry(entry, findMarkingSite(worksites, nextForm, ''))
+        ? attachEntry(entry, site, findMarkingSite(worksites, nextForm, ''))
         : { ...entry, formId: null };
       replaceEntry(nextEntry);
     },

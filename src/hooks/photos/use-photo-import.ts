@@ -36,8 +36,12 @@ export function usePhotoImport(
   // An import outlives the render that started it, and even the screen.
   const latestRef = useRef({ photos, onChange });
   useLayoutEffect(() => {
-    latestRef.current = { photos, onChange };
-  }, [photos, onChange]);
+    latestRef.current.onChange = onChange;
+  }, [onChange]);
+  // Apart from `onChange`, so that a render with the old list cannot drop a photo just added.
+  useLayoutEffect(() => {
+    latestRef.current.photos = photos;
+  }, [photos]);
 
   function reportProblem(nextProblem: PhotoProblem) {
     void notificationAsync(NotificationFeedbackType.Error);

@@ -123,15 +123,25 @@ export function prefillEntry(entry: MarkingEntry, { worksites, form }: MarkingSi
   };
 }
 
-/** Attaches `entry` to the site's form, and fills only what the user has left blank. */
-export function attachEntry(entry: MarkingEntry, site: MarkingSite): MarkingEntry {
-  const prefilledEntry = prefillEntry(entry, site);
+/**
+ * Moves `entry` from `previousSite` to the form of `site`. What the user entered stays; what is blank
+ * or came from the previous building is filled again.
+ */
+export function attachEntry(entry: MarkingEntry, previousSite: MarkingSite, site: MarkingSite): MarkingEntry {
+  const previousPrefill = prefillEntry(entry, previousSite);
+  const prefill = prefillEntry(entry, site);
+
+  function selectValue<Key extends keyof MarkingEntry>(key: Key, isBlank: boolean) {
+    const isPrefilled = JSON.stringify(entry[key]) === JSON.stringify(previousPrefill[key]);
+    return isBlank || isPrefilled ? prefill[key] : entry[key];
+  }
+
   return {
-    ...prefilledEntry,
-    worksiteId: prefilledEntry.worksiteId || entry.worksiteId,
-    hazards: entry.hazards || prefilledEntry.hazards,
-    triageCategory: entry.triageCategory ?? prefilledEntry.triageCategory,
-    asrRows: entry.asrRows.length > 0 ? entry.asrRows : prefilledEntry.asrRows,
+    ...prefill,
+    worksiteId: prefill.worksiteId || entry.worksiteId,
+    hazards: selectValue('hazards', entry.hazards === ''),
+    triageCategory: selectValue('triageCategory', entry.triageCategory === null),
+    asrRows: selectValue('asrRows', entry.asrRows.length === 0),
   };
 }
 

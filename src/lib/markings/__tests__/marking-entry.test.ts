@@ -163,9 +163,16 @@ describe('prefillEntry', () => {
     });
   });
 
+  it("drops one building's prefill when the marking moves to another's form", () => {
+    const otherTriage = createTriage({ worksiteId: 'C-6', teamIdLabel: 'AUS01' });
+    const otherSite = findMarkingSite(buildWorksites([otherTriage]), otherTriage, '');
+    const entry = prefillEntry(blankEntry, createSite(triage));
+    expect(attachEntry(entry, createSite(triage), otherSite)).toEqual(prefillEntry(blankEntry, otherSite));
+  });
+
   it('keeps typed hazards when a form is attached later', () => {
     const site = findMarkingSite(buildWorksites([triage]), triage, '');
-    expect(attachEntry(createEntry({ hazards: 'rats' }), site)).toMatchObject({
+    expect(attachEntry(createEntry({ hazards: 'rats' }), unknownSite, site)).toMatchObject({
       formId: triage.id,
       hazards: 'rats',
     });
