@@ -5,44 +5,64 @@ import sharp from 'sharp';
 import { expect, test } from '../support/fixtures';
 import { submitTriage } from '../support/form-steps';
 import { createFormContent } from '../support/form-values';
-import { getMarkingPicture, getTextBox, pickTime, readSearchRegions, storeMarking } from '../support/marking-steps';
-import { getVisibleText, openRoute, pressButton, restartApp, setDeviceState, syncPhone } from '../support/phone-steps';
+import {
+  getMarkingPicture,
+  getTextBox,
+  pickTime,
+  readSearchRegions,
+  storeMarking,
+} from '../support/marking-steps';
+import {
+  getVisibleText,
+  openRoute,
+  pressButton,
+  restartApp,
+  setDeviceState,
+  syncPhone,
+} from '../support/phone-steps';
 
 const paintedDate = expect.stringMatching(/^\d\d [A-Z]{3}$/);
 
-test('a marking with 2 live, 1 dead and gas has the standard layout, on the form and on the manager', { tag: '@check-09' }, async ({ phone, team, openManager }) => {
-  const formId = await submitTriage(phone);
-  await openRoute(phone, `/forms/${formId}`);
-  await pressButton(phone, 'Add marking');
+test(
+  'a marking with 2 live, 1 dead and gas has the standard layout, on the form and on the manager',
+  { tag: '@check-09' },
+  async ({ phone, team, openManager }) => {
+    const formId = await submitTriage(phone);
+    await openRoute(phone, `/forms/${formId}`);
+    await pressButton(phone, 'Add marking');
 
-  await getTextBox(phone, 'Live inside').fill('2');
-  await pressButton(phone, 'Increase: Dead inside');
-  await getTextBox(phone, 'Hazards').fill('gas');
-  await phone.getByRole('switch', { name: 'Searched completely' }).click();
-  await getTextBox(phone, 'Team ID').fill('NZL01');
-  await pickTime(phone, 'Time in', '13:35');
-  await pickTime(phone, 'Time out', '14:20');
+    await getTextBox(phone, 'Live inside').fill('2');
+    await pressButton(phone, 'Increase: Dead inside');
+    await getTextBox(phone, 'Hazards').fill('gas');
+    await phone.getByRole('switch', { name: 'Searched completely' }).click();
+    await getTextBox(phone, 'Team ID').fill('NZL01');
+    await pickTime(phone, 'Time in', '13:35');
+    await pickTime(phone, 'Time out', '14:20');
 
-  const expectedRegions = {
-    left: ['NZL01', paintedDate, '13:35'],
-    top: [paintedDate, '14:20'],
-    right: ['GAS'],
-    bottom: ['2 L', '1 D'],
-    box: ['ALL'],
-  };
-  expect(await readSearchRegions(getMarkingPicture(phone))).toEqual(expectedRegions);
+    const expectedRegions = {
+      left: ['NZL01', paintedDate, '13:35'],
+      top: [paintedDate, '14:20'],
+      right: ['GAS'],
+      bottom: ['2 L', '1 D'],
+      box: ['ALL'],
+    };
+    expect(await readSearchRegions(getMarkingPicture(phone))).toEqual(expectedRegions);
 
-  await pressButton(phone, 'Save to form');
-  await expect(phone).toHaveURL(`/forms/${formId}`);
-  expect(await readSearchRegions(getMarkingPicture(phone))).toEqual(expectedRegions);
+    await pressButton(phone, 'Save to form');
+    await expect(phone).toHaveURL(`/forms/${formId}`);
+    expect(await readSearchRegions(getMarkingPicture(phone))).toEqual(expectedRegions);
 
-  await syncPhone(phone);
-  const manager = await openManager(team.admin, `/forms/${formId}`);
-  const managerPicture = manager.getByRole('img', { name: /^Search/ }).first();
-  expect(await readSearchRegions(managerPicture)).toEqual(expectedRegions);
-});
+    await syncPhone(phone);
+    const manager = await openManager(team.admin, `/forms/${formId}`);
+    const managerPicture = manager.getByRole('img', { name: /^Search/ }).first();
+    expect(await readSearchRegions(managerPicture)).toEqual(expectedRegions);
+  },
+);
 
-test('a marking saved at UTC+05:45 keeps its local time when edited three times in New York', async ({ openPhone, member }) => {
+test('a marking saved at UTC+05:45 keeps its local time when edited three times in New York', async ({
+  openPhone,
+  member,
+}) => {
   const phone = await openPhone({ account: member, context: { timezoneId: 'America/New_York' } });
   const times = { timeIn: '2027-01-09T23:35:00+05:45', timeOut: '2027-01-10T00:20:00+05:45' };
   const markingId = await storeMarking(phone, {
@@ -92,7 +112,10 @@ test('an unsaved marking survives full storage and a restart', async ({ phone })
   await restartApp(phone);
   await openRoute(phone, '/markings/new');
 
-  await expect(getMarkingPicture(phone, 'Victim marking').locator('text')).toHaveText(['L-2', 'L-1']);
+  await expect(getMarkingPicture(phone, 'Victim marking').locator('text')).toHaveText([
+    'L-2',
+    'L-1',
+  ]);
 });
 
 test('the next marking opens on the last kind, with no count carried over', async ({ phone }) => {

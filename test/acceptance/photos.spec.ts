@@ -4,8 +4,21 @@ import sharp from 'sharp';
 import { expect, test } from '../support/fixtures';
 import { fillTriage, markComplete, openSection, storeDraft } from '../support/form-steps';
 import { createFormContent } from '../support/form-values';
-import { getVisibleText, openRoute, pressButton, restartApp, setDeviceState } from '../support/phone-steps';
-import { attachPhotos, chooseLibraryFiles, createJpeg, getThumbnails, readStoredPhotos, takeCameraPhoto } from '../support/photo-steps';
+import {
+  getVisibleText,
+  openRoute,
+  pressButton,
+  restartApp,
+  setDeviceState,
+} from '../support/phone-steps';
+import {
+  attachPhotos,
+  chooseLibraryFiles,
+  createJpeg,
+  getThumbnails,
+  readStoredPhotos,
+  takeCameraPhoto,
+} from '../support/photo-steps';
 
 async function openPhotos(phone: Page, formId: string) {
   await openRoute(phone, `/forms/${formId}/edit`);
@@ -18,7 +31,9 @@ async function openNewDraft(phone: Page): Promise<string> {
   return formId;
 }
 
-test('a sideways 4032 x 3024 photo is stored upright at 1536 x 2048, and a 900-pixel one is not enlarged', async ({ phone }) => {
+test('a sideways 4032 x 3024 photo is stored upright at 1536 x 2048, and a 900-pixel one is not enlarged', async ({
+  phone,
+}) => {
   const formId = await openNewDraft(phone);
   await chooseLibraryFiles(phone, [
     await createJpeg({ width: 4032, height: 3024, orientation: 6 }),
@@ -28,7 +43,9 @@ test('a sideways 4032 x 3024 photo is stored upright at 1536 x 2048, and a 900-p
 
   const files = await readStoredPhotos(phone, formId);
   const metadata = await Promise.all(files.map((file) => sharp(file).metadata()));
-  expect(metadata.map(({ format, width, height, orientation }) => [format, width, height, orientation])).toEqual([
+  expect(
+    metadata.map(({ format, width, height, orientation }) => [format, width, height, orientation]),
+  ).toEqual([
     ['jpeg', 1536, 2048, undefined],
     ['jpeg', 900, 600, undefined],
   ]);
@@ -68,7 +85,9 @@ test('the eleventh photo is refused with a notice', async ({ phone }) => {
   await expect(phone.getByRole('button', { name: 'Camera', exact: true })).toBeDisabled();
 });
 
-test('a file that is not an image is reported, and the next one is still added', async ({ phone }) => {
+test('a file that is not an image is reported, and the next one is still added', async ({
+  phone,
+}) => {
   await openNewDraft(phone);
   await chooseLibraryFiles(phone, [Buffer.from('<html>'), await createJpeg()]);
 
@@ -76,7 +95,9 @@ test('a file that is not an image is reported, and the next one is still added',
   await expect(getVisibleText(phone, 'A photo was not added')).toBeVisible();
 });
 
-test('with the camera denied the strip links to settings, and the form still saves', async ({ phone }) => {
+test('with the camera denied the strip links to settings, and the form still saves', async ({
+  phone,
+}) => {
   await setDeviceState(phone, { cameraPermission: 'denied' });
   await fillTriage(phone);
   await openSection(phone, 'Photos');

@@ -5,7 +5,14 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { getField } from '../support/form-steps';
 import { getMarkingPicture } from '../support/marking-steps';
-import { getVisibleText, openRoute, pressButton, restartApp, setDeviceState, syncPhone } from '../support/phone-steps';
+import {
+  getVisibleText,
+  openRoute,
+  pressButton,
+  restartApp,
+  setDeviceState,
+  syncPhone,
+} from '../support/phone-steps';
 import { getThumbnails } from '../support/photo-steps';
 import { uploadSampleWorksites } from '../support/worksite-steps';
 
@@ -35,7 +42,9 @@ test.describe('with the sample worksites', () => {
     await syncPhone(phone);
   });
 
-  test('a worksite found by search leads with hazards, then counts with age and source', async ({ phone }) => {
+  test('a worksite found by search leads with hazards, then counts with age and source', async ({
+    phone,
+  }) => {
     await openRoute(phone, '/worksites');
     await phone.getByRole('searchbox').fill('0049');
     await expect(getListedIds(phone)).toHaveCount(1);
@@ -73,7 +82,9 @@ test.describe('with the sample worksites', () => {
     await expect(phone.getByRole('button', { name: /^Worksite marking Category C/ })).toBeVisible();
   });
 
-  test("a teammate's photo says that it needs a signal, and loads when one returns", async ({ phone }) => {
+  test("a teammate's photo says that it needs a signal, and loads when one returns", async ({
+    phone,
+  }) => {
     await setDeviceState(phone, { isAirplaneMode: true });
     await openRoute(phone, '/worksites/nzl01-0056');
     await expect(getThumbnails(phone).first()).toHaveText('Needs a signal');
@@ -84,10 +95,15 @@ test.describe('with the sample worksites', () => {
   });
 });
 
-test('a report that an admin voids leaves the counts and stays in the timeline', async ({ server, team, phone }) => {
+test('a report that an admin voids leaves the counts and stays in the timeline', async ({
+  server,
+  team,
+  phone,
+}) => {
   const { forms } = await uploadSampleWorksites(server, team);
   const report = forms.find(
-    ({ payload }) => payload.templateId === 'worksite-report' && payload.values.worksiteId === 'NZL01-0049',
+    ({ payload }) =>
+      payload.templateId === 'worksite-report' && payload.values.worksiteId === 'NZL01-0049',
   );
   const payload = {
     targetRecordId: report?.recordId,
@@ -96,7 +112,15 @@ test('a report that an admin voids leaves the counts and stays in the timeline',
     createdAt: new Date().toISOString(),
   };
   await team.admin.sendRequest('POST', `/teams/${team.id}/mutations`, {
-    mutations: [{ recordType: 'annotation', recordId: randomUUID(), revision: 1, operation: 'upsert', payload }],
+    mutations: [
+      {
+        recordType: 'annotation',
+        recordId: randomUUID(),
+        revision: 1,
+        operation: 'upsert',
+        payload,
+      },
+    ],
   });
   await syncPhone(phone);
   await openRoute(phone, '/worksites/nzl01-0049');

@@ -2,7 +2,14 @@ import type { MarkingContent } from '@/lib/markings/types';
 
 import { expect, test } from '../support/fixtures';
 import { getMarkingPicture, getTextBox, pickTime, storeMarking } from '../support/marking-steps';
-import { getVisibleText, openRoute, pressButton, restartApp, setDeviceState, syncPhone } from '../support/phone-steps';
+import {
+  getVisibleText,
+  openRoute,
+  pressButton,
+  restartApp,
+  setDeviceState,
+  syncPhone,
+} from '../support/phone-steps';
 import { captureScreen } from '../support/screenshots';
 import { uploadSampleWorksites } from '../support/worksite-steps';
 
@@ -28,7 +35,11 @@ const longestMarkings: MarkingContent[] = [
     worksiteId: 'KAHRAMANMARAŞ-DULKADİROĞLU-WEST-MARKET-BLOCK-14-WING-B-00056',
     hazards: longHazards,
     triageCategory: 'A',
-    asrRows: [1, 2, 3, 4, 5, 5].map((asrLevel) => ({ teamIdLabel: longTeamId, asrLevel, completedAt: time })),
+    asrRows: [1, 2, 3, 4, 5, 5].map((asrLevel) => ({
+      teamIdLabel: longTeamId,
+      asrLevel,
+      completedAt: time,
+    })),
     isNoFurtherWork: true,
     arrow: 'right',
   },

@@ -33,7 +33,9 @@ test('worksites', async ({ server, team, phone }) => {
 
   await openRoute(phone, '/worksites/nzl01-0049');
   await captureScreen(phone, 'worksites/page');
-  await getVisibleText(phone, 'Timeline, newest first').evaluate((heading) => heading.scrollIntoView());
+  await getVisibleText(phone, 'Timeline, newest first').evaluate((heading) =>
+    heading.scrollIntoView(),
+  );
   await captureScreen(phone, 'worksites/timeline');
 
   await setDeviceState(phone, { isAirplaneMode: true });
@@ -42,14 +44,25 @@ test('worksites', async ({ server, team, phone }) => {
   const ongoingHazards = 'North wall is leaning over the entry; aftershock at 13:10 moved the slab';
   await storeCompleteForm(
     phone,
-    createFormContent('worksite-report', { worksiteId, reportedAt: now, liveContactCount: 1, ongoingHazards, source: 'radio' }),
+    createFormContent('worksite-report', {
+      worksiteId,
+      reportedAt: now,
+      liveContactCount: 1,
+      ongoingHazards,
+      source: 'radio',
+    }),
   );
   for (const condition of ['live', 'deceased']) {
-    await storeCompleteForm(phone, createFormContent('victim-extrication', { worksiteId, extricatedAt: now, condition }));
+    await storeCompleteForm(
+      phone,
+      createFormContent('victim-extrication', { worksiteId, extricatedAt: now, condition }),
+    );
   }
   await openRoute(phone, '/worksites/nzl01-0053');
   await captureScreen(phone, 'worksites/flags');
-  await getVisibleText(phone, 'Timeline, newest first').evaluate((heading) => heading.scrollIntoView());
+  await getVisibleText(phone, 'Timeline, newest first').evaluate((heading) =>
+    heading.scrollIntoView(),
+  );
   await captureScreen(phone, 'worksites/timeline-flags');
   await openRoute(phone, '/worksites/unknown');
   await captureScreen(phone, 'worksites/not-found');

@@ -20,7 +20,13 @@ export function readSearchRegions(picture: Locator): Promise<Record<SearchRegion
     if (!cross) throw new Error('The marking has no stroke');
     const box = strokes.length > 1 ? strokes.at(-1)?.getBoundingClientRect() : undefined;
 
-    const regions: Record<SearchRegion, string[]> = { left: [], top: [], right: [], bottom: [], box: [] };
+    const regions: Record<SearchRegion, string[]> = {
+      left: [],
+      top: [],
+      right: [],
+      bottom: [],
+      box: [],
+    };
     for (const text of svg.querySelectorAll('text')) {
       const bounds = text.getBoundingClientRect();
       const offsetX = bounds.x + bounds.width / 2 - (cross.x + cross.width / 2);
@@ -35,7 +41,11 @@ export function readSearchRegions(picture: Locator): Promise<Record<SearchRegion
 }
 
 /** Saves and queues a marking without using a screen, and returns its id. */
-export function storeMarking(phone: Page, fields: MarkingContent, formId: string | null = null): Promise<string> {
+export function storeMarking(
+  phone: Page,
+  fields: MarkingContent,
+  formId: string | null = null,
+): Promise<string> {
   return phone.evaluate(
     (marking) => window.sectormarkDev.services.repositories.markings.saveAndEnqueue(marking).id,
     { fields, formId },

@@ -68,11 +68,11 @@ function CameraPreview({ ref, isTorchOn, onReady, onError }: CameraPreviewProps)
   );
 }
 
+// Android's `denied` status is a guess that is wrong after "Ask every time", so only the OS decides.
 async function requestPermission(): Promise<boolean> {
-  const status = VisionCamera.cameraPermissionStatus;
-  return status === 'not-determined'
-    ? VisionCamera.requestCameraPermission()
-    : status === 'authorized';
+  return (
+    VisionCamera.cameraPermissionStatus === 'authorized' || VisionCamera.requestCameraPermission()
+  );
 }
 
 export function createNativeCameraAdapter(): CameraAdapter {

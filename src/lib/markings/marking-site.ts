@@ -127,7 +127,11 @@ export function prefillEntry(entry: MarkingEntry, { worksites, form }: MarkingSi
  * Moves `entry` from `previousSite` to the form of `site`. What the user entered stays; what is blank
  * or came from the previous building is filled again.
  */
-export function attachEntry(entry: MarkingEntry, previousSite: MarkingSite, site: MarkingSite): MarkingEntry {
+export function attachEntry(
+  entry: MarkingEntry,
+  previousSite: MarkingSite,
+  site: MarkingSite,
+): MarkingEntry {
   const previousPrefill = prefillEntry(entry, previousSite);
   const prefill = prefillEntry(entry, site);
 

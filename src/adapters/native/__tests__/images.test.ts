@@ -33,7 +33,10 @@ function mockManipulator(uprightSize: ImageSize) {
 describe('compressImage', () => {
   it('reduces the longest side of an upright 3024 x 4032 image to 2048', async () => {
     mockManipulator({ width: 3024, height: 4032 });
-    expect(await images.compressImage('file:///in.jpg')).toMatchObject({ width: 1536, height: 2048 });
+    expect(await images.compressImage('file:///in.jpg')).toMatchObject({
+      width: 1536,
+      height: 2048,
+    });
   });
 
   it('does not resize a 900-pixel image', async () => {
@@ -71,7 +74,10 @@ describe('pickImages', () => {
   });
 
   it.each([
-    [{ DateTimeOriginal: '2027:01:10 14:32:00', OffsetTimeOriginal: '+05:45' }, '2027-01-10T08:47:00.000Z'],
+    [
+      { DateTimeOriginal: '2027:01:10 14:32:00', OffsetTimeOriginal: '+05:45' },
+      '2027-01-10T08:47:00.000Z',
+    ],
     [{ DateTimeOriginal: '0000:00:00 00:00:00' }, null],
     [{ DateTimeOriginal: '2027:13:45 14:32:00' }, null],
     [null, null],

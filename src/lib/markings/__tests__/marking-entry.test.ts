@@ -167,7 +167,9 @@ describe('prefillEntry', () => {
     const otherTriage = createTriage({ worksiteId: 'C-6', teamIdLabel: 'AUS01' });
     const otherSite = findMarkingSite(buildWorksites([otherTriage]), otherTriage, '');
     const entry = prefillEntry(blankEntry, createSite(triage));
-    expect(attachEntry(entry, createSite(triage), otherSite)).toEqual(prefillEntry(blankEntry, otherSite));
+    expect(attachEntry(entry, createSite(triage), otherSite)).toEqual(
+      prefillEntry(blankEntry, otherSite),
+    );
   });
 
   it('keeps typed hazards when a form is attached later', () => {

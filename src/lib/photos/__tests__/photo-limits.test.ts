@@ -7,5 +7,8 @@ it.each([
   [900, 600, 900, 600],
   [30_000, 4, 2048, 1],
 ])('stores %d x %d as %d x %d', (width, height, storedWidth, storedHeight) => {
-  expect(computeStoredSize({ width, height })).toEqual({ width: storedWidth, height: storedHeight });
+  expect(computeStoredSize({ width, height })).toEqual({
+    width: storedWidth,
+    height: storedHeight,
+  });
 });
