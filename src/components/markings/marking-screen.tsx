@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { UploadNotice } from '@/components/outbox/upload-notice';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
@@ -145,13 +146,7 @@ function MarkingDetails({ marking }: { marking: Marking }) {
       }
     >
       <OutdatedNotice marking={marking} />
-      {marking.state === 'failed' ? (
-        <Notice
-          tone="danger"
-          message={t('details.failed')}
-          action={{ label: t('details.openOutbox'), onPress: () => router.navigate('/outbox') }}
-        />
-      ) : null}
+      <UploadNotice recordId={id} />
       <Card className="gap-2">
         <MarkingPicture ref={pictureRef} content={fields} />
         <View className="flex-row flex-wrap items-center gap-2 border-t border-border pt-3">
