@@ -115,7 +115,7 @@ export function createRandomWorksite(
 ): SampleWorksite {
   const triageAgeMinutes = source.pickInteger(90, 4000);
   const liveCount = source.pickChance(0.08) ? source.pickInteger(1, 3) : 0;
-  const missingCount = source.pickItem([0, 0, 0, 1, 2, 5, undefined]);
+  const missingCount = source.pickChance(0.1) ? undefined : source.pickItem([0, 0, 0, 1, 2, 5]);
   const isComplete = source.pickChance(0.6);
   const worksite: SampleWorksite = {
     number,

@@ -47,6 +47,7 @@
 
   /* Text typed by a user: keeps its line breaks and never widens the layout. */
   .user-text {
+    font-variant-numeric: normal;
     white-space: pre-wrap;
     overflow-wrap: anywhere;
     unicode-bidi: plaintext;

@@ -2,7 +2,7 @@ import type { StyleSpecification } from 'maplibre-gl';
 
 import { type BaseMap, baseMaps } from '@/lib/map/base-maps';
 import { emptyFeatureCollection, mapSourceIds } from '@/lib/map/layer-data';
-import { clusterOptions, mapLayers } from '@/lib/map/layer-styles';
+import { clusterOptions, type MapLayer, mapLayers } from '@/lib/map/layer-styles';
 
 const mapboxStyleIds: Record<BaseMap, string> = {
   street: 'streets-v12',
@@ -14,6 +14,19 @@ const mapboxAttribution = [
   '<a href="https://www.openstreetmap.org/copyright" target="_blank" rel="noreferrer">© OpenStreetMap</a>',
   '<a href="https://apps.mapbox.com/feedback/" target="_blank" rel="noreferrer">Improve this map</a>',
 ].join(' ');
+
+/** The phone's symbols are sized for a gloved finger, and would cover a whole city's map. */
+function scaleSymbolsByZoom(layer: MapLayer): MapLayer {
+  if (layer.type !== 'symbol' || layer.source === 'selection') return layer;
+  const fullSize = Number(layer.layout?.['icon-size'] ?? 1);
+  return {
+    ...layer,
+    layout: {
+      ...layer.layout,
+      'icon-size': ['interpolate', ['linear'], ['zoom'], 12, fullSize * 0.55, 15.5, fullSize],
+    },
+  };
+}
 
 /**
  * The style has no background, so the page's graticule shows wherever no tile has loaded. With
@@ -45,6 +58,6 @@ export function createMapStyle(mapboxToken: string | null): StyleSpecification {
       ...(sourceId === 'markers' ? clusterOptions : {}),
     };
   }
-  style.layers.push(...mapLayers);
+  style.layers.push(...mapLayers.map(scaleSymbolsByZoom));
   return style;
 }

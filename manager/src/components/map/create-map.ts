@@ -59,6 +59,7 @@ export function createMap(container: HTMLElement, mapboxToken: string | null): M
     center: worldCamera.center,
     zoom: worldCamera.zoom,
     maxZoom: 20,
+    fadeDuration: 0,
     // North stays up, which the graticule relies on.
     dragRotate: false,
     maxPitch: 0,

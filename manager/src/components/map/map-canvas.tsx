@@ -69,7 +69,11 @@ function MapContent({
   const emitPress = useEffectEvent((references: MapFeatureReference[]) => onPress?.(references));
 
   useEffect(() => {
-    if (!isPressable) return;
+    if (!isPressable) {
+      // Such a map illustrates a page, so the wheel and one finger scroll the page past it.
+      map.cooperativeGestures.enable();
+      return () => map.cooperativeGestures.disable();
+    }
     const subscriptions = [
       map.on('click', ({ point }) => void pressMap(map, point).then(emitPress)),
       map.on('mousemove', ({ point }) => {

@@ -13,6 +13,8 @@ export interface MapCallout extends Coordinates {
 
 const calloutSize = { width: 132, height: 42, offset: 24 };
 const maxCalloutCount = 12;
+/** A graticule label this close to a corner would run into another label or the scale. */
+const labelMargin = { x: 72, y: 40 };
 
 /** Returns the visible area, and re-renders on every camera move. */
 function useMapBounds(map: MapLibreMap) {
@@ -30,24 +32,31 @@ export function GraticuleLayer({ map }: { map: MapLibreMap }) {
     east: bounds.getEast(),
     north: bounds.getNorth(),
   });
+  const { clientWidth, clientHeight } = map.getContainer();
   return (
     <svg aria-hidden className="absolute inset-0 size-full fill-muted text-[11px] tabular-nums">
-      {meridians.map(({ degrees, label }) => (
-        <g key={degrees} transform={`translate(${map.project([degrees, center.lat]).x} 0)`}>
-          <line y2="100%" className="stroke-outline/35" />
-          <text x={5} y={15}>
-            {label}
-          </text>
-        </g>
-      ))}
-      {parallels.map(({ degrees, label }) => (
-        <g key={degrees} transform={`translate(0 ${map.project([center.lng, degrees]).y})`}>
-          <line x2="100%" className="stroke-outline/35" />
-          <text x={6} y={-5}>
-            {label}
-          </text>
-        </g>
-      ))}
+      {meridians.map(({ degrees, label }) => {
+        const { x } = map.project([degrees, center.lat]);
+        return (
+          <g key={degrees} transform={`translate(${x} 0)`}>
+            <line y2="100%" className="stroke-outline/35" />
+            <text x={5} y={15}>
+              {x < clientWidth - labelMargin.x ? label : null}
+            </text>
+          </g>
+        );
+      })}
+      {parallels.map(({ degrees, label }) => {
+        const { y } = map.project([center.lng, degrees]);
+        return (
+          <g key={degrees} transform={`translate(0 ${y})`}>
+            <line x2="100%" className="stroke-outline/35" />
+            <text x={6} y={-5}>
+              {y > labelMargin.y && y < clientHeight - labelMargin.y ? label : null}
+            </text>
+          </g>
+        );
+      })}
     </svg>
   );
 }
@@ -102,7 +111,7 @@ export function CoordinateReadout({ map }: { map: MapLibreMap }) {
 
   const { lat, lng } = (pointerPosition ?? map.getCenter()).wrap();
   return (
-    <p className="pointer-events-none absolute bottom-6 end-2.5 rounded-md bg-surface/90 px-2 py-1 font-medium text-caption tabular-nums">
+    <p className="pointer-events-none absolute bottom-2.5 end-2.5 [:has(.maplibregl-ctrl-attrib)~&]:bottom-7 rounded-md bg-surface/90 px-2 py-1 font-medium text-caption tabular-nums">
       <span className="text-muted">{pointerPosition ? 'Pointer' : 'Center'}</span>{' '}
       {formatCoordinates({ lat, lon: lng }, 'decimal')}
     </p>

@@ -19,7 +19,7 @@ export function Description({ term, code, testId, children }: DescriptionProps) 
         <span className="user-text">{term}</span>
         {code ? <span className="shrink-0 font-medium text-caption">{code}</span> : null}
       </dt>
-      <dd data-testid={testId} className="user-text min-w-0 font-medium tabular-nums">
+      <dd data-testid={testId} className="user-text min-w-0 font-medium">
         {children}
       </dd>
     </div>

@@ -115,7 +115,7 @@ interface CheckboxProps extends Omit<ComponentProps<'input'>, 'type'> {
 
 export function Checkbox({ label, hint, ...props }: CheckboxProps) {
   return (
-    <label className="flex min-h-11 cursor-pointer items-center gap-2.5">
+    <label className="flex min-h-11 cursor-pointer items-center gap-2.5 py-1">
       <input type="checkbox" className="size-5 shrink-0 cursor-pointer accent-accent" {...props} />
       <span>
         {label}

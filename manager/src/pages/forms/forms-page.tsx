@@ -27,7 +27,7 @@ import { ClipboardList, LockOpen } from 'lucide-react';
 import type { FormItem, FormRecord } from '@/api/generated/schema';
 import { hasLiveVictims } from '@/lib/forms/live-victims';
 import { summarizeForm } from '@/lib/forms/summarize-form';
-import { listLatestTemplates } from '@/lib/forms/template-registry';
+import { listLatestTemplates, templateIds } from '@/lib/forms/template-registry';
 import { readText } from '@/lib/worksites/answers';
 
 const sortKeys = ['receivedAt', 'worksiteId'] as const;
@@ -52,10 +52,11 @@ function FormTitle({ item }: { item: FormItem }) {
 }
 
 function FormFindings({ item }: { item: FormItem }) {
-  const isUrgent = hasLiveVictims(item.record.values) && !isAnnotated(item);
+  const isAlive = hasLiveVictims(item.record.values) && !isAnnotated(item);
+  const isRescued = item.record.templateId === templateIds.extrication;
   return (
     <>
-      <p className={clsx(isUrgent && 'font-semibold text-danger')}>
+      <p className={clsx(isAlive && ['font-semibold', isRescued ? 'text-success' : 'text-danger'])}>
         {summarizeForm(item.record, 'en').detail}
       </p>
       <p className="user-text line-clamp-1 text-caption text-muted">{item.record.address}</p>

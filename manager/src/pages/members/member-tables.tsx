@@ -12,10 +12,10 @@ import type { TeamMember } from '@/api/generated/schema';
 import { RemoveDialog, RoleDialog } from './member-dialogs';
 
 function DecisionText({ member: { decidedAt, decidedByName } }: { member: TeamMember }) {
-  if (decidedAt === null) return <span className="text-muted">Set up with the team</span>;
+  if (decidedAt === null) return null;
   return (
     <>
-      {decidedByName ? <p className="user-text">{decidedByName}</p> : null}
+      <p className="user-text">{decidedByName ?? 'Operator or former admin'}</p>
       <p className="text-caption text-muted">
         <InstantText instant={decidedAt} />
       </p>
@@ -51,7 +51,7 @@ const nameColumn: Column<TeamMember> = {
 };
 
 const decisionColumn: Column<TeamMember> = {
-  header: 'Last decision',
+  header: 'Decided by',
   renderCell: (member) => <DecisionText member={member} />,
 };
 

@@ -1,5 +1,7 @@
 import type { MapCallout } from '@manager/components/map/map-overlays';
 import { MapView } from '@manager/components/map/map-view';
+import { Select, type SelectOption } from '@manager/components/ui/fields';
+import { useUrlParameters } from '@manager/hooks/use-url-parameters';
 import type { IncidentSnapshot, IncidentWorksite } from '@manager/lib/incident-snapshot';
 import { computeOverviewBounds } from '@manager/lib/map-data';
 import { getWorksiteTitle, hasLiveCount } from '@manager/lib/worksite-text';
@@ -11,10 +13,31 @@ import {
   buildTrackData,
   getFeatureKey,
   type MapFeatureReference,
+  type MapMarker,
 } from '@/lib/map/layer-data';
 import { buildMarkers } from '@/lib/map/markers';
 
 import { SelectionPanel } from './selection-panel';
+
+interface MapFilter extends SelectOption {
+  includesMarker: (marker: MapMarker) => boolean;
+  includesTracks?: boolean;
+}
+
+const defaultFilter: MapFilter = {
+  value: '',
+  label: 'Everything',
+  includesMarker: () => true,
+  includesTracks: true,
+};
+
+const mapFilters: MapFilter[] = [
+  defaultFilter,
+  { value: 'live', label: 'Live victims', includesMarker: ({ hasLiveVictims }) => hasLiveVictims },
+  { value: 'worksites', label: 'Worksites and forms', includesMarker: ({ kind }) => kind !== 'waypoint' },
+  { value: 'waypoints', label: 'Waypoints', includesMarker: ({ kind }) => kind === 'waypoint' },
+  { value: 'tracks', label: 'Tracks', includesMarker: () => false, includesTracks: true },
+];
 
 function listLiveCallouts(worksites: IncidentWorksite[]): MapCallout[] {
   return worksites.filter(hasLiveCount).flatMap((worksite) => {
@@ -25,9 +48,11 @@ function listLiveCallouts(worksites: IncidentWorksite[]): MapCallout[] {
   });
 }
 
-function buildMapContent(snapshot: IncidentSnapshot) {
-  const { tracks, worksites, annotations } = snapshot;
-  const markers = buildMarkers({ ...snapshot, annotatedIds: annotations });
+function buildMapContent(snapshot: IncidentSnapshot, filter: MapFilter) {
+  const { worksites, annotations } = snapshot;
+  const allMarkers = buildMarkers({ ...snapshot, annotatedIds: annotations });
+  const markers = allMarkers.filter(filter.includesMarker);
+  const tracks = filter.includesTracks ? snapshot.tracks : [];
   // The phone's emphasis on the user's own tracks suits every track here.
   const mapTracks = tracks.map(({ id, simplifiedLine }) => ({
     id,
@@ -37,8 +62,8 @@ function buildMapContent(snapshot: IncidentSnapshot) {
   return {
     markers,
     layerData: { ...buildMarkerData(markers), tracks: buildTrackData(mapTracks) },
-    bounds: computeOverviewBounds(markers, tracks),
-    callouts: listLiveCallouts(worksites),
+    bounds: computeOverviewBounds(allMarkers, snapshot.tracks),
+    callouts: markers.some(({ kind }) => kind === 'worksite') ? listLiveCallouts(worksites) : [],
   };
 }
 
@@ -49,9 +74,11 @@ interface OverviewMapProps {
 
 export function OverviewMap({ snapshot, highlightedWorksiteKey }: OverviewMapProps) {
   const [references, setReferences] = useState<MapFeatureReference[]>([]);
+  const parameters = useUrlParameters();
+  const filter = mapFilters.find(({ value }) => value === parameters.get('map')) ?? defaultFilter;
   const { markers, layerData, bounds, callouts } = useMemo(
-    () => buildMapContent(snapshot),
-    [snapshot],
+    () => buildMapContent(snapshot, filter),
+    [snapshot, filter],
   );
   const selectedReference: MapFeatureReference | undefined = highlightedWorksiteKey
     ? { kind: 'worksite', id: highlightedWorksiteKey }
@@ -74,7 +101,11 @@ export function OverviewMap({ snapshot, highlightedWorksiteKey }: OverviewMapPro
         <p className="pointer-events-none absolute inset-0 m-auto size-fit max-w-64 rounded-card border bg-surface p-4 text-center text-muted shadow-md">
           Worksites, waypoints and tracks appear on this map as they arrive.
         </p>
-      ) : null}
+      ) : (
+        <div className="absolute end-16 top-6 flex rounded-lg shadow-md [&_select]:border-border">
+          <Select aria-label="Shown on the map" options={mapFilters} value={filter.value} onChange={(value) => parameters.update({ map: value })} />
+        </div>
+      )}
       {references.length > 0 ? (
         <SelectionPanel
           snapshot={snapshot}

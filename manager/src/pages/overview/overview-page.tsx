@@ -26,7 +26,7 @@ function OverviewContent({ snapshot, day }: { snapshot: IncidentSnapshot; day?: 
     <>
       <TotalTiles totals={totals} dayLabel={day && formatSiteTime(day).day} />
       <div className="grid flex-1 gap-4 lg:grid-cols-[minmax(0,1fr)_minmax(28rem,42%)]">
-        <PriorityCard worksites={snapshot.worksites} onHighlight={setHighlightedWorksite} />
+        <PriorityCard snapshot={snapshot} onHighlight={setHighlightedWorksite} />
         <OverviewMap snapshot={snapshot} highlightedWorksiteKey={highlightedWorksite?.key} />
       </div>
     </>

@@ -9,11 +9,13 @@ import {
 } from '@manager/components/worksites/worksite-columns';
 import { useTeam } from '@manager/hooks/use-team';
 import { formatCount } from '@manager/lib/format';
-import type { IncidentWorksite } from '@manager/lib/incident-snapshot';
+import type { IncidentSnapshot, IncidentWorksite } from '@manager/lib/incident-snapshot';
 import { selectPriorityWorksites } from '@manager/lib/worksite-lists';
 import { formatWorksiteStatus } from '@manager/lib/worksite-text';
 import { Building2 } from 'lucide-react';
 import { Link } from 'react-router';
+
+import { UntriagedReportsNotice } from './untriaged-reports-notice';
 
 const columns: Column<IncidentWorksite>[] = [
   {
@@ -28,12 +30,13 @@ const columns: Column<IncidentWorksite>[] = [
 ];
 
 interface PriorityCardProps {
-  worksites: IncidentWorksite[];
+  snapshot: IncidentSnapshot;
   /** Called with the worksite under the pointer or the keyboard focus, then with null. */
   onHighlight: (worksite: IncidentWorksite | null) => void;
 }
 
-export function PriorityCard({ worksites, onHighlight }: PriorityCardProps) {
+export function PriorityCard({ snapshot, onHighlight }: PriorityCardProps) {
+  const { worksites } = snapshot;
   const { buildPath } = useTeam();
   const rows = selectPriorityWorksites(worksites);
   const allWorksitesLink = (
@@ -49,6 +52,7 @@ export function PriorityCard({ worksites, onHighlight }: PriorityCardProps) {
       accessory={worksites.length > 0 ? allWorksitesLink : null}
       className="overflow-hidden"
     >
+      <UntriagedReportsNotice snapshot={snapshot} />
       {rows.length > 0 ? (
         <div className="max-h-[26rem] overflow-y-auto lg:max-h-none lg:flex-1 lg:basis-0">
           <Table

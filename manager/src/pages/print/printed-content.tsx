@@ -16,7 +16,7 @@ interface PrintedFormProps {
 export function PrintedForm({ form, includesSensitive }: PrintedFormProps) {
   return (
     <>
-      <table className="w-full table-fixed tabular-nums">
+      <table className="w-full table-fixed">
         <colgroup>
           <col className="w-20" />
           <col className="w-2/5" />
