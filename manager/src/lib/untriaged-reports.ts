@@ -35,8 +35,8 @@ export function listUntriagedReports(snapshot: IncidentSnapshot): UntriagedRepor
         .map((row) => ({
           title: readText(row, 'worksiteId') ?? worksiteText.noId,
           source: 'Confirmed alive, in a sector assessment',
- receivedAt,
- path: `/forms/${id}`,
+          receivedAt,
+          path: `/forms/${id}`,
         })),
     );
   const waypointReports = waypoints
@@ -44,6 +44,13 @@ export function listUntriagedReports(snapshot: IncidentSnapshot): UntriagedRepor
     .filter((waypoint) =>
       livePositions.every((site) => estimateDistanceM(site, waypoint) > SAME_WORKSITE_DISTANCE_M),
     )
-    .map((waypoint) => ({ title: getWaypointTitle(waypoint), source: `${getIconLabel(waypoint.iconId, 'en')} waypoint`, receivedAt: waypoint.receivedAt, path: `/waypoints/${waypoint.id}` }));
-  return [...rowReports, ...waypointReports].sort((first, second) => second.receivedAt.localeCompare(first.receivedAt));
+    .map((waypoint) => ({
+      title: getWaypointTitle(waypoint),
+      source: `${getIconLabel(waypoint.iconId, 'en')} waypoint`,
+      receivedAt: waypoint.receivedAt,
+      path: `/waypoints/${waypoint.id}`,
+    }));
+  return [...rowReports, ...waypointReports].sort((first, second) =>
+    second.receivedAt.localeCompare(first.receivedAt),
+  );
 }

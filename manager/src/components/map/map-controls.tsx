@@ -49,7 +49,9 @@ export function BaseMapControl({ map }: { map: MapLibreMap }) {
   }, [map, selectedBaseMap]);
 
   return (
-    <div className={clsx(panelClasses, 'bottom-11 start-2.5 max-w-[70%] flex-wrap items-center p-1')}>
+    <div
+      className={clsx(panelClasses, 'bottom-11 start-2.5 max-w-[70%] flex-wrap items-center p-1')}
+    >
       {baseMaps.map((baseMap) => (
         <button
           key={baseMap}

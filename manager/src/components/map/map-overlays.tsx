@@ -111,7 +111,7 @@ export function CoordinateReadout({ map }: { map: MapLibreMap }) {
 
   const { lat, lng } = (pointerPosition ?? map.getCenter()).wrap();
   return (
-    <p className="pointer-events-none absolute bottom-2.5 end-2.5 [:has(.maplibregl-ctrl-attrib)~&]:bottom-7 rounded-md bg-surface/90 px-2 py-1 font-medium text-caption tabular-nums">
+    <p className="pointer-events-none absolute bottom-2.5 end-2.5 rounded-md bg-surface/90 px-2 py-1 font-medium text-caption tabular-nums [:has(.maplibregl-ctrl-attrib)~&]:bottom-7">
       <span className="text-muted">{pointerPosition ? 'Pointer' : 'Center'}</span>{' '}
       {formatCoordinates({ lat, lon: lng }, 'decimal')}
     </p>

@@ -17,7 +17,13 @@ export function createFormChange(form: WorksiteForm, fields: Partial<FormRecord>
     ...envelope,
     recordType: 'form',
     recordId: form.id,
-    payload: { ...sharedFields, templateId: form.templateId, templateVersion: 1, values, ...fields },
+    payload: {
+      ...sharedFields,
+      templateId: form.templateId,
+      templateVersion: 1,
+      values,
+      ...fields,
+    },
   };
 }
 

@@ -23,9 +23,12 @@ describe('serializeWorksiteCsv', () => {
     expect(exportRow({ address })?.Address).toBe(address);
   });
 
-  it.each(['=1+1', '+1', '-1+1', '@SUM(A1)', '=1+1\nsecond line'])('keeps %j as text', (address) => {
-    expect(exportRow({ address })?.Address).toBe(`'${address}`);
-  });
+  it.each(['=1+1', '+1', '-1+1', '@SUM(A1)', '=1+1\nsecond line'])(
+    'keeps %j as text',
+    (address) => {
+      expect(exportRow({ address })?.Address).toBe(`'${address}`);
+    },
+  );
 
   it('keeps negative coordinates as numbers', () => {
     expect(exportRow({ position })).toMatchObject({ Latitude: '-33.857', Longitude: '-0.2933' });

@@ -34,7 +34,11 @@ const defaultFilter: MapFilter = {
 const mapFilters: MapFilter[] = [
   defaultFilter,
   { value: 'live', label: 'Live victims', includesMarker: ({ hasLiveVictims }) => hasLiveVictims },
-  { value: 'worksites', label: 'Worksites and forms', includesMarker: ({ kind }) => kind !== 'waypoint' },
+  {
+    value: 'worksites',
+    label: 'Worksites and forms',
+    includesMarker: ({ kind }) => kind !== 'waypoint',
+  },
   { value: 'waypoints', label: 'Waypoints', includesMarker: ({ kind }) => kind === 'waypoint' },
   { value: 'tracks', label: 'Tracks', includesMarker: () => false, includesTracks: true },
 ];
@@ -103,7 +107,12 @@ export function OverviewMap({ snapshot, highlightedWorksiteKey }: OverviewMapPro
         </p>
       ) : (
         <div className="absolute end-16 top-6 flex rounded-lg shadow-md [&_select]:border-border">
-          <Select aria-label="Shown on the map" options={mapFilters} value={filter.value} onChange={(value) => parameters.update({ map: value })} />
+          <Select
+            aria-label="Shown on the map"
+            options={mapFilters}
+            value={filter.value}
+            onChange={(value) => parameters.update({ map: value })}
+          />
         </div>
       )}
       {references.length > 0 ? (

@@ -19,7 +19,10 @@ function ReportList({ reports }: { reports: UntriagedReport[] }) {
       </p>
       <ul>
         {reports.map(({ title, source, receivedAt, path }, index) => (
-          <li key={index} className="relative flex items-center justify-between gap-3 border-t py-2.5">
+          <li
+            key={index}
+            className="relative flex items-center justify-between gap-3 border-t py-2.5"
+          >
             <TitleCell title={title} to={buildPath(path)} subtitle={source} />
             <AgeText instant={receivedAt} />
           </li>
