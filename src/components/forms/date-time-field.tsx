@@ -1,3 +1,4 @@
+import { isThisYear } from 'date-fns/isThisYear';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Clock from 'lucide-react-native/icons/clock';
 import X from 'lucide-react-native/icons/x';
@@ -37,6 +38,11 @@ export function DateTimeField({ value, onChange, ...fieldProps }: DateTimeFieldP
   const pickerDate = value ? toPickerDate(value) : undefined;
   const foreignOffset = value ? getForeignOffset(value) : null;
 
+  function formatDate(date: Date) {
+    const day = formatDay(date, language);
+    return isThisYear(date) ? day : `${day} ${date.getFullYear()}`;
+  }
+
   function replaceValue(nextValue: string | undefined) {
     setOpenMode(null);
     onChange(nextValue);
@@ -54,7 +60,7 @@ export function DateTimeField({ value, onChange, ...fieldProps }: DateTimeFieldP
       <View className="flex-row flex-wrap items-center gap-2">
         <ValueButton
           label={t('dateTime.dateOf', { label })}
-          text={pickerDate && formatDay(pickerDate, language)}
+          text={pickerDate && formatDate(pickerDate)}
           placeholder={t('dateTime.date')}
           icon={Calendar}
           isExpanded={openMode === 'date'}

@@ -36,8 +36,11 @@ function listHiddenKeys(fields: readonly TemplateField<unknown>[], values: FormV
 }
 
 function listHiddenPaths(template: FormTemplate<unknown>, values: FormValues): string[] {
-  const rowPaths = template.sections.flatMap(({ key, repeat, fields }) =>
-    (repeat ? readRows(values[key]) : []).flatMap((row, rowIndex) =>
+  const conditionalRowSections = template.sections.filter(
+    ({ repeat, fields }) => repeat && fields.some(({ visibleWhen }) => visibleWhen),
+  );
+  const rowPaths = conditionalRowSections.flatMap(({ key, fields }) =>
+    readRows(values[key]).flatMap((row, rowIndex) =>
       listHiddenKeys(fields, row).map((fieldKey) => `${key}.${rowIndex}.${fieldKey}`),
     ),
   );

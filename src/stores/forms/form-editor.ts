@@ -138,11 +138,12 @@ export function createFormEditor(
     complete() {
       const [firstError] = validateFormValues(template, values);
       if (firstError) throw new Error(`${firstError.path} has the error ${firstError.code}`);
+      const isFirstCompletion = (forms.get(formId)?.state ?? 'draft') === 'draft';
+      if (isFirstCompletion) rememberAuthorAnswers(services, values);
       writeCompletedForm();
       autosave.cancel();
       phase = 'completed';
       store.setState({ saveState: 'saved' });
-      rememberAuthorAnswers(services, values);
     },
     abandon() {
       autosave.cancel();

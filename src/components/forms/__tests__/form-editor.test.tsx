@@ -118,6 +118,21 @@ it('says why the category changed', () => {
   expect(screen.getByText('Live victims, rescue takes 12 hours or more')).toBeOnTheScreen();
 });
 
+it('warns about a time in the future', () => {
+  openTriage({ assessedAt: '2099-01-01T12:00:00+03:00' }, 'Team');
+
+  expect(getField('assessedAt').getByText(/^This time is in the future/)).toBeOnTheScreen();
+});
+
+it('warns about a victim number that the worksite already has', () => {
+  const extrication = createFormContent('victim-extrication');
+  services.repositories.forms.save({ ...extrication, state: 'complete' });
+
+  openDraft(extrication, 'Victim');
+
+  expect(screen.getByText(/^Another form already has victim 1/)).toBeOnTheScreen();
+});
+
 describe('category D while missing is unknown', () => {
   function requestCompletion() {
     openTriage({ confirmedLiveCount: 0, missingCount: undefined, triageCategory: 'D' });
@@ -152,6 +167,14 @@ describe('the worksite', () => {
     openReportAtKnownWorksite({ position: { lat: 36.2045, lon: 36.1606 } });
 
     expect(screen.getByText(/^This position is 222 m from worksite NZL01-0056/)).toBeOnTheScreen();
+  });
+
+  it('shows its last count under the count of a report', () => {
+    openReportAtKnownWorksite({});
+
+    openSection('Situation');
+
+    expect(getField('liveContactCount').getByText(/^Last reported: 2 /)).toBeOnTheScreen();
   });
 
   it('fills its answers when it is chosen', () => {

@@ -1,6 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 
 import type { FormInput } from '@/db/repositories/forms';
+import { FORM_PAGE_SIZE } from '@/hooks/forms/use-form-list';
 import { readWorksites } from '@/hooks/use-worksites';
 
 import type { TestServices } from '../../../../test/support/create-test-services';
@@ -49,6 +52,17 @@ describe('the list', () => {
     pressByLabel('Structure Triage');
 
     expect(listTitles()).toEqual(['NZL01-0056']);
+  });
+
+  it('reads the next page at the end of the first', () => {
+    for (let index = 0; index <= FORM_PAGE_SIZE; index += 1) storeTriage({ id: `form-${index}` });
+    renderFormScreens(services, '/');
+    const getListProps = () => screen.UNSAFE_getByType(FlashList).props;
+    expect(getListProps().data).toHaveLength(FORM_PAGE_SIZE);
+
+    act(() => getListProps().onEndReached());
+
+    expect(getListProps().data).toHaveLength(FORM_PAGE_SIZE + 1);
   });
 
   it('says when a search finds nothing', () => {
@@ -114,4 +128,15 @@ it('keeps a form in its worksite, with its old count, during a correction', () =
 
   expect(services.repositories.forms.get('form')?.correction).not.toBeNull();
   expect(readWorksites(services.repositories)).toMatchObject([{ live: { value: 2 } }]);
+});
+
+it('shows the newer answers after the draft was edited on a screen above the editor', () => {
+  storeTriage({ state: 'draft' });
+  renderFormScreens(services, '/forms/form/edit');
+  act(() => router.push('/forms/form/edit'));
+  fireEvent.changeText(screen.getByLabelText('Sector'), 'B');
+
+  pressByLabel('Save draft');
+
+  expect(screen.getByLabelText('Sector')).toHaveDisplayValue('B');
 });

@@ -1,14 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
+import { useNow } from '@/hooks/use-now';
 import { formatDistance } from '@/lib/coordinates/format-distance';
-import { isNumber } from '@/lib/forms/answer-checks';
-import { checkFormPosition } from '@/lib/worksites/find-worksite';
+import { isInstant, isNumber } from '@/lib/forms/answer-checks';
+import { formatInstant, MINUTE_MS } from '@/lib/time';
+import { checkFormPosition, findWorksiteForValues } from '@/lib/worksites/find-worksite';
 import { readNormalizedId } from '@/lib/worksites/identifiers';
 
 import { useEditorContext } from './editor-context';
 import { useAnswers } from './use-answers';
+
+const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
 
 const positionInputKeys = ['worksiteId', 'sector', 'position'];
 const victimInputKeys = ['worksiteId', 'sector', 'victimNumber'];
@@ -46,4 +51,24 @@ export function VictimNumberWarning() {
   return isTaken ? (
     <Notice tone="warning" message={t('warnings.victimNumberTaken', { victimNumber })} />
   ) : null;
+}
+
+/** A worksite shows the counts with the latest time, so a future time hides every newer report. */
+export function FutureTimeWarning({ value }: { value: unknown }) {
+  const { t } = useTranslation('forms');
+  const nowMs = useNow(MINUTE_MS);
+  const isFuture = isInstant(value) && Date.parse(value) > nowMs + FUTURE_TOLERANCE_MS;
+  return isFuture ? <Notice tone="warning" message={t('warnings.futureTime')} /> : null;
+}
+
+/** Names the count that the worksite keeps if this report leaves it blank. */
+export function LastReportedCount({ countName }: { countName: 'live' | 'missing' }) {
+  const { t } = useTranslation('forms');
+  const language = useLanguage();
+  const { editor, worksites } = useEditorContext();
+  const lastCount = findWorksiteForValues(worksites, useAnswers(positionInputKeys))?.[countName];
+  if (!lastCount || lastCount.formId === editor.formId) return null;
+
+  const time = formatInstant(lastCount.time, language);
+  return <Text variant="caption">{t('warnings.lastCount', { value: lastCount.value, time })}</Text>;
 }

@@ -4,17 +4,30 @@ import Check from 'lucide-react-native/icons/check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { Text } from '@/components/ui/text';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useSaveAction } from '@/hooks/use-save-action';
 import { type Confirmation, findConfirmation } from '@/lib/forms/confirmations';
 import { showToast } from '@/stores/toast-store';
 
-import { useEditorContext } from './editor-context';
+import { useEditorContext, useEditorState } from './editor-context';
 import type { EditorMode } from './editor-mode';
+
+/** The chips count errors too, but only some of them fit on the screen. */
+function ErrorCount() {
+  const { t } = useTranslation('forms');
+  const count = useEditorState(({ progress }) => progress.shownErrors.size);
+  return count > 0 ? (
+    <Text variant="caption" color="danger" className="-mt-1 text-center font-semibold">
+      {t('editor.errorCount', { count })}
+    </Text>
+  ) : null;
+}
 
 interface EditorFooterProps {
   mode: EditorMode;
@@ -48,7 +61,7 @@ export function EditorFooter({ mode, onShowField }: EditorFooterProps) {
       editor.save();
       onShowField(errors[0].path);
       void notificationAsync(NotificationFeedbackType.Error);
-      showToast({ tone: 'error', message: t('editor.errorCount', { count: errors.length }) });
+      AccessibilityInfo.announceForAccessibility(t('editor.errorCount', { count: errors.length }));
       return;
     }
     const nextConfirmation = findConfirmation(template, editor.getValues());
@@ -60,6 +73,7 @@ export function EditorFooter({ mode, onShowField }: EditorFooterProps) {
 
   return (
     <>
+      <ErrorCount />
       <ButtonRow>
         <Button variant="secondary" label={t(`editor.modes.${mode}.save`)} onPress={saveAndLeave} />
         <Button

@@ -94,7 +94,7 @@ export function EditorPages({ navigation, onSelectPage }: EditorPagesProps) {
           icon={ArrowRight}
           label={t('editor.next', { title: nextPage.title })}
           onPress={() => onSelectPage(nextPage.key)}
-          className="min-h-13 bg-accent-soft"
+          className="min-h-13 border border-border bg-surface"
         />
       ) : null}
     </>

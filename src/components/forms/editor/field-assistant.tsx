@@ -2,18 +2,35 @@ import { isAnswered } from '@/lib/forms/answer-checks';
 import type { LocalizedField } from '@/lib/forms/template';
 
 import { AddressLookup } from './address-lookup';
-import { PositionWarning, VictimNumberWarning } from './answer-warnings';
+import {
+  FutureTimeWarning,
+  LastReportedCount,
+  PositionWarning,
+  VictimNumberWarning,
+} from './answer-warnings';
 import { WorksiteChooser } from './worksite-chooser';
 import { WorksiteNumbering } from './worksite-numbering';
 
 /** The lookup, suggestion or warning that goes under a field, if it has one. */
 export function FieldAssistant({ field, value }: { field: LocalizedField; value: unknown }) {
-  const { key, behavior } = field;
-  if (behavior === 'addressLookup') return <AddressLookup fieldKey={key} />;
-  if (behavior === 'nextVictimNumber') return <VictimNumberWarning />;
-  if (behavior === 'nextWorksiteId') {
-    return isAnswered(value) ? null : <WorksiteNumbering fieldKey={key} />;
+  switch (field.behavior) {
+    case 'addressLookup':
+      return <AddressLookup fieldKey={field.key} />;
+    case 'nextVictimNumber':
+      return <VictimNumberWarning />;
+    case 'nextWorksiteId':
+      return isAnswered(value) ? null : <WorksiteNumbering fieldKey={field.key} />;
   }
-  if (key === 'worksiteId') return <WorksiteChooser />;
-  return key === 'position' ? <PositionWarning /> : null;
+  // The worksite rules read these keys in every template.
+  switch (field.key) {
+    case 'worksiteId':
+      return <WorksiteChooser />;
+    case 'position':
+      return <PositionWarning />;
+    case 'liveContactCount':
+      return <LastReportedCount countName="live" />;
+    case 'missingCount':
+      return <LastReportedCount countName="missing" />;
+  }
+  return field.defaultsToNow ? <FutureTimeWarning value={value} /> : null;
 }

@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -9,8 +9,8 @@ import { CountBadge } from '@/components/ui/count-badge';
 import { useEditorState } from './editor-context';
 import { type EditorPage, PHOTOS_PAGE_KEY } from './use-editor-navigation';
 
-/** Keeps part of the previous chip in view, which shows that the row scrolls. */
-const LEADING_MARGIN = 112;
+/** Keeps the previous chip in view. */
+const LEADING_MARGIN = 150;
 
 interface SectionChipProps {
   page: EditorPage;
@@ -55,17 +55,21 @@ export function SectionChips({ pages, activeKey, onSelect }: SectionChipsProps) 
   const rowRef = useRef<View>(null);
   const activeChipRef = useRef<View>(null);
 
-  useEffect(() => {
+  const scrollToActiveChip = useCallback(() => {
     if (!rowRef.current) return;
     activeChipRef.current?.measureLayout(rowRef.current, (x) =>
       scrollViewRef.current?.scrollTo({ x: Math.max(0, x - LEADING_MARGIN) }),
     );
-  }, [activeKey]);
+  }, []);
+
+  useEffect(scrollToActiveChip, [scrollToActiveChip, activeKey]);
 
   return (
     <ScrollView
       ref={scrollViewRef}
       horizontal
+      // A check mark or an error count widens a chip.
+      onContentSizeChange={scrollToActiveChip}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
     >

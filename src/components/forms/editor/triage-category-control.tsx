@@ -6,6 +6,7 @@ import { Field } from '@/components/ui/field';
 import { Text } from '@/components/ui/text';
 import { assessTriage, triageInputKeys } from '@/lib/forms/triage-category';
 import { readCategory } from '@/lib/worksites/answers';
+import type { TriageCategory } from '@/lib/worksites/types';
 
 import { ChoiceButtons } from '../controls/choice-buttons';
 import type { ControlProps } from '../controls/control-props';
@@ -19,10 +20,12 @@ export function TriageCategoryControl({ field, fieldProps, value, onChange }: Co
   const isBetweenAAndB = reason === 'rescueTimeUnanswered';
   const isOverridden = category !== null && category !== suggested;
 
+  const getShortLabel = (option: TriageCategory) => (option === 'none' ? t('triage.none') : option);
+
   function describeReason() {
     if (!isOverridden) return t(`triage.reasons.${reason}`);
     if (!suggested) return t('triage.chosen');
-    return t('triage.overridden', { suggestion: t(`common:category.${suggested}`) });
+    return t('triage.overridden', { suggestion: getShortLabel(suggested) });
   }
 
   return (
@@ -48,7 +51,7 @@ export function TriageCategoryControl({ field, fieldProps, value, onChange }: Co
           label={field.label}
           options={allowed.map((option) => ({
             value: option,
-            label: option === 'none' ? t('triage.none') : option,
+            label: getShortLabel(option),
           }))}
           value={value}
           onChange={onChange}

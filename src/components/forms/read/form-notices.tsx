@@ -12,6 +12,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { getTemplate } from '@/lib/forms/template-registry';
 import { formatInstant } from '@/lib/time';
+import { useSessionStore } from '@/stores/session-store';
 
 function AnnotationNotice({ annotation }: { annotation: Annotation }) {
   const { t } = useTranslation('forms');
@@ -42,8 +43,8 @@ export function FormNotices({ form }: { form: FormRecord }) {
     tables: ['annotations'],
     read: ({ annotations }) => annotations.mapEffective().get(form.id) ?? null,
   });
-  const isIdentityWithheld =
-    !form.isLocal && form.values.isIdentityRequested === true && !('victimName' in form.values);
+  const isAuthor = useSessionStore(({ user }) => user?.id === form.authorId);
+  const isIdentityWithheld = !isAuthor && form.values.isIdentityRequested === true;
   return (
     <>
       {annotation ? <AnnotationNotice annotation={annotation} /> : null}

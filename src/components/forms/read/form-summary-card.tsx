@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { RecordRow } from '@/components/ui/record-row';
 import { StatusBadge } from '@/components/ui/status-badge';
+import { HazardNotice } from '@/components/worksites/hazard-notice';
 import type { FormRecord } from '@/db/schema/forms';
 import { useLanguage } from '@/hooks/use-language';
 import { useWorksites } from '@/hooks/use-worksites';
@@ -23,30 +24,33 @@ export function FormSummaryCard({ form }: { form: FormRecord }) {
   const worksite = findWorksiteOfForm(useWorksites(), form.id);
   const { title, detail, time } = summarizeForm(form, language);
   return (
-    <Card className="p-0">
-      <View className="p-3">
-        <RecordRow
-          leading={<FormIcon form={form} />}
-          title={detail || title}
-          details={[
-            form.authorName,
-            formatInstant(time ?? new Date(form.createdAt), language),
-            form.revision > 1 ? t('read.revision', { revision: form.revision }) : null,
-          ]}
-          trailing={<StatusBadge state={form.state} />}
-        />
-      </View>
-      {worksite ? (
-        <View className="border-t border-border px-4">
-          <ListRow
-            icon={Building}
-            label={t('read.openWorksite')}
-            onPress={() =>
-              router.navigate({ pathname: '/worksites/[key]', params: { key: worksite.key } })
-            }
+    <>
+      {worksite ? <HazardNotice hazards={worksite.hazards} isCompact /> : null}
+      <Card className="p-0">
+        <View className="p-3">
+          <RecordRow
+            leading={<FormIcon form={form} />}
+            title={detail || title}
+            details={[
+              form.authorName,
+              formatInstant(time ?? new Date(form.createdAt), language),
+              form.revision > 1 ? t('read.revision', { revision: form.revision }) : null,
+            ]}
+            trailing={<StatusBadge state={form.state} />}
           />
         </View>
-      ) : null}
-    </Card>
+        {worksite ? (
+          <View className="border-t border-border px-4">
+            <ListRow
+              icon={Building}
+              label={t('read.openWorksite')}
+              onPress={() =>
+                router.navigate({ pathname: '/worksites/[key]', params: { key: worksite.key } })
+              }
+            />
+          </View>
+        ) : null}
+      </Card>
+    </>
   );
 }
