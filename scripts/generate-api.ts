@@ -25,7 +25,7 @@ function listFiles(directory: string): string[] {
 
 async function generateApiFiles(): Promise<GeneratedFiles> {
   if (!existsSync(SERVER_PYTHON)) {
-    throw new Error(`${SERVER_PYTHON} does not exist. Run "poetry -C server install".`);
+    throw new Error(`${SERVER_PYTHON} does not exist. Run "poetry -P server install".`);
   }
   const document = execFileSync(SERVER_PYTHON, ['-m', 'sectormark.openapi'], { encoding: 'utf8' });
   const types = await openapiTypeScript(document, {

@@ -25,7 +25,9 @@ class ImportSummary:
 
 def get_text(entry: Entry, column: str) -> str:
     value = entry.fields.get(column)
-    return "" if value is None else " ".join(str(value).replace("\0", "").split())
+    words = [] if value is None else str(value).replace("\0", "").split()
+    # Data tools write house number 12 as 12.0 when its column has an empty cell.
+    return " ".join(words).removesuffix(".0")
 
 
 def parse_degrees(entry: Entry, column: str, limit: int) -> float:
@@ -71,6 +73,8 @@ async def import_address_file(session: AsyncSession, path: Path, encoding: str) 
     while batch := list(islice(rows, BATCH_SIZE)):
         await connection.execute(insert(Address), batch)
     if summary.imported_count == 0:
-        raise AddressFileError("no entry has both a position and a street or number.")
+        raise AddressFileError(
+            "no entry has both a position (LON and LAT, or a Point feature) and a street or number."
+        )
     await connection.execute(text(f"ANALYZE {Address.__tablename__}"))
     return summary

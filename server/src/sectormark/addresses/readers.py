@@ -63,7 +63,8 @@ def find_csv_header(file: TextIO) -> tuple[int, str, list[str]]:
 
 def read_csv_entries(file: TextIO) -> Iterator[Entry]:
     header_line_number, delimiter, columns = find_csv_header(file)
-    reader = csv.reader(file, delimiter=delimiter, skipinitialspace=True)
+    # Without `strict`, an unclosed quote would swallow the rest of the file.
+    reader = csv.reader(file, delimiter=delimiter, skipinitialspace=True, strict=True)
     for cells in reader:
         location = f"line {header_line_number + reader.line_num}"
         if any(cell.strip() for cell in cells[len(columns) :]):
@@ -93,7 +94,7 @@ def has_feature_a_line(file: TextIO) -> bool:
         first_value = json.loads(first_line)
     except ValueError:
         return False
-    return isinstance(first_value, dict) and first_value.get("type") == "Feature"
+    return isinstance(first_value, dict) and "geometry" in first_value
 
 
 def read_geojson_entries(file: TextIO) -> Iterator[Entry]:
