@@ -33,6 +33,8 @@ async function renderMapScreen({ isAvailable = true } = {}) {
   return { services, MapView, getMapProps, nearWaypoint };
 }
 
+// `renderRouter` installs new fake timers, which would drop the database's pending notification.
+beforeEach(() => jest.useRealTimers());
 afterEach(() => deviceStore.setState(deviceStore.getInitialState()));
 
 describe('MapScreen', () => {
