@@ -7,7 +7,6 @@ import { LanguageRow } from '@/components/settings/display-rows';
 import { BrandMark } from '@/components/shell/brand-mark';
 import { LightStatusBar } from '@/components/shell/light-status-bar';
 import { Button } from '@/components/ui/button';
-import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
 import { ListGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
@@ -60,20 +59,7 @@ export function SignInScreen() {
   return (
     <Screen
       header={<BrandHeader />}
-      footer={
-        <ButtonRow>
-          {signedInUser ? (
-            <Button variant="secondary" label={t('later')} onPress={goBack} />
-          ) : (
-            <Button
-              variant="secondary"
-              label={t('signUp')}
-              onPress={() => router.push('/sign-up')}
-            />
-          )}
-          <Button label={t('signIn')} isLoading={isSubmitting} onPress={submitForm} />
-        </ButtonRow>
-      }
+      footer={<Button label={t('signIn')} isLoading={isSubmitting} onPress={submitForm} />}
     >
       {signedInUser ? <Notice tone="info" message={t('signInAgainMessage')} /> : null}
       <Card className="gap-4 p-4 pb-1">
@@ -98,6 +84,11 @@ export function SignInScreen() {
           className="-ms-2 -mt-3 self-start"
         />
       </Card>
+      {signedInUser ? (
+        <Button variant="secondary" label={t('later')} onPress={goBack} />
+      ) : (
+        <Button variant="secondary" label={t('signUp')} onPress={() => router.push('/sign-up')} />
+      )}
       <ListGroup>
         <ServerRow />
         <LanguageRow />

@@ -58,6 +58,7 @@ export function MessageComposer({ onSent }: { onSent: () => void }) {
       <View className="flex-row items-end gap-2">
         <Input
           multiline
+          numberOfLines={draft ? undefined : 1}
           aria-label={t('message')}
           placeholder={t('placeholder')}
           value={draft}

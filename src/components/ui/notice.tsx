@@ -50,7 +50,7 @@ export function Notice({ tone, title, message, icon, action, className }: Notice
         {action ? (
           <Pressable
             onPress={() => action.onPress()}
-            className="-mb-3 -mt-1 min-h-12 justify-center self-start"
+            className="-mb-3 -mt-1 min-h-12 max-w-full justify-center self-start py-3"
           >
             <Text variant="label" color={color} className="underline">
               {action.label}

@@ -35,7 +35,7 @@ export function ScreenHeader({
   const goBack = useGoBack();
   return (
     <View className="border-b border-border bg-surface" style={{ paddingTop: insets.top }}>
-      <View className={`min-h-15 flex-row items-center py-1 pe-2 ${isTab ? 'ps-4' : 'ps-1'}`}>
+      <View className={`min-h-15 flex-row items-center py-1.5 pe-2 ${isTab ? 'ps-4' : 'ps-1'}`}>
         {isTab ? null : (
           <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack ?? goBack} />
         )}
