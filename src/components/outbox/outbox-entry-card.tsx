@@ -21,7 +21,8 @@ function useProgressLines({ item, unsentPhotos }: OutboxEntry): (string | null)[
   const uploads = item ? [item, ...unsentPhotos] : [];
   const waitSeconds = useRetryCountdown(uploads.map(getRetryKey));
   const count = unsentPhotos.length;
-  const photoLine = t(item?.state === 'accepted' ? 'photosLeft' : 'withPhotos', { count });
+  const sentKey = item?.recordType === 'form' ? 'photosLeft' : 'waypointPhotosLeft';
+  const photoLine = t(item?.state === 'accepted' ? sentKey : 'withPhotos', { count });
   const errorCode = uploads.find((upload) => upload.errorCode)?.errorCode;
   const reason =
     errorCode && t(errorCode === 'timeout' ? 'reasons.timeout' : 'reasons.serverError');

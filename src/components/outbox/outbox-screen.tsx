@@ -96,8 +96,10 @@ export function OutboxScreen() {
   const strandedGroups = useStrandedGroups();
   const status = useOutboxStatus(waiting);
   const isStorageFull = useSyncStore((state) => state.isStorageFull);
-  const hasEntries = failed.length + ready.length + waiting.length > 0;
-  const showsStatus = status !== 'idle' && (hasEntries || status === 'signInNeeded');
+  const hasQueuedEntries = failed.length + waiting.length > 0;
+  const hasEntries = hasQueuedEntries || ready.length > 0;
+  // "Sending starts by itself" is not true of a record that awaits Upload.
+  const showsStatus = status !== 'idle' && (hasQueuedEntries || status === 'signInNeeded');
   const unsentPhotos = [...waiting, ...failed]
     .flatMap((entry) => entry.unsentPhotos)
     .filter((photo) => photo.state !== 'failed');

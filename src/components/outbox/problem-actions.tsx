@@ -35,7 +35,12 @@ export function ProblemActions({ record, problem, editHref, onDelete }: ProblemA
   const runSave = useSaveAction();
   const { recordType, recordId } = record;
   const deleteButton = (
-    <Button variant="dangerLink" label={t('common:delete')} onPress={onDelete} />
+    <Button
+      variant="dangerLink"
+      className="min-h-[54px]"
+      label={t('common:delete')}
+      onPress={onDelete}
+    />
   );
 
   function handleDismiss() {

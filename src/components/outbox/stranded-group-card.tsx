@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconTile } from '@/components/ui/icon-tile';
 import { RecordRow } from '@/components/ui/record-row';
+import { Text } from '@/components/ui/text';
 import type { StrandedGroup } from '@/db/repositories/transfers';
 import { useSaveAction } from '@/hooks/use-save-action';
 import { useSessionStore } from '@/stores/session-store';
@@ -31,6 +32,9 @@ export function StrandedGroupCard({ group }: { group: StrandedGroup }) {
           group.serverUrl && t('stranded.onServer', { address: group.serverUrl }),
         ]}
       />
+      <Text color="muted" className="text-label">
+        {t('stranded.explanation', { count })}
+      </Text>
       <Button
         variant="secondary"
         label={t('stranded.move', { teamName })}

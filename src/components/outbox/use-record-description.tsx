@@ -1,13 +1,13 @@
 import type { Href } from 'expo-router';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Route from 'lucide-react-native/icons/route';
+import SprayCan from 'lucide-react-native/icons/spray-can';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormIcon } from '@/components/forms/form-icon';
-import { MarkingThumbnail } from '@/components/markings/marking-picture';
 import { IconTile } from '@/components/ui/icon-tile';
 import { WaypointIcon } from '@/components/waypoints/waypoint-icon';
 import type { Repositories } from '@/db/repositories';
@@ -81,7 +81,7 @@ export function useRecordDescription({ recordType, recordId }: RecordReference):
   if (marking) {
     const kindTitle = t(`markings:titles.${marking.fields.kind}`);
     return {
-      leading: <MarkingThumbnail content={marking.fields} />,
+      leading: <IconTile icon={SprayCan} />,
       title: marking.fields.worksiteId || kindTitle,
       subtitle: marking.fields.worksiteId ? kindTitle : typeName,
       href: `/markings/${recordId}`,

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNull, ne, notInArray, or } from 'drizzle-orm';
+import { and, eq, inArray, isNull, ne, or } from 'drizzle-orm';
 
 import type { PhotoReference, RecordType } from '@/api/generated/schema';
 import { type RepositoryContext, requireSignedInScope } from '@/db/records/context';
@@ -68,14 +68,14 @@ export function createTransferRepository(context: RepositoryContext): TransferRe
     const accountIds = listOwnAccounts().map(({ id }) => id);
     return movableTypes.flatMap((recordType) => {
       const definition = recordDefinitions[recordType];
-      const { table, uploadedState } = definition;
+      const { table, readyState } = definition;
       const records = orm
         .select()
         .from(table)
         .where(
           and(
             inArray(table.accountId, accountIds),
-            notInArray(table.state, [uploadedState, 'recording']),
+            inArray(table.state, ['draft', readyState, 'queued', 'failed']),
             or(ne(table.accountId, accountId), ne(table.teamId, teamId), isNull(table.teamId)),
           ),
         )

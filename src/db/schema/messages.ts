@@ -16,6 +16,7 @@ export const messages = sqliteTable(
   (table) => [
     primaryKey({ columns: [table.accountId, table.id] }),
     index('messages_by_arrival').on(table.accountId, table.receivedAt),
+    index('messages_by_state').on(table.accountId, table.state),
   ],
 );
 

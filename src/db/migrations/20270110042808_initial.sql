@@ -114,6 +114,7 @@ CREATE TABLE `messages` (
 );
 --> statement-breakpoint
 CREATE INDEX `messages_by_arrival` ON `messages` (`account_id`,`received_at`);--> statement-breakpoint
+CREATE INDEX `messages_by_state` ON `messages` (`account_id`,`state`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`account_id` text NOT NULL,
