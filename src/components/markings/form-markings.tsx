@@ -10,10 +10,11 @@ import { StatusBadge } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
 import type { Marking } from '@/db/schema/markings';
 import { useFormMarkings, useMarkingForm } from '@/hooks/use-markings';
+import { summarizeMarking } from '@/lib/markings/summarize-marking';
 import { worksiteTemplateIds } from '@/lib/worksites/entries';
 
 import { MarkingPicture } from './marking-picture';
-import { useMarkingMeaning } from './use-marking-meaning';
+import { OutdatedNotice } from './outdated-notice';
 
 interface FormMarkingsProps {
   formId: string;
@@ -24,7 +25,7 @@ interface FormMarkingsProps {
 function FormMarkingCard({ marking }: { marking: Marking }) {
   const { t } = useTranslation('markings');
   const router = useRouter();
-  const meaning = useMarkingMeaning(marking.fields);
+  const meaning = summarizeMarking(marking.fields, t);
   return (
     <Card onPress={() => router.push(`/markings/${marking.id}`)} className="gap-1">
       <View className="flex-row flex-wrap items-center gap-2">
@@ -34,6 +35,7 @@ function FormMarkingCard({ marking }: { marking: Marking }) {
         </View>
         {marking.state === 'uploaded' ? null : <StatusBadge state={marking.state} />}
       </View>
+      <OutdatedNotice marking={marking} isCompact />
       <MarkingPicture content={marking.fields} />
     </Card>
   );

@@ -25,7 +25,7 @@ export function MarkingLegend({ kind }: { kind: MarkingKind }) {
           <Text variant="label" color="accentText" className="min-w-20">
             {t(`legend.${row}.term`)}
           </Text>
-          <Text className="shrink grow basis-40 text-label">{t(`legend.${row}.text`)}</Text>
+          <Text className="shrink grow basis-[10rem] text-label">{t(`legend.${row}.text`)}</Text>
         </View>
       ))}
     </View>

@@ -7,10 +7,11 @@ import { StatusBadge } from '@/components/ui/status-badge';
 import type { Marking } from '@/db/schema/markings';
 import { useLanguage } from '@/hooks/use-language';
 import { getMarkingTime } from '@/lib/markings/marking-time';
+import { summarizeMarking } from '@/lib/markings/summarize-marking';
 import { formatInstant } from '@/lib/time';
 
 import { MarkingThumbnail } from './marking-picture';
-import { useMarkingMeaning } from './use-marking-meaning';
+import { OutdatedNotice } from './outdated-notice';
 
 interface MarkingListItemProps {
   marking: Marking;
@@ -23,20 +24,21 @@ export function MarkingListItem({ marking, showsOrigin = true }: MarkingListItem
   const router = useRouter();
   const language = useLanguage();
   const { fields, state } = marking;
-  const meaning = useMarkingMeaning(fields);
+  const meaning = summarizeMarking(fields, t);
   const kindTitle = t(`titles.${fields.kind}`);
   const worksiteId = showsOrigin ? fields.worksiteId : null;
   const time = formatInstant(getMarkingTime(fields, marking.updatedAt), language);
   const origin = [showsOrigin && time, !marking.isLocal && marking.authorName].filter(Boolean);
 
   return (
-    <Card onPress={() => router.push(`/markings/${marking.id}`)}>
+    <Card onPress={() => router.push(`/markings/${marking.id}`)} className="gap-2">
       <RecordRow
         leading={<MarkingThumbnail content={fields} />}
         title={worksiteId || kindTitle}
         details={[worksiteId ? kindTitle : null, meaning, origin.join(' · ')]}
         trailing={state === 'uploaded' ? null : <StatusBadge state={state} />}
       />
+      <OutdatedNotice marking={marking} isCompact />
     </Card>
   );
 }

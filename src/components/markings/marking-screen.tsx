@@ -15,7 +15,6 @@ import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
-import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionHeading } from '@/components/ui/section-heading';
@@ -29,18 +28,15 @@ import { useMarking, useMarkingForm } from '@/hooks/use-markings';
 import { useSaveAction } from '@/hooks/use-save-action';
 import { useWorksites } from '@/hooks/use-worksites';
 import { summarizeForm } from '@/lib/forms/summarize-form';
-import {
-  findMarkingSite,
-  isMarkingOfWorksite,
-  isMarkingOutdated,
-} from '@/lib/markings/marking-site';
+import { isMarkingOfWorksite } from '@/lib/markings/marking-site';
+import { summarizeMarking } from '@/lib/markings/summarize-marking';
 import { formatInstant } from '@/lib/time';
 import { useServices } from '@/stores/use-services';
 
 import { MarkingLegend } from './marking-legend';
 import { MarkingNotFound } from './marking-not-found';
 import { MarkingPicture } from './marking-picture';
-import { useMarkingMeaning } from './use-marking-meaning';
+import { OutdatedNotice } from './outdated-notice';
 
 function MarkingLinks({ marking }: { marking: Marking }) {
   const { t } = useTranslation('markings');
@@ -79,19 +75,6 @@ function MarkingLinks({ marking }: { marking: Marking }) {
   );
 }
 
-function OutdatedNotice({ marking }: { marking: Marking }) {
-  const { t } = useTranslation('markings');
-  const form = useMarkingForm(marking.formId);
-  const site = findMarkingSite(useWorksites(), form, marking.fields.worksiteId ?? '');
-  return isMarkingOutdated(marking.fields, site) ? (
-    <Notice
-      tone="danger"
-      title={t('details.outdatedTitle')}
-      message={t('details.outdatedMessage')}
-    />
-  ) : null;
-}
-
 function MarkingDetails({ marking }: { marking: Marking }) {
   const { t } = useTranslation(['markings', 'common']);
   const router = useRouter();
@@ -101,7 +84,7 @@ function MarkingDetails({ marking }: { marking: Marking }) {
   const { pictureRef, isSharing, shareMarking } = useShareMarking();
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { id, fields, isLocal } = marking;
-  const meaning = useMarkingMeaning(fields);
+  const meaning = summarizeMarking(fields, t);
   const isTeamInside = fields.kind === 'search' && !fields.timeOut;
 
   function deleteMarking() {

@@ -79,8 +79,10 @@ export function CameraModal({ photos, photoImport, onClose }: CameraModalProps) 
       }
       footer={
         <View className="flex-row items-center gap-2">
-          <View className="flex-1 items-start">
-            {lastPhoto ? <PhotoThumbnail photoId={lastPhoto.id} size={56} /> : null}
+          <View className="flex-1">
+            <View className="w-16">
+              {lastPhoto ? <PhotoThumbnail photoId={lastPhoto.id} /> : null}
+            </View>
           </View>
           <Pressable
             aria-label={t('camera.shutter')}

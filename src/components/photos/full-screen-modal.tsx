@@ -1,5 +1,7 @@
+import { createCssVariables } from '@theme/css-variables';
 import { StatusBar } from 'expo-status-bar';
 import X from 'lucide-react-native/icons/x';
+import { vars } from 'nativewind';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
@@ -8,6 +10,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { ThemeContext } from '@/hooks/use-theme';
+
+const darkThemeVariables = vars(createCssVariables('dark'));
 
 interface FullScreenModalProps {
   title: string;
@@ -41,25 +46,27 @@ export function FullScreenModal({
       <StatusBar style="light" />
       {/* On Android a modal is outside the app's gesture root. */}
       <GestureHandlerRootView>
-        <View
-          className="flex-1 bg-scrim"
-          style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
-        >
-          <View className="min-h-15 flex-row items-center gap-1 px-1 py-1">
-            <IconButton icon={X} color="onBanner" label={t('close')} onPress={onClose} />
-            <View className="flex-1">
-              <Text role="heading" variant="heading" color="onBanner">
-                {title}
-              </Text>
-              <Text variant="caption" color="onBannerMuted" aria-live="polite" isNumeric>
-                {subtitle}
-              </Text>
+        <ThemeContext value="dark">
+          <View
+            className="flex-1 bg-scrim"
+            style={[darkThemeVariables, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+          >
+            <View className="min-h-15 flex-row items-center gap-1 px-1 py-1">
+              <IconButton icon={X} color="onBanner" label={t('close')} onPress={onClose} />
+              <View className="flex-1">
+                <Text role="heading" variant="heading" color="onBanner">
+                  {title}
+                </Text>
+                <Text variant="caption" color="onBannerMuted" aria-live="polite" isNumeric>
+                  {subtitle}
+                </Text>
+              </View>
+              {actions}
             </View>
-            {actions}
+            <View className="flex-1 overflow-hidden">{children}</View>
+            <View className="gap-3 p-4">{footer}</View>
           </View>
-          <View className="flex-1 overflow-hidden">{children}</View>
-          <View className="gap-3 p-4">{footer}</View>
-        </View>
+        </ThemeContext>
       </GestureHandlerRootView>
     </Modal>
   );

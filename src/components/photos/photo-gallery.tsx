@@ -8,6 +8,9 @@ import { Pressable } from '@/components/ui/pressable';
 import { LoadingThumbnail, PhotoThumbnail } from './photo-thumbnail';
 import { PhotoViewer } from './photo-viewer';
 
+// Just under a third, so that rounding never pushes the third photo onto the next row.
+const cellClass = 'w-[33.3%] max-w-40 p-1';
+
 interface PhotoGalleryProps {
   photos: PhotoReference[];
   /** Photos that are still being imported. */
@@ -22,18 +25,21 @@ export function PhotoGallery({ photos, pendingCount = 0, onRemove }: PhotoGaller
   if (photos.length + pendingCount === 0) return null;
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="-m-1 flex-row flex-wrap">
       {photos.map((photo, index) => (
         <Pressable
           key={photo.id}
           aria-label={t('photoNumber', { number: index + 1, total: photos.length })}
           onPress={() => setViewedIndex(index)}
+          className={cellClass}
         >
           <PhotoThumbnail photoId={photo.id} />
         </Pressable>
       ))}
       {Array.from({ length: pendingCount }, (_, index) => (
-        <LoadingThumbnail key={index} />
+        <View key={index} className={cellClass}>
+          <LoadingThumbnail />
+        </View>
       ))}
       {viewedIndex === null ? null : (
         <PhotoViewer

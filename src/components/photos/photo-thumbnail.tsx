@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
@@ -8,41 +8,35 @@ import { useThemeColors } from '@/hooks/use-theme';
 
 import { unavailableIcons, usePhotoSource } from './use-photo-source';
 
-export const THUMBNAIL_SIZE = 88;
+const tileClass =
+  'aspect-square w-full items-center justify-center gap-1 overflow-hidden rounded-card';
 
-interface PhotoThumbnailProps {
-  photoId: string;
-  size?: number;
-}
-
-export function LoadingThumbnail({ size = THUMBNAIL_SIZE }: { size?: number }) {
+export function LoadingThumbnail() {
   const { t } = useTranslation();
   const colors = useThemeColors();
   return (
-    <View
-      className="items-center justify-center rounded-card bg-inset"
-      style={{ width: size, height: size }}
-    >
+    <View className={`${tileClass} bg-inset`}>
       <ActivityIndicator aria-label={t('loading')} color={colors.muted} />
     </View>
   );
 }
 
-export function PhotoThumbnail({ photoId, size = THUMBNAIL_SIZE }: PhotoThumbnailProps) {
+/** A square that is as wide as its parent: the photo, or why it cannot be shown. */
+export function PhotoThumbnail({ photoId }: { photoId: string }) {
   const { t } = useTranslation('photos');
   const { uri, status, reportUnreadable } = usePhotoSource(photoId, 'thumbnail');
 
-  if (status === 'loading') return <LoadingThumbnail size={size} />;
+  if (status === 'loading') return <LoadingThumbnail />;
   if (status === 'ready') {
     return (
-      <View aria-hidden className="overflow-hidden rounded-card bg-inset">
+      <View aria-hidden className={`${tileClass} bg-inset`}>
         <Image
           source={{ uri: uri ?? undefined }}
           recyclingKey={photoId}
           cachePolicy="memory"
           alt=""
           onError={reportUnreadable}
-          style={{ width: size, height: size }}
+          style={StyleSheet.absoluteFill}
         />
       </View>
     );
@@ -50,16 +44,18 @@ export function PhotoThumbnail({ photoId, size = THUMBNAIL_SIZE }: PhotoThumbnai
 
   const color = status === 'missing' ? 'danger' : 'muted';
   return (
-    <View
-      className={`items-center justify-center gap-1 overflow-hidden rounded-card p-1 ${status === 'missing' ? 'bg-danger-soft' : 'bg-inset'}`}
-      style={{ width: size, height: size }}
-    >
+    <View className={`${tileClass} p-1 ${status === 'missing' ? 'bg-danger-soft' : 'bg-inset'}`}>
       <Icon as={unavailableIcons[status]} color={color} />
-      {size < THUMBNAIL_SIZE ? null : (
-        <Text variant="caption" color={color} maxFontSizeMultiplier={1} className="text-center">
-          {t(`unavailable.${status}.label`)}
-        </Text>
-      )}
+      {/* The tile cannot grow; the viewer gives the same words at the user's text size. */}
+      <Text
+        variant="caption"
+        color={color}
+        allowFontScaling={false}
+        className="text-center"
+        style={{ fontSize: 13, lineHeight: 16 }}
+      >
+        {t(`unavailable.${status}.label`)}
+      </Text>
     </View>
   );
 }

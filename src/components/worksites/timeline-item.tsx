@@ -92,7 +92,7 @@ export function TimelineFormCard({ entry }: { entry: WorksiteEntry<AnnotatedForm
       <Pressable onPress={() => router.push(`/forms/${form.id}`)} className="min-h-12">
         <RecordRow
           leading={
-            <View style={{ opacity: isExcluded ? 0.45 : 1 }}>
+            <View style={{ opacity: isExcluded ? 0.6 : 1 }}>
               <FormIcon form={form} />
             </View>
           }

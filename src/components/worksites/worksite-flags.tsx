@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Notice } from '@/components/ui/notice';
-import type { Tone } from '@/components/ui/tones';
 import type { WorksiteFlag } from '@/lib/worksites/types';
 
+type FlagTone = 'danger' | 'info';
+
 /** Danger where a live victim could be overlooked. */
-const flagTones: Record<WorksiteFlag, Tone> = {
+const flagTones: Record<WorksiteFlag, FlagTone> = {
   needsRetriage: 'danger',
   reopened: 'danger',
   closedWithLiveVictims: 'danger',
@@ -35,15 +36,18 @@ export function FlagBadges({ flags }: WorksiteFlagsProps) {
   );
 }
 
-export function FlagNotices({ flags }: WorksiteFlagsProps) {
+/** Explains those of `flags` that have `tone`. */
+export function FlagNotices({ flags, tone }: WorksiteFlagsProps & { tone: FlagTone }) {
   const { t } = useTranslation('worksites');
-  return flags.map((flag) => (
-    <Notice
-      key={flag}
-      icon={Flag}
-      tone={flagTones[flag]}
-      title={t(`flags.${flag}.title`)}
-      message={t(`flags.${flag}.detail`)}
-    />
-  ));
+  return flags
+    .filter((flag) => flagTones[flag] === tone)
+    .map((flag) => (
+      <Notice
+        key={flag}
+        icon={Flag}
+        tone={tone}
+        title={t(`flags.${flag}.title`)}
+        message={t(`flags.${flag}.detail`)}
+      />
+    ));
 }

@@ -25,13 +25,17 @@ export function WorksiteListItem({ worksite, now }: WorksiteListItemProps) {
   const { title, status, building, distance } = useWorksiteText(worksite);
   const { openWorksite } = useWorksiteActions(worksite.key);
   const { isClosed } = worksite;
-  const age = formatAge(now - Date.parse(worksite.lastReportedAt), language);
+  // The older of the two counts, so that neither looks fresher than it is.
+  const countTimes = [worksite.live, worksite.missing].map((count) =>
+    Date.parse(count?.time ?? worksite.lastReportedAt),
+  );
+  const age = formatAge(now - Math.min(...countTimes), language);
   const location = joinDetails(worksite.address ?? building, distance);
 
   return (
     <Card onPress={openWorksite} className={`gap-2 ${isClosed ? 'bg-background' : 'bg-surface'}`}>
       <View className="flex-row items-center gap-3">
-        <View style={{ opacity: isClosed ? 0.45 : 1 }}>
+        <View style={{ opacity: isClosed ? 0.6 : 1 }}>
           <CategoryBadge category={worksite.category} />
         </View>
         <View className="flex-1">

@@ -56,8 +56,9 @@ export function WorksiteOverview({ worksite }: { worksite: Worksite }) {
           className="border border-border bg-surface"
         />
       )}
-      <FlagNotices flags={worksite.flags} />
+      <FlagNotices flags={worksite.flags} tone="danger" />
       <WorksiteCounts worksite={worksite} />
+      <FlagNotices flags={worksite.flags} tone="info" />
       <ButtonRow>
         <Button
           variant="secondary"

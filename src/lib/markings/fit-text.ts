@@ -16,25 +16,34 @@ export interface FittedText {
 /** Leaves room for an accent above a capital and for a descender. */
 export const LINE_HEIGHT_RATIO = 1.25;
 const SHRINK_FACTOR = 0.95;
-/** A word is split only once shrinking to this share of the full size has not made it fit. */
-const WORD_SPLIT_RATIO = 0.45;
+// A word stays whole until the text has shrunk to these shares of its full size.
+const HYPHEN_BREAK_RATIO = 0.62;
+const CHARACTER_BREAK_RATIO = 0.42;
 
-/** Splits `word` into parts of at most `maxWidth`, never between a letter and its accent. */
-function splitWord(word: string, maxWidth: number, fontSize: number): string[] {
+/** Joins `units` into parts of at most `maxWidth`. An accent, which has no width, starts no part. */
+function packUnits(units: Iterable<string>, maxWidth: number, fontSize: number): string[] {
   const parts: string[] = [];
   let part = '';
   let partWidth = 0;
-  for (const character of word) {
-    const characterWidth = measureTextWidth(character, fontSize);
-    if (part && characterWidth > 0 && partWidth + characterWidth > maxWidth) {
+  for (const unit of units) {
+    const unitWidth = measureTextWidth(unit, fontSize);
+    if (part && unitWidth > 0 && partWidth + unitWidth > maxWidth) {
       parts.push(part);
       part = '';
       partWidth = 0;
     }
-    part += character;
-    partWidth += characterWidth;
+    part += unit;
+    partWidth += unitWidth;
   }
   return [...parts, part];
+}
+
+/** Breaks a word that is too wide after its hyphens, and at a smaller `sizeRatio` anywhere. */
+function splitWord(word: string, maxWidth: number, fontSize: number, sizeRatio: number): string[] {
+  if (sizeRatio >= HYPHEN_BREAK_RATIO) return [word];
+  const parts = packUnits(word.match(/[^-]*-|[^-]+/g) ?? [], maxWidth, fontSize);
+  if (sizeRatio >= CHARACTER_BREAK_RATIO) return parts;
+  return parts.flatMap((part) => packUnits(part, maxWidth, fontSize));
 }
 
 function wrapWords(words: string[], maxWidth: number, fontSize: number): string[] {
@@ -65,12 +74,10 @@ export function fitText(
 ): FittedText {
   const paragraphWords = paragraphs.map((paragraph) => paragraph.split(/\s+/).filter(Boolean));
   for (let fontSize = maxFontSize; ; fontSize *= SHRINK_FACTOR) {
-    const canSplitWords = fontSize < maxFontSize * WORD_SPLIT_RATIO;
+    const sizeRatio = fontSize / maxFontSize;
     for (const box of boxes) {
       const lines = paragraphWords.flatMap((words) => {
-        const parts = canSplitWords
-          ? words.flatMap((word) => splitWord(word, box.width, fontSize))
-          : words;
+        const parts = words.flatMap((word) => splitWord(word, box.width, fontSize, sizeRatio));
         return wrapWords(parts, box.width, fontSize);
       });
       const isFitting =

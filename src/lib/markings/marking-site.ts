@@ -149,8 +149,13 @@ export function attachEntry(
   };
 }
 
-/** Whether a saved marking says that nobody is left to rescue, while the forms now say otherwise. */
+/** Whether `marking` tells the next team that nobody is left to rescue. */
+export function isClosingMarking(marking: MarkingContent): boolean {
+  return marking.kind === 'clearance' || (marking.kind === 'worksite' && marking.isNoFurtherWork);
+}
+
+/** Whether a saved closing marking could no longer be made, because victims are reported again. */
 export function isMarkingOutdated(marking: MarkingContent, site: MarkingSite): boolean {
   if (marking.kind === 'clearance') return isClearanceRefused(site);
-  return marking.kind === 'worksite' && marking.isNoFurtherWork && hasReportedLiveVictims(site);
+  return isClosingMarking(marking) && hasReportedLiveVictims(site);
 }

@@ -24,8 +24,9 @@ const MAX_CONTENT_WIDTH = 496;
 const MIN_ID_HEIGHT = 90;
 const ROW_HEIGHT = 46;
 const ROW_FONT_SIZE = 30;
-const LEVEL_COLUMN_WIDTH = 130;
-const DATE_COLUMN_WIDTH = 130;
+/** Includes the gap on both sides of `ASR 2`. */
+const LEVEL_COLUMN_WIDTH = 140;
+const DATE_COLUMN_WIDTH = 120;
 const FOOTER_HEIGHT = 116;
 
 function fitCentered(text: string, width: number, height: number, fontSize: number): FittedText {
@@ -55,7 +56,8 @@ function createRowShapes(
 
 /** The INSARAG worksite marking: hazards above a box that is sized from its text, category below. */
 export function createWorksiteDrawing(marking: WorksiteMarking, palette: MarkingPalette): Drawing {
-  const { asrRows, triageCategory, arrow } = marking;
+  const { asrRows, arrow } = marking;
+  const category = marking.triageCategory === 'none' ? null : marking.triageCategory;
   const hazards = fitCentered(marking.hazards.toUpperCase(), DRAWING_WIDTH - 2 * MARGIN, 130, 36);
   // The ID keeps its case: the older format tells `B-2b` from its parent `B-2` by a small letter.
   const worksiteId = fitCentered(marking.worksiteId, MAX_CONTENT_WIDTH, 150, 104);
@@ -84,12 +86,11 @@ export function createWorksiteDrawing(marking: WorksiteMarking, palette: Marking
     const start = [left - LINE_OVERHANG, dividerY] as const;
     shapes.push(createStroke([start, [right + LINE_OVERHANG, dividerY]], STROKE_WIDTH, palette));
   }
-  if (triageCategory && triageCategory !== 'none') {
-    shapes.push(createTextLine(triageCategory, [CENTER_X, footerY], 88, palette));
-  }
+  if (category) shapes.push(createTextLine(category, [CENTER_X, footerY], 88, palette));
   if (arrow) {
     const arrowX = arrow === 'left' ? left + 48 : right - 48;
     shapes.push(...createArrow(arrow, [arrowX, footerY], palette));
   }
-  return { width: DRAWING_WIDTH, height: footerY + FOOTER_HEIGHT / 2 + MARGIN / 2, shapes };
+  const footerHeight = category || arrow ? FOOTER_HEIGHT : MARGIN;
+  return { width: DRAWING_WIDTH, height: bottom + footerHeight + MARGIN, shapes };
 }

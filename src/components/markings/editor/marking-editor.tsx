@@ -40,8 +40,13 @@ const fieldsByKind: Record<MarkingKind, ComponentType<EntryFieldsProps>> = {
   clearance: ClearanceFields,
 };
 
-/** The search and clearance markings have a second card, with the Team ID and times. */
-const teamCardPaths = ['teamIdLabel', 'timeOut'];
+/** Scrolls this far short of a card with an error, so that the toast does not cover it. */
+const TOAST_CLEARANCE = 88;
+
+function getCardName(path: string, kind: MarkingKind): 'kind' | 'team' {
+  if (path === 'worksiteId') return kind === 'worksite' ? 'kind' : 'team';
+  return path === 'teamIdLabel' || path === 'timeOut' ? 'team' : 'kind';
+}
 
 export function MarkingEditor(origin: MarkingOrigin) {
   const { t } = useTranslation(['markings', 'common']);
@@ -58,6 +63,7 @@ export function MarkingEditor(origin: MarkingOrigin) {
 
   const content = useMemo(() => createEntryContent(entry, site), [entry, site]);
   const errors = validateEntry(entry, site);
+  const hasIdFromForm = Boolean(site.form?.values.worksiteId) && !errors.worksiteId;
   const KindFields = fieldsByKind[entry.kind];
 
   function getError(path: MarkingErrorPath) {
@@ -72,8 +78,8 @@ export function MarkingEditor(origin: MarkingOrigin) {
     if (validContent) return action(validContent);
     setHasSubmitted(true);
     const [path = '', code] = Object.entries(errors)[0] ?? [];
-    const cardName = teamCardPaths.includes(path) ? 'team' : 'kind';
-    scrollViewRef.current?.scrollTo({ y: cardTopsRef.current[cardName] - 12 });
+    const cardTop = cardTopsRef.current[getCardName(path, entry.kind)];
+    scrollViewRef.current?.scrollTo({ y: cardTop - TOAST_CLEARANCE });
     if (code) showToast({ tone: 'error', message: t(`errors.${code}`) });
   }
 
@@ -152,7 +158,7 @@ export function MarkingEditor(origin: MarkingOrigin) {
           <TeamFields {...fieldsProps} />
         ) : null}
         <StructureFormField formId={entry.formId} onChange={entryState.attachForm} />
-        {entry.kind === 'worksite' ? null : <WorksiteIdField {...fieldsProps} />}
+        {entry.kind === 'worksite' || hasIdFromForm ? null : <WorksiteIdField {...fieldsProps} />}
       </Card>
       <Sheet isOpen={isLegendOpen} onClose={() => setIsLegendOpen(false)} title={t('legend.title')}>
         <MarkingLegend kind={entry.kind} />

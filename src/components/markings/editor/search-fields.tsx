@@ -14,6 +14,12 @@ function ExitFields(props: EntryFieldsProps) {
   const { entry, updateEntry, getError } = props;
   return (
     <>
+      <SwitchRow
+        label={t('fields.complete')}
+        value={entry.complete}
+        onChange={(complete) => updateEntry({ complete })}
+        className="-my-2"
+      />
       <CountField
         label={t('fields.liveInside')}
         text={entry.liveCountText}
@@ -27,12 +33,6 @@ function ExitFields(props: EntryFieldsProps) {
         error={getError('deadCountText')}
       />
       <HazardsField {...props} />
-      <SwitchRow
-        label={t('fields.complete')}
-        value={entry.complete}
-        onChange={(complete) => updateEntry({ complete })}
-        className="-my-2"
-      />
       <PaintedTextField
         label={t('fields.searchedArea')}
         helpText={t('fields.searchedAreaHelp')}

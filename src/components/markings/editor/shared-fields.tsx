@@ -7,9 +7,7 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { Field, type FieldProps } from '@/components/ui/field';
-import { Icon } from '@/components/ui/icon';
 import { Input } from '@/components/ui/input';
-import { Pressable } from '@/components/ui/pressable';
 import { Stepper } from '@/components/ui/stepper';
 import { TextField, type TextFieldProps } from '@/components/ui/text-field';
 import { useLanguage } from '@/hooks/use-language';
@@ -18,6 +16,7 @@ import { arrowDirections, markingLimits } from '@/lib/markings/types';
 import { getTriageOptionLabel } from '@/lib/worksites/describe-worksite';
 
 import type { EntryFieldsProps } from './field-props';
+import { SymbolChoices } from './symbol-choices';
 
 const commonHazardTypes = ['gas', 'electricity', 'water', 'fire', 'chemical', 'asbestos'] as const;
 const arrowIcons = { up: ArrowUp, down: ArrowDown, left: ArrowLeft, right: ArrowRight };
@@ -102,29 +101,19 @@ export function HazardsField({ entry, site, updateEntry, getError }: EntryFields
   );
 }
 
-/** Pressing the chosen direction again removes the arrow. */
 export function ArrowField({ entry, updateEntry, label }: EntryFieldsProps & { label: string }) {
   const { t } = useTranslation('markings');
   return (
-    <Field label={label}>
-      <View role="radiogroup" aria-label={label} className="flex-row gap-2">
-        {arrowDirections.map((direction) => {
-          const isSelected = entry.arrow === direction;
-          return (
-            <Pressable
-              key={direction}
-              role="radio"
-              aria-label={t(`arrows.${direction}`)}
-              aria-checked={isSelected}
-              onPress={() => updateEntry({ arrow: isSelected ? null : direction })}
-              className={`min-h-13 flex-1 items-center justify-center rounded-card border ${isSelected ? 'border-selected bg-selected' : 'border-outline bg-surface'}`}
-            >
-              <Icon as={arrowIcons[direction]} color={isSelected ? 'onSelected' : 'foreground'} />
-            </Pressable>
-          );
-        })}
-      </View>
-    </Field>
+    <SymbolChoices
+      label={label}
+      options={arrowDirections.map((value) => ({
+        value,
+        label: t(`arrows.${value}`),
+        icon: arrowIcons[value],
+      }))}
+      value={entry.arrow}
+      onChange={(arrow) => updateEntry({ arrow })}
+    />
   );
 }
 

@@ -45,7 +45,7 @@ function VictimCount({ name, entry, updateEntry, getError }: VictimCountProps) {
           ) : null}
           {hasStruckCounts ? (
             <Button
-              variant="link"
+              variant="secondary"
               label={t('common:undo')}
               onPress={() => updateEntry({ [name]: restoreStruckCount(victims) })}
             />

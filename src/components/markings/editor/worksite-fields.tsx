@@ -3,13 +3,10 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ChoiceButtons } from '@/components/forms/controls/choice-buttons';
 import { DateTimeField } from '@/components/forms/date-time-field';
 import { Button } from '@/components/ui/button';
-import { Field } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
-import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Text } from '@/components/ui/text';
 import { hasNoFurtherWorkLine, hasReportedLiveVictims } from '@/lib/markings/marking-site';
 import { type AsrRow, markingLimits } from '@/lib/markings/types';
@@ -17,9 +14,10 @@ import { toOffsetIsoString } from '@/lib/time';
 
 import type { EntryFieldsProps } from './field-props';
 import { ArrowField, HazardsField, PaintedTextField, WorksiteIdField } from './shared-fields';
+import { SymbolChoices } from './symbol-choices';
 
 const MAX_ASR_LEVEL = 5;
-const levelOptions = ['1', '2', '3', '4', '5'].map((level) => ({ value: level, label: level }));
+const levelOptions = [1, 2, 3, 4, MAX_ASR_LEVEL].map((value) => ({ value, label: String(value) }));
 const categoryOptions = (['A', 'B', 'C', 'D'] as const).map((value) => ({ value, label: value }));
 
 interface AsrRowFieldsProps {
@@ -54,13 +52,12 @@ function AsrRowFields({ row, rowNumber, error, onChange, onRemove }: AsrRowField
         onChangeText={(teamIdLabel) => onChange({ ...row, teamIdLabel })}
         error={error}
       />
-      <Field label={t('fields.asrLevel')}>
-        <SegmentedControl
-          options={levelOptions}
-          value={String(row.asrLevel)}
-          onChange={(level) => onChange({ ...row, asrLevel: Number(level) })}
-        />
-      </Field>
+      <SymbolChoices
+        label={t('fields.asrLevel')}
+        options={levelOptions}
+        value={row.asrLevel}
+        onChange={(level) => onChange({ ...row, asrLevel: level ?? row.asrLevel })}
+      />
       <DateTimeField
         label={t('fields.completedAt')}
         isRequired
@@ -123,16 +120,12 @@ export function WorksiteFields(props: EntryFieldsProps) {
   return (
     <>
       <WorksiteIdField {...props} />
-      <Field label={t('fields.category')}>
-        <ChoiceButtons
-          label={t('fields.category')}
-          options={categoryOptions}
-          value={entry.triageCategory}
-          onChange={(category) => updateEntry({ triageCategory: category ?? null })}
-          isClearable
-          isInvalid={false}
-        />
-      </Field>
+      <SymbolChoices
+        label={t('fields.category')}
+        options={categoryOptions}
+        value={entry.triageCategory}
+        onChange={(triageCategory) => updateEntry({ triageCategory })}
+      />
       <HazardsField {...props} />
       <ArrowField {...props} label={t('fields.arrowToEntry')} />
       <AsrRows {...props} />

@@ -99,6 +99,11 @@ describe('search X', () => {
     expect(readRegion({ ...searchMarking, searchedArea: 'f 1-4' }, 'box')).toEqual(['F 1-4']);
   });
 
+  it('wraps a long Team ID after a hyphen', () => {
+    const marking = { ...searchMarking, teamIdLabel: 'NEW-SOUTH-WALES-TF12' };
+    expect(readRegion(marking, 'left').slice(0, 2)).toEqual(['NEW-SOUTH-WALES-', 'TF12']);
+  });
+
   it('wraps hazards between words', () => {
     const marking = { ...searchMarking, hazards: 'gas, electricity, asbestos' };
     expect(readRegion(marking, 'right').join(' ')).toBe('GAS, ELECTRICITY, ASBESTOS');
