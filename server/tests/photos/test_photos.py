@@ -93,7 +93,11 @@ def test_keeps_one_copy_of_simultaneous_uploads(
     assert count_files(media_directory) == 1
 
 
-@pytest.mark.parametrize("content", [b"", b"<html>Log in</html>", b"\x89PNG\r\n\x1a\n", JPEG[:100]])
+@pytest.mark.parametrize(
+    "content",
+    [b"", b"<html>Log in</html>", b"\x89PNG\r\n\x1a\n", JPEG[:100]],
+    ids=["empty", "HTML", "PNG", "half a header"],
+)
 def test_refuses_content_that_is_not_a_jpeg(member: Member, photo_id: str, content: bytes) -> None:
     assert get_error(member.upload_photo(photo_id, content)) == (415, "invalid_photo")
 

@@ -79,7 +79,9 @@ def test_rejects_text_that_postgres_cannot_store(member: Member, text: str) -> N
     assert [result["error"]["code"] for result in results] == ["invalid_payload"] * 3
 
 
-@pytest.mark.parametrize("number", [float("nan"), float("inf"), 10**400])
+@pytest.mark.parametrize(
+    "number", [float("nan"), float("inf"), 10**400], ids=["NaN", "infinity", "huge"]
+)
 def test_rejects_a_number_that_json_cannot_return(member: Member, number: float) -> None:
     mutations = [records.create_triage(floorCount=number), records.create_waypoint(lat=number)]
 

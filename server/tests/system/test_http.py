@@ -86,13 +86,18 @@ def test_gives_routing_errors_a_code(client: TestClient) -> None:
     assert get_error(client.delete("/api/v1/health")) == (405, "method_not_allowed")
 
 
-def test_reads_a_gzip_request(member: Member) -> None:
-    [result] = post_encoded(member, gzip.compress(BATCH), "gzip").json()["results"]
+@pytest.mark.parametrize("content", [gzip.compress(BATCH), BATCH], ids=["gzip", "mislabelled JSON"])
+def test_reads_a_request_labelled_gzip(member: Member, content: bytes) -> None:
+    [result] = post_encoded(member, content, "gzip").json()["results"]
 
     assert result["status"] == "accepted"
 
 
-@pytest.mark.parametrize("content", [BATCH, gzip.compress(BATCH)[:-4], gzip.compress(BATCH) * 2])
+@pytest.mark.parametrize(
+    "content",
+    [b"neither", gzip.compress(BATCH)[:-4], gzip.compress(BATCH) * 2],
+    ids=["garbage", "truncated", "two streams"],
+)
 def test_refuses_a_damaged_gzip_request(member: Member, content: bytes) -> None:
     assert get_error(post_encoded(member, content, "gzip")) == (422, "invalid_request")
 
@@ -101,7 +106,11 @@ def test_refuses_another_encoding(member: Member) -> None:
     assert get_error(post_encoded(member, BATCH, "br")) == (415, "unsupported_encoding")
 
 
-@pytest.mark.parametrize("content", [BATCH[:-9], b"\xff\xfe\xfd", b"[" * 50_000])
+@pytest.mark.parametrize(
+    "content",
+    [BATCH[:-9], b"\xff\xfe\xfd", b"[" * 50_000],
+    ids=["truncated", "binary", "deeply nested"],
+)
 def test_refuses_a_body_that_is_not_json(member: Member, content: bytes) -> None:
     assert get_error(post_encoded(member, content, "identity")) == (422, "invalid_request")
 

@@ -27,6 +27,7 @@ class BodyReader:
         self.headers = Headers(scope=scope)
         self.encoding = self.headers.get("content-encoding", "identity").lower()
         self.decompressor = zlib.decompressobj(GZIP_WINDOW_BITS)
+        self.has_content = False
         self.byte_count = 0
         self.json_value_count = 0
         self.is_photo = "/photos/" in scope["path"]
@@ -47,6 +48,11 @@ class BodyReader:
         if message["type"] != "http.request":
             return message
         chunk: bytes = message.get("body", b"")
+        # On iOS the networking layer compresses, after the app has set the header. Should it not,
+        # the records must still get through.
+        if not self.has_content and chunk.startswith(b"{"):
+            self.encoding = "identity"
+        self.has_content = self.has_content or bool(chunk)
         if self.encoding == "gzip":
             chunk = self.decompress_chunk(chunk, is_last=not message.get("more_body", False))
         self.byte_count += len(chunk)
