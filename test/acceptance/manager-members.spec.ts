@@ -46,7 +46,9 @@ test('a coordinator without the app signs up, joins and is let in', async ({
   await manager.getByLabel('Email').fill(createUniqueEmail());
   await manager.getByLabel('Password').fill(TEST_PASSWORD);
   await manager.getByRole('button', { name: 'Create account' }).click();
-  await manager.getByLabel('Team code').fill(` ${team.code.toLowerCase().replace(/^..../, '$&-')} `);
+  await manager
+    .getByLabel('Team code')
+    .fill(` ${team.code.toLowerCase().replace(/^..../, '$&-')} `);
   await manager.getByRole('button', { name: 'Request to join' }).click();
   await expect(manager.getByText('Awaiting approval')).toBeVisible();
   await expectNoAxeViolation(manager);

@@ -29,11 +29,7 @@ test('the overview says where people are alive and who is there', async ({
   await expect(manager.getByText('2 live · no team')).toBeVisible();
 });
 
-test('the totals of a day count only its extrications', async ({
-  server,
-  team,
-  openManager,
-}) => {
+test('the totals of a day count only its extrications', async ({ server, team, openManager }) => {
   const extrications = ['2027-01-08T23:50:00+03:00', '2027-01-09T00:10:00+03:00'].map(
     (extricatedAt, index) =>
       createFormUpsert('victim-extrication', { extricatedAt, victimNumber: index + 1 }),

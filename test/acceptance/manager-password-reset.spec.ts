@@ -16,3 +16,54 @@ test('without mail, the page says who can reset a password', async ({ openManage
 
   await expect(manager.getByText('Ask the person who runs it')).toBeVisible();
 });
+
+const mailTest = test.extend<{ mailbox: { serverUrl: string; messages: string[] } }>({
+  mailbox: async ({}, use) => {
+    const messages: string[] = [];
+    const smtpServer = new SMTPServer({
+      disabledCommands: ['AUTH', 'STARTTLS'],
+      disableReverseLookup: true,
+      async onData(stream, _, acknowledge) {
+        messages.push(await text(stream));
+        acknowledge();
+      },
+    });
+    const port = await findFreePort();
+    await once(smtpServer.listen(port, '127.0.0.1'), 'listening');
+    const server = await startTestServer({
+      environment: {
+        SMTP_HOST: '127.0.0.1',
+        SMTP_PORT: String(port),
+        SMTP_SECURITY: 'none',
+        SMTP_FROM: 'sectormark@example.org',
+      },
+    });
+    await use({ serverUrl: server.url, messages });
+    await server.stop();
+    smtpServer.close();
+  },
+});
+
+function readResetCode(message: string): string {
+  const [headers = '', ...bodyParts] = message.split('\r\n\r\n');
+  const body = bodyParts.join('\n');
+  const bodyText = /base64/i.test(headers) ? Buffer.from(body, 'base64').toString() : body;
+  return /^\d{8}/m.exec(bodyText)?.[0] ?? '';
+}
+
+mailTest('a mailed code sets a new password', async ({ mailbox, openManager }) => {
+  const { email } = await signUpAccount(mailbox.serverUrl, 'Hana Kimura');
+  const password = 'a new long password';
+  const manager = await openManager(undefined, `${mailbox.serverUrl}/forgot-password`);
+  await manager.getByLabel('Email').fill(email);
+  await manager.getByRole('button', { name: 'Send code' }).click();
+  await expect.poll(() => mailbox.messages).toHaveLength(1);
+
+  await manager.getByLabel('Code from the email').fill(readResetCode(mailbox.messages.join()));
+  await manager.getByLabel('New password').fill(password);
+  await manager.getByRole('button', { name: 'Set password' }).click();
+  await expect(manager.getByRole('heading', { name: 'Sign in' })).toBeVisible();
+  await signInToManager(manager, { email, password });
+
+  await expect(manager.getByRole('heading', { name: 'Join your team' })).toBeVisible();
+});

@@ -4,7 +4,13 @@ import { createSampleRecords } from '../../dev/sample-records';
 import { samplePhotoSize } from '../../dev/samples/sample-source';
 import { uploadMutations, uploadSamplePhoto } from '../../dev/samples/upload-samples';
 
-import { createFormUpsert, createUploadTarget, expect, getTotal, test as base } from '../support/manager-fixtures';
+import {
+  createFormUpsert,
+  createUploadTarget,
+  expect,
+  getTotal,
+  test as base,
+} from '../support/manager-fixtures';
 import { findFormId } from '../support/manager-pages';
 import {
   confirmDialog,
@@ -67,7 +73,12 @@ test('worksites filter by the team on site', async ({ sampleTeam, openManager })
   await expect(getTableRows(manager, 'Worksites')).toHaveText([/NZL01-0051/]);
 });
 
-test('a pending photo is replaced when it arrives', async ({ server, team, upload, openManager }) => {
+test('a pending photo is replaced when it arrives', async ({
+  server,
+  team,
+  upload,
+  openManager,
+}) => {
   const triage = createFormUpsert('structure-triage', {});
   const photoId = randomUUID();
   triage.payload.photos = [{ id: photoId, ...samplePhotoSize, takenAt: triage.payload.createdAt }];

@@ -42,7 +42,8 @@ function useFittedCamera(map: MapLibreMap, bounds: Bounds | null): () => void {
     if (!isFollowing || !bounds) return;
     const fitBounds = () => {
       const { clientWidth: width, clientHeight: height } = map.getContainer();
-      map.jumpTo(fitCamera(bounds, { width, height }));
+      // The container has no size between leaving the page and the map's removal.
+      if (width > 0 && height > 0) map.jumpTo(fitCamera(bounds, { width, height }));
     };
     fitBounds();
     const subscriptions = [

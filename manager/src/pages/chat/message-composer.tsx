@@ -6,11 +6,16 @@ import { createId } from '@manager/lib/create-id';
 import { formatCount } from '@manager/lib/format';
 import { SendHorizontal } from 'lucide-react';
 import { type KeyboardEvent, useRef, useState } from 'react';
+import { create } from 'zustand';
+import { useTeam } from '@manager/hooks/use-team';
 
 import type { MessageUpsert } from '@/api/generated/schema';
 import { stripInvalidCharacters } from '@/lib/text';
 
 const maxMessageLength = 1000;
+
+/** Unsent text by membership id. It outlives a visit to another page. */
+const useDraftStore = create<Record<string, string>>(() => ({}));
 
 function validateMessage(text: string): string | null {
   if (text === '') return 'Write a message first.';
@@ -21,7 +26,9 @@ function validateMessage(text: string): string | null {
 
 export function MessageComposer({ onSent }: { onSent: () => void }) {
   const sendMessage = useRecordMutation();
-  const [draft, setDraft] = useState('');
+  const draftKey = useTeam().membership.id;
+  const draft = useDraftStore((drafts) => drafts[draftKey] ?? '');
+  const setDraft = (text: string) => useDraftStore.setState({ [draftKey]: text });
   const [problem, setProblem] = useState<string | null>(null);
   // Resent unchanged, so that a message whose response was lost does not arrive twice.
   const unconfirmedUpsertRef = useRef<MessageUpsert | null>(null);
@@ -42,15 +49,17 @@ export function MessageComposer({ onSent }: { onSent: () => void }) {
         payload: { text, sentAt: new Date().toISOString() },
       };
     }
-    sendMessage.mutate(unconfirmedUpsertRef.current, {
-      onSuccess: () => {
+    // Not `mutate`, whose callbacks are skipped after the user has left the page.
+    sendMessage.mutateAsync(unconfirmedUpsertRef.current).then(
+      () => {
         unconfirmedUpsertRef.current = null;
         // Keeps what was typed while the message was on its way.
-        setDraft((current) => (current.startsWith(draft) ? current.slice(draft.length) : current));
+        const current = useDraftStore.getState()[draftKey] ?? '';
+        setDraft(current.startsWith(draft) ? current.slice(draft.length) : current);
         onSent();
       },
-      onError: (error) => setProblem(`Not sent. ${describeError(error)}`),
-    });
+      (error: Error) => setProblem(`Not sent. ${describeError(error)}`),
+    );
   }
 
   function handleKeyDown(event: KeyboardEvent) {
