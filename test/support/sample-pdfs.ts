@@ -3,9 +3,9 @@ import { PDFDocument, type PDFFont, PDFHexString, type PDFPage, rgb, StandardFon
 import { createSeededRandom } from '../../dev/seeded-random';
 
 /** A0 portrait, in points. */
-export const sheetSize = { width: 2384, height: 3370 };
+const sheetSize = { width: 2384, height: 3370 };
 /** The length of one black and one white stripe of the pattern at the center of the first page. */
-export const stripePeriodPoints = 2;
+const stripePeriodPoints = 2;
 
 const sheetMargin = 90;
 const titleHeight = 260;
