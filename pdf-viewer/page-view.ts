@@ -38,9 +38,10 @@ export function createPageView(page: PDFPageProxy, onError: (error: unknown) => 
   let detail: PageLayer | null = null;
   let pendingDetail: PageLayer | null = null;
   let detailTimer: ReturnType<typeof setTimeout> | undefined;
-  let transform = createFitTransform(getLayout());
+  let layout = measureLayout();
+  let transform = createFitTransform(layout);
 
-  function getLayout(): PageLayout {
+  function measureLayout(): PageLayout {
     return { page: pageSize, viewport: { width: innerWidth, height: innerHeight } };
   }
 
@@ -95,9 +96,13 @@ export function createPageView(page: PDFPageProxy, onError: (error: unknown) => 
       await overview.renderTask.promise;
       updateTransform();
     },
-    applyGesture: (gesture) => updateTransform(applyGesture(transform, gesture, getLayout())),
-    fitToViewport: () => updateTransform(createFitTransform(getLayout())),
-    adaptToViewport: () => updateTransform(clampTransform(transform, getLayout())),
+    applyGesture: (gesture) => updateTransform(applyGesture(transform, gesture, layout)),
+    fitToViewport: () => updateTransform(createFitTransform(layout)),
+    adaptToViewport() {
+      const wasFitted = transform.scale === createFitTransform(layout).scale;
+      layout = measureLayout();
+      updateTransform(wasFitted ? createFitTransform(layout) : clampTransform(transform, layout));
+    },
     dispose() {
       cancelDetail();
       detail?.dispose();

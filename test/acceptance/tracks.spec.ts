@@ -107,6 +107,16 @@ test('a recording survives a kill, and the time without GPS is not counted', asy
   await expect(getVisibleText(phone, '180 m', { exact: true })).toBeVisible();
 });
 
+test("Home's track tile says when GPS is lost", async ({ phone }) => {
+  await setDeviceState(phone, { gpsMode: 'none' });
+  await startTrackFromHome(phone);
+  await pressButton(phone, 'Back');
+
+  await skipTime(phone, 2 * MINUTE_MS);
+
+  await expect(phone.getByRole('button', { name: /^Stop Track.*No GPS/ })).toBeVisible();
+});
+
 test('with location only while using the app, the reason comes first and a warning stays', async ({
   phone,
 }) => {

@@ -47,3 +47,18 @@ test('PDF maps', async ({ phone, pdfServer }) => {
   await pressButton(phone, /PDF map/);
   await captureScreen(phone, 'pdf-maps/sheet-on-map');
 });
+
+test('a viewer page that never answers', async ({ phone, pdfServer }) => {
+  await phone.route('**/pdf-viewer/**', (route) => route.fulfill({ contentType: 'text/html' }));
+  await phone.clock.install();
+  await openRoute(phone, '/pdf-maps');
+  await pressButton(phone, 'Load PDF map');
+  await downloadPdfMap(phone, pdfServer.url + sectorMapPath);
+  await expect(getVisibleText(phone, 'Opening the map')).toBeVisible();
+  await captureScreen(phone, 'pdf-maps/opening');
+
+  await phone.clock.fastForward('01:00');
+
+  await expect(getVisibleText(phone, 'The map could not be shown')).toBeVisible();
+  await captureScreen(phone, 'pdf-maps/viewer-failed');
+});

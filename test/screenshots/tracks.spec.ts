@@ -73,6 +73,7 @@ test('a recording and its track', async ({ phone }) => {
 
   await setDeviceState(phone, { gpsMode: 'none' });
   await skipTime(phone, 6 * MINUTE_MS);
+  await expect(getVisibleText(phone, /^No GPS position/)).toBeVisible();
   await captureScreen(phone, 'tracks/record-no-signal');
   await walkAlong(phone, walk.slice(36, 37));
   await setDeviceState(phone, { gpsMode: 'fix', hasMapboxToken: false });
@@ -85,8 +86,9 @@ test('a recording and its track', async ({ phone }) => {
   await captureScreen(phone, 'tracks/record-recovered-while-using');
   await setDeviceState(phone, { isStorageFull: true });
   await expect(getVisibleText(phone, 'New points are not being saved')).toBeVisible();
+  // A capture saves the language, so it needs space. The warning stays until the next point.
+  await setDeviceState(phone, { isStorageFull: false, gpsMode: 'none' });
   await captureScreen(phone, 'tracks/record-storage-full');
-  await setDeviceState(phone, { isStorageFull: false, locationPermission: 'always' });
 
   await stopTrack(phone);
   await renameFromMenu(phone, 'More actions', 'Sector B sweep');
@@ -103,6 +105,10 @@ test('a recording and its track', async ({ phone }) => {
   await pressButton(phone, 'Delete');
   await captureScreen(phone, 'tracks/delete');
   await pressButton(phone, 'Cancel');
+  await setDeviceState(phone, { apiMode: '403' });
+  await pressButton(phone, 'Upload');
+  await expect(getVisibleText(phone, 'Failed', { exact: true })).toBeVisible();
+  await captureScreen(phone, 'tracks/detail-failed');
 
   await openRoute(phone, '/waypoints');
   await pressButton(phone, 'Export waypoints');

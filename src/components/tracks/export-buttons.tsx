@@ -1,4 +1,3 @@
-import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
@@ -21,7 +20,6 @@ export function ExportButtons({ createDocument, isDisabled = false }: ExportButt
         <Button
           key={format}
           variant="secondary"
-          icon={Share}
           label={t(`export.${format}`)}
           isLoading={pendingFormat === format}
           isDisabled={isDisabled || (pendingFormat !== null && pendingFormat !== format)}

@@ -14,10 +14,12 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
+import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useOpenLocationSettings } from '@/hooks/tracks/use-open-location-settings';
 import { useTrackRecording } from '@/hooks/tracks/use-track-recording';
+import { useTrackWaypoints } from '@/hooks/tracks/use-track-waypoints';
 import { useNow } from '@/hooks/use-now';
 import { formatTime, SECOND_MS } from '@/lib/time';
 import { maxFixAccuracyM } from '@/lib/tracks/track-progress';
@@ -40,7 +42,7 @@ function RecordHeader({ title, subtitle }: { title: string; subtitle?: string })
         <IconButton
           icon={List}
           label={t('record.allTracks')}
-          onPress={() => router.navigate('/tracks')}
+          onPress={() => router.dismissTo('/tracks')}
         />
       }
     />
@@ -52,6 +54,7 @@ function LiveRecording({ recording }: { recording: ActiveRecording }) {
   const router = useRouter();
   const nowMs = useNow(SECOND_MS);
   const { stopRecording } = useTrackRecording();
+  const waypoints = useTrackWaypoints(recording.trackId);
   const subtitle = t('record.since', { time: formatTime(recording.startedAt) });
 
   return (
@@ -76,7 +79,7 @@ function LiveRecording({ recording }: { recording: ActiveRecording }) {
       />
       <RecordingNotices recording={recording} nowMs={nowMs} />
       {recording.pointCount > 0 ? (
-        <TrackMap line={recording.line} isLive />
+        <TrackMap line={recording.line} waypoints={waypoints} isLive />
       ) : (
         <Card className="grow">
           <EmptyState
@@ -86,6 +89,9 @@ function LiveRecording({ recording }: { recording: ActiveRecording }) {
           />
         </Card>
       )}
+      {recording.isRecovered ? (
+        <Notice tone="info" title={t('record.resumedTitle')} message={t('record.resumedMessage')} />
+      ) : null}
     </Screen>
   );
 }

@@ -50,9 +50,6 @@ export function RecordingNotices({ recording, nowMs }: RecordingNoticesProps) {
         />
       ) : null}
       <TrackGapNotice line={recording.line} />
-      {recording.isRecovered ? (
-        <Notice tone="info" title={t('record.resumedTitle')} message={t('record.resumedMessage')} />
-      ) : null}
     </>
   );
 }

@@ -1,10 +1,11 @@
-import { Redirect, useRouter } from 'expo-router';
+import { Redirect } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UploadNotice } from '@/components/outbox/upload-notice';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
@@ -15,6 +16,7 @@ import { StatusBadge } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
 import type { Track } from '@/db/schema/tracks';
 import { useTrackPoints } from '@/hooks/tracks/use-track-points';
+import { useTrackWaypoints } from '@/hooks/tracks/use-track-waypoints';
 import { useLanguage } from '@/hooks/use-language';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useSaveAction } from '@/hooks/use-save-action';
@@ -44,23 +46,12 @@ function UploadButton({ trackId }: { trackId: string }) {
   );
 }
 
-function UploadFailureNotice() {
-  const { t } = useTranslation('tracks');
-  const router = useRouter();
-  const action = { label: t('detail.openOutbox'), onPress: () => router.dismissTo('/outbox') };
-  return <Notice tone="danger" message={t('detail.uploadFailed')} action={action} />;
-}
-
 function TrackDetail({ track }: { track: Track }) {
   const { t } = useTranslation(['tracks', 'common']);
   const language = useLanguage();
   const { points, hasFailed, retry } = useTrackPoints(track);
   const fullLine = useMemo(() => (points ? createTrackLine(points) : undefined), [points]);
-  const waypoints = useLocalQuery({
-    key: ['waypoints', 'duringTrack', track.id],
-    tables: ['waypoints'],
-    read: ({ tracks }) => tracks.listWaypointsDuring(track),
-  });
+  const waypoints = useTrackWaypoints(track.id);
 
   function createDocument(): ExportDocument {
     return {
@@ -91,7 +82,7 @@ function TrackDetail({ track }: { track: Track }) {
         durationMs={computeTrackDurationMs(track)}
         pointCount={track.pointCount}
       />
-      {track.state === 'failed' ? <UploadFailureNotice /> : null}
+      <UploadNotice recordId={track.id} />
       {hasFailed ? (
         <Notice
           tone="warning"
@@ -109,7 +100,7 @@ function TrackDetail({ track }: { track: Track }) {
       <ListGroup>
         <ListRow
           label={t('detail.recordedBy')}
-          description={track.authorName || t('formerMember')}
+          description={track.authorName || t('common:formerMember')}
           trailing={<StatusBadge state={track.state} />}
         />
         <ListRow

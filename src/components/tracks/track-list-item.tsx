@@ -18,7 +18,7 @@ interface TrackListItemProps {
 }
 
 export function TrackListItem({ track, showsAuthor }: TrackListItemProps) {
-  const { t } = useTranslation('tracks');
+  const { t } = useTranslation(['tracks', 'common']);
   const router = useRouter();
   const language = useLanguage();
   const getDayLabel = useDayLabel();
@@ -31,7 +31,9 @@ export function TrackListItem({ track, showsAuthor }: TrackListItemProps) {
         title={track.name}
         details={[
           summarizeTrack(track.distanceM, computeTrackDurationMs(track), language),
-          showsAuthor ? `${track.authorName || t('formerMember')} · ${startText}` : startText,
+          showsAuthor
+            ? `${track.authorName || t('common:formerMember')} · ${startText}`
+            : startText,
         ]}
         trailing={showsAuthor ? null : <StatusBadge state={track.state} />}
       />

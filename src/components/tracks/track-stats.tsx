@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
-import { StatTile } from '@/components/ui/stat-tile';
+import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
 import { formatDistance } from '@/lib/coordinates/format-distance';
 import { formatDuration } from '@/lib/time';
@@ -13,16 +13,25 @@ interface TrackStatsProps {
   pointCount: number;
 }
 
+/** One line of figures even at 320 points, which leaves the height to the map. */
 export function TrackStats({ distanceM, durationMs, pointCount }: TrackStatsProps) {
   const { t } = useTranslation('tracks');
   const language = useLanguage();
+  const figures = [
+    { label: t('stats.distance'), value: formatDistance(distanceM, language) },
+    { label: t('stats.duration'), value: formatDuration(durationMs) },
+    { label: t('stats.points'), value: pointCount.toLocaleString(language) },
+  ];
   return (
-    <Card>
-      <View className="flex-row flex-wrap gap-2">
-        <StatTile value={formatDistance(distanceM, language)} label={t('stats.distance')} />
-        <StatTile value={formatDuration(durationMs)} label={t('stats.duration')} />
-        <StatTile value={pointCount.toLocaleString(language)} label={t('stats.points')} />
-      </View>
+    <Card className="flex-row flex-wrap gap-x-4 gap-y-2 px-4">
+      {figures.map(({ label, value }) => (
+        <View key={label} accessible className="max-w-full grow">
+          <Text variant="title" isNumeric>
+            {value}
+          </Text>
+          <Text variant="caption">{label}</Text>
+        </View>
+      ))}
     </Card>
   );
 }

@@ -54,7 +54,7 @@ export function createTrackRepository(context: RepositoryContext): TrackReposito
           and(
             eq(waypoints.accountId, accountId),
             eq(waypoints.authorId, authorId),
-            sql`${createdDay} between julianday(${startedAt}) and julianday(${endedAt ?? 'now'})`,
+            sql`${createdDay} between julianday(${startedAt}) and julianday(${endedAt ?? new Date().toISOString()})`,
           ),
         )
         .orderBy(createdDay)

@@ -6,6 +6,8 @@ import { useNow } from '@/hooks/use-now';
 import { useSaveAction } from '@/hooks/use-save-action';
 import { formatInstant, MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { summarizeTrack } from '@/lib/tracks/summarize-track';
+import { gapDurationMs } from '@/lib/tracks/track-progress';
+import type { ActiveRecording } from '@/services/tracks/recording-session';
 import { showToast } from '@/stores/toast-store';
 import { useTrackRecorderStore } from '@/stores/track-recorder-store';
 import { useServices } from '@/stores/use-services';
@@ -14,7 +16,7 @@ const recordPath = '/tracks/record';
 
 interface TrackRecording {
   isRecording: boolean;
-  /** Such as `1.24 km · 38 min`; null when nothing is being recorded. */
+  /** Such as `1.24 km · 38 min`, or why no points are being stored. Null without a recording. */
   summary: string | null;
   /** Opens the recording screen, and starts at once if no permission needs explaining first. */
   startRecording(): void;
@@ -33,6 +35,17 @@ export function useTrackRecording(): TrackRecording {
   const { trackRecorder } = useServices();
   const recording = useTrackRecorderStore((state) => state.recording);
   const nowMs = useNow(recording ? SECOND_MS : MINUTE_MS);
+
+  function summarizeRecording({
+    hasUnsavedPoints,
+    lastActivityAtMs,
+    distanceM,
+    startedAt,
+  }: ActiveRecording): string {
+    if (hasUnsavedPoints) return t('record.storageSummary');
+    if (nowMs - lastActivityAtMs > gapDurationMs) return t('record.noSignalSummary');
+    return summarizeTrack(distanceM, nowMs - Date.parse(startedAt), language);
+  }
 
   function startNamedTrack(): Promise<void> {
     return trackRecorder.startRecording({
@@ -68,9 +81,7 @@ export function useTrackRecording(): TrackRecording {
 
   return {
     isRecording: recording !== null,
-    summary:
-      recording &&
-      summarizeTrack(recording.distanceM, nowMs - Date.parse(recording.startedAt), language),
+    summary: recording && summarizeRecording(recording),
     startRecording: () => void startIfAllowed().catch(reportStartFailure),
     requestAccessAndStart: () => void startAfterPrompts().catch(reportStartFailure),
     stopRecording: () => void (recording && runSave(stopAndOpenTrack)),
