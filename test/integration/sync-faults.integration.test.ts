@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { request as openRequest } from 'node:http';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { escapeIdentifier } from 'pg';
 
@@ -140,6 +141,28 @@ it('keeps a sensitive answer on the phone of its author, and from every other ph
 
   expect(phone.repositories.forms.get(id)?.values).toMatchObject(values);
   expect(teammate.repositories.forms.get(id)?.values).not.toHaveProperty('victimName');
+});
+
+it('loses nothing when the server is killed while it takes batches', async () => {
+  let batchCount = 0;
+  let kill: Promise<void> | undefined;
+  const phone = await connectPhone(server.url, member, (request) => {
+    const response = fetch(request);
+    if (request.url.endsWith('/mutations') && ++batchCount === 2)
+      kill = sleep(5).then(server.killProcess);
+    return response;
+  });
+  const input = createFormInput({ notes: 'x'.repeat(3000) });
+  const ids = Array.from({ length: 100 }, () => phone.repositories.forms.saveAndEnqueue(input).id);
+  await phone.uploadQueue.flush();
+  await kill;
+  const uploadedIds = ids.filter((id) => phone.repositories.forms.get(id)?.state === 'uploaded');
+  expect(await countStoredRecords(uploadedIds)).toBe(uploadedIds.length);
+
+  await server.startProcess();
+  await phone.teamSync.syncNow();
+
+  expect(await countStoredRecords(ids)).toBe(ids.length);
 });
 
 it('resends what a restored server has lost, and what was queued while it was down', async () => {

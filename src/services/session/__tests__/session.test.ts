@@ -261,6 +261,22 @@ describe('the account', () => {
     expect((await enqueueForm(phone)).authorName).toBe('Aroha N.');
   });
 
+  it('signs in with a changed password', async () => {
+    const newPassword = 'a-new-password';
+    await phone.session.changePassword({ currentPassword: fakePassword, newPassword });
+    await phone.session.signOut();
+
+    await phone.session.signIn({ ...credentials, password: newPassword });
+
+    expect(getSession().user).not.toBeNull();
+  });
+
+  it('shows that the admin role has been requested', async () => {
+    await phone.session.requestAdminRole();
+
+    expect(getSession().membership?.adminRequestedAt).toEqual(expect.any(String));
+  });
+
   it("keeps an admin's member list for offline use", async () => {
     const admin = await deployment.addAdminPhone();
     admin.device.setState({ isAirplaneMode: true });
