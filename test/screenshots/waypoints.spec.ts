@@ -5,8 +5,10 @@ import type { Page } from '@playwright/test';
 import { createSampleRecords } from '../../dev/sample-records';
 import { uploadMutations } from '../../dev/samples/upload-samples';
 import { test } from '../support/fixtures';
+import { tapMap } from '../support/map-steps';
 import {
   openRoute,
+  openTab,
   pressButton,
   restartApp,
   setDeviceState,
@@ -23,6 +25,7 @@ import {
   waitForEditorPosition,
 } from '../support/waypoint-steps';
 
+const markedPosition = { lat: 36.2025, lon: 36.1606 };
 const note = 'Knocking from the second floor. Reach it by the north stairwell.';
 
 function chooseTab(phone: Page, name: string) {
@@ -59,8 +62,8 @@ test('waypoint editor', async ({ phone }) => {
   await getTextbox(phone, 'Note').fill(note);
   await phone.getByRole('button', { name: /library/i }).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'waypoints/editor-text');
-  await restartApp(phone);
   await setDeviceState(phone, { locationPermission: 'denied' });
+  await restartApp(phone);
   await openWaypointEditor(phone);
   await captureScreen(phone, 'waypoints/editor-unsaved-entry');
   await phone.getByRole('radio', { name: 'Route blocked' }).click();
@@ -76,9 +79,12 @@ test('waypoint list and detail', async ({ phone, server, team }) => {
   await openRoute(phone, '/waypoints');
   await captureScreen(phone, 'waypoints/list-empty');
   await pressButton(phone, 'Back');
+  await markWaypoint(phone, { name: 'North stairwell', note, photoCount: 2 });
+  await openTab(phone, 'Map');
+  await tapMap(phone, markedPosition);
+  await captureScreen(phone, 'waypoints/map-summary');
   const target = { serverUrl: server.url, teamId: team.id, accessToken: team.admin.accessToken };
   await uploadMutations(target, createSampleRecords({ seed: 87 }).waypoints);
-  await markWaypoint(phone, { name: 'North stairwell', note, photoCount: 2 });
   await markWaypoint(phone, { icon: 'Victim detected' });
   await markWaypoint(phone, { icon: 'Road barrier', name: 'North gate', shouldUpload: false });
   await syncPhone(phone);
@@ -101,8 +107,9 @@ test('waypoint list and detail', async ({ phone, server, team }) => {
   await captureScreen(phone, 'waypoints/list');
   await phone.getByRole('searchbox').fill('zeppelin');
   await captureScreen(phone, 'waypoints/list-no-match');
-  await phone.getByRole('searchbox').fill('');
   await setDeviceState(phone, { locationPermission: 'denied' });
+  await restartApp(phone);
+  await openRoute(phone, '/waypoints');
   await pressButton(phone, 'Sort');
   await phone.getByRole('radio', { name: 'Nearest first' }).click();
   await captureScreen(phone, 'waypoints/list-nearest-without-fix');

@@ -63,7 +63,7 @@ export async function markWaypoint(phone: Page, options: WaypointOptions = {}): 
 
 /** Finds a waypoint's card in the list. */
 export function getWaypointCard(phone: Page, name: string): Locator {
-  return phone.getByRole('button').filter({ hasText: name });
+  return phone.getByRole('button').filter({ has: phone.getByText(name, { exact: true }) });
 }
 
 export async function openWaypoint(phone: Page, name: string): Promise<void> {

@@ -13,7 +13,7 @@ import { buildPickerRows, listGroups, type PickerRow } from '@/lib/icons/picker-
 
 import { IconTileRow } from './icon-tile-row';
 
-const GRID_PADDING = 12;
+const GRID_PADDING = 16;
 const iconSets: IconSet[] = ['sar', 'humanitarian'];
 
 interface GroupChipsProps {
@@ -68,7 +68,7 @@ export function IconBrowser({ selectedIconId, recentIconIds, onSelect }: IconBro
     return row.kind === 'heading' ? (
       <SectionHeading
         title={row.section === 'recent' ? t('picker.recent') : t(`icons:groups.${row.section}`)}
-        className="px-1 pb-2 pt-3"
+        className="pb-2 pt-3"
       />
     ) : (
       <IconTileRow

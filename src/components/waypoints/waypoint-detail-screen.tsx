@@ -33,6 +33,7 @@ import { useServices } from '@/stores/use-services';
 import { MissingWaypointScreen } from './missing-waypoint';
 import { ResolutionButton, ResolutionNotice } from './resolution';
 import { UnsentNotice } from './unsent-notice';
+import { WaypointMap } from './waypoint-map';
 import { WaypointRow } from './waypoint-row';
 
 function DistanceTiles({ destination }: { destination: Coordinates }) {
@@ -133,6 +134,7 @@ export function WaypointDetailScreen({ waypointId }: { waypointId: string }) {
       ) : null}
       <Card>
         <Field label={t('position')}>
+          <WaypointMap waypoint={waypoint} />
           <DistanceTiles destination={waypoint} />
           <PositionText position={waypoint} />
         </Field>

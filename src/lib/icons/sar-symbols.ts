@@ -53,7 +53,7 @@ function createDisc(...shapes: Shape[]): Drawing {
 const house = createLine('M16 31.5V21.5L24 14l8 7.5v10Z');
 const ring = createCenteredCircle(12, { stroke: black, strokeWidth: 1.75 });
 // Drawn as a line, so that the strokes that cross it stay distinct at map size.
-const ringedV = [ring, createPath('M20 17.5 24 31.5l4-14', { stroke: black, strokeWidth: 2.5 })];
+const ringedV = [ring, createPath('M19.25 18.5 24 30.5l4.75-12', { stroke: black, strokeWidth: 3 })];
 
 export const sarSymbols = {
   structures: {
@@ -69,7 +69,7 @@ export const sarSymbols = {
   people: {
     'sar-victim-detected': createDiamond(createCenteredText('V', 22)),
     'sar-victim-confirmed': createDiamond(...ringedV),
-    'sar-human-remains': createDiamond(...ringedV, createLine('M12 24h24')),
+    'sar-human-remains': createDiamond(...ringedV, createLine('M7.5 24h33')),
     'sar-human-remains-removed': createDiamond(
       ...ringedV,
       createPath('M13 13l22 22M35 13 13 35', { stroke: black, strokeWidth: 1.5 }),

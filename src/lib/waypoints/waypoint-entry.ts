@@ -1,5 +1,5 @@
 import type { PhotoReference } from '@/api/generated/schema';
-import { areCoordinatesInRange, type Position } from '@/lib/coordinates/coordinates';
+import type { Position } from '@/lib/coordinates/coordinates';
 import { getIconLabel } from '@/lib/icons/icon-text';
 import { type Language, languages } from '@/translations/languages';
 
@@ -72,11 +72,4 @@ export function hasUserInput(entry: WaypointEntry, initialEntry: WaypointEntry):
   const serializeInput = ({ iconId, name, note, photos, position }: WaypointEntry) =>
     JSON.stringify([iconId, name, note, photos.map(({ id }) => id), isFirstFix || position]);
   return serializeInput(entry) !== serializeInput(initialEntry);
-}
-
-/** Returns undefined unless both route parameters are numbers in range. */
-export function parseRoutePosition(latText?: string, lonText?: string): Position | undefined {
-  if (!latText?.trim() || !lonText?.trim()) return undefined;
-  const position = { lat: Number(latText), lon: Number(lonText) };
-  return areCoordinatesInRange(position) ? position : undefined;
 }

@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from 'expo-router';
 
 import { NewWaypointScreen } from '@/components/waypoints/new-waypoint-screen';
-import { parseRoutePosition } from '@/lib/waypoints/waypoint-entry';
+import { parseCoordinateParameters } from '@/lib/coordinates/coordinates';
 
 export default function NewWaypointRoute() {
-  const { lat, lon } = useLocalSearchParams();
-  return <NewWaypointScreen position={parseRoutePosition(lat?.toString(), lon?.toString())} />;
+  const { lat, lon } = useLocalSearchParams<{ lat?: string; lon?: string }>();
+  return <NewWaypointScreen position={parseCoordinateParameters(lat, lon) ?? undefined} />;
 }
