@@ -1,12 +1,13 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
-import { listRenderedMarkers, tapMap } from '../support/map-steps';
 import { getTableRows } from '../support/manager-steps';
+import { listRenderedMarkers, tapMap } from '../support/map-steps';
 import {
   getVisibleText,
   openRoute,
   openTab,
+  PHONE_VIEWPORT,
   pressButton,
   restartApp,
   setDeviceState,
@@ -29,6 +30,15 @@ const gpsPosition = { lat: 36.2025, lon: 36.1606, accuracyM: 4, altitudeM: 89 };
 async function expectMarker(phone: Page, marker: { symbolId: string; isDimmed?: boolean }) {
   await openTab(phone, 'Map');
   await expect.poll(() => listRenderedMarkers(phone)).toMatchObject([marker]);
+}
+
+/** Scrolls the list in the middle of the screen, which renders only the rows near its viewport. */
+async function expectAfterScrolling(phone: Page, target: Locator) {
+  await phone.mouse.move(PHONE_VIEWPORT.width / 2, PHONE_VIEWPORT.height / 2);
+  await expect(async () => {
+    await phone.mouse.wheel(0, 4000);
+    await expect(target).toBeInViewport({ timeout: 500 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
 }
 
 test(
@@ -127,4 +137,27 @@ test('deleting an uploaded waypoint asks first, and removes it for the team', as
   await syncPhone(adminPhone);
 
   await expect(adminPhone.getByRole('heading', { name: 'No waypoints yet' })).toBeVisible();
+});
+
+test('the list pages to its oldest waypoint', async ({ phone }) => {
+  await markWaypoint(phone, { name: 'Oldest' });
+  await phone.evaluate(({ lat, lon }) => {
+    const { waypoints } = window.sectormarkDev.services.repositories;
+    for (let index = 0; index < 60; index += 1) {
+      waypoints.save({ iconId: 'sar-fire', name: `Fire ${index}`, note: '', lat, lon });
+    }
+  }, gpsPosition);
+
+  await openRoute(phone, '/waypoints');
+
+  await expectAfterScrolling(phone, getWaypointCard(phone, 'Oldest'));
+});
+
+test('the picker scrolls to the last humanitarian icon', async ({ phone }) => {
+  await openWaypointEditor(phone);
+  await pressButton(phone, 'All icons');
+
+  await phone.getByRole('tab', { name: 'Humanitarian' }).click();
+
+  await expectAfterScrolling(phone, phone.getByRole('radio', { name: 'Safety and security' }));
 });

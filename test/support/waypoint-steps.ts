@@ -1,7 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { attachPhotos } from './photo-steps';
 import { openRoute, openTab, pressButton } from './phone-steps';
+import { attachPhotos } from './photo-steps';
 
 export interface WaypointOptions {
   /** The icon's label. */

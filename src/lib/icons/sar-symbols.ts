@@ -53,7 +53,10 @@ function createDisc(...shapes: Shape[]): Drawing {
 const house = createLine('M16 31.5V21.5L24 14l8 7.5v10Z');
 const ring = createCenteredCircle(12, { stroke: black, strokeWidth: 1.75 });
 // Drawn as a line, so that the strokes that cross it stay distinct at map size.
-const ringedV = [ring, createPath('M19.25 18.5 24 30.5l4.75-12', { stroke: black, strokeWidth: 3 })];
+const ringedV = [
+  ring,
+  createPath('M19.25 18.5 24 30.5l4.75-12', { stroke: black, strokeWidth: 3 }),
+];
 
 export const sarSymbols = {
   structures: {
