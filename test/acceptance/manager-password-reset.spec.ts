@@ -45,10 +45,10 @@ const mailTest = test.extend<{ mailbox: { serverUrl: string; messages: string[] 
 });
 
 function readResetCode(message: string): string {
-  const [headers = '', ...bodyParts] = message.split('\r\n\r\n');
-  const body = bodyParts.join('\n');
-  const bodyText = /base64/i.test(headers) ? Buffer.from(body, 'base64').toString() : body;
-  return /^\d{8}/m.exec(bodyText)?.[0] ?? '';
+  const [, encodedText = ''] = /base64\r\n(?:.+\r\n)*\r\n([\w+/=\r\n]+)/.exec(message) ?? [];
+  const [code] = /^\d{8}/m.exec(Buffer.from(encodedText, 'base64').toString()) ?? [];
+  if (!code) throw new Error(`The message holds no reset code:\n${message}`);
+  return code;
 }
 
 mailTest('a mailed code sets a new password', async ({ mailbox, openManager }) => {

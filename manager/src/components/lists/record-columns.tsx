@@ -11,7 +11,7 @@ export const receivedColumn: Column<
 > = {
   header: 'Received',
   sort: { key: 'receivedAt', direction: 'descending' },
-  className: 'w-40',
+  className: 'lg:w-40',
   renderCell: ({ record }) => (
     <>
       <AgeText instant={record.receivedAt} />
@@ -38,6 +38,6 @@ function PhotoCount({ photos }: { photos: PhotoRecord[] }) {
 
 export const photosColumn: Column<{ record: { photos: PhotoRecord[] } }, never> = {
   header: 'Photos',
-  className: 'w-24',
+  className: 'lg:w-24',
   renderCell: ({ record }) => <PhotoCount photos={record.photos} />,
 };

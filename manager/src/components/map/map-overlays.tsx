@@ -11,7 +11,7 @@ export interface MapCallout extends Coordinates {
   detail: string;
 }
 
-const calloutSize = { width: 132, height: 42, offset: 24 };
+const calloutSize = { width: 132, height: 42, offset: 44 };
 const maxCalloutCount = 12;
 /** A graticule label this close to a corner would run into another label or the scale. */
 const labelMargin = { x: 72, y: 40 };
@@ -61,29 +61,32 @@ export function GraticuleLayer({ map }: { map: MapLibreMap }) {
   );
 }
 
-/** Labels the visible `callouts` in their order, leaving out any that would cover another. */
+/** Labels the visible `callouts` in order, each above or below its marker where there is room. */
 export function CalloutLayer({ map, callouts }: { map: MapLibreMap; callouts: MapCallout[] }) {
   const bounds = useMapBounds(map);
   const placedCallouts: (MapCallout & { x: number; y: number })[] = [];
   const visibleCallouts = callouts.filter(({ lat, lon }) => bounds.contains([lon, lat]));
   // Among many markers it is not clear which one a label belongs to.
   for (const callout of visibleCallouts.length > maxCalloutCount ? [] : visibleCallouts) {
-    const { x, y } = map.project([callout.lon, callout.lat]);
-    const isCovering = placedCallouts.some(
-      (other) =>
-        Math.abs(other.x - x) < calloutSize.width && Math.abs(other.y - y) < calloutSize.height,
+    const { x, y: markerY } = map.project([callout.lon, callout.lat]);
+    const y = [markerY - calloutSize.offset, markerY + calloutSize.offset].find((candidateY) =>
+      placedCallouts.every(
+        (other) =>
+          Math.abs(other.x - x) >= calloutSize.width ||
+          Math.abs(other.y - candidateY) >= calloutSize.height,
+      ),
     );
-    if (!isCovering) placedCallouts.push({ ...callout, x, y });
+    if (y !== undefined) placedCallouts.push({ ...callout, x, y });
   }
   return (
     <div aria-hidden className="pointer-events-none absolute inset-0">
       {placedCallouts.map(({ id, title, detail, x, y }) => (
         <div
           key={id}
-          className="absolute -translate-x-1/2 -translate-y-full rounded-lg border bg-surface px-2 py-1 text-center text-[0.75rem] leading-4 shadow-md"
+          className="absolute -translate-x-1/2 -translate-y-1/2 rounded-lg border bg-surface px-2 py-1 text-center text-[0.75rem] leading-4 shadow-md"
           style={{
             left: x,
-            top: y - calloutSize.offset,
+            top: y,
             width: 'max-content',
             maxWidth: calloutSize.width,
           }}

@@ -18,7 +18,7 @@ interface StatTileProps {
 
 export function StatTile({ label, value, tone, qualifier, footnote }: StatTileProps) {
   return (
-    <div className="rounded-card border bg-surface p-3 max-sm:first:col-span-2 lg:p-4 print:p-2">
+    <div className="row-span-2 grid grid-rows-subgrid gap-0 rounded-card border bg-surface p-3 max-sm:first:col-span-2 lg:p-4 print:p-2">
       <dt className="font-medium text-caption text-muted">{label}</dt>
       <dd>
         <p className="flex flex-wrap items-baseline gap-x-2">

@@ -104,7 +104,8 @@ export function Table<Row, SortKey extends string = string>({
               onFocus={() => onRowHighlight?.(row)}
               className={clsx(
                 'relative break-inside-avoid border-t has-[.stretched-link]:hover:bg-inset/70',
-                isRowDimmed?.(row) && 'bg-inset/50 text-muted [&_[data-symbol]]:grayscale',
+                isRowDimmed?.(row) &&
+                  'bg-inset/50 text-muted [&_span[data-symbol]]:bg-inset [&_span[data-symbol]]:text-muted [&_svg[data-symbol]]:opacity-40',
               )}
             >
               {columns.map((column) => (

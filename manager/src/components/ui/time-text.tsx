@@ -5,7 +5,11 @@ import { formatAge, formatInstant } from '@/lib/time';
 const ageRefreshIntervalMs = 5000;
 
 export function InstantText({ instant }: { instant: string }) {
-  return <time dateTime={instant}>{formatInstant(instant, 'en')}</time>;
+  return (
+    <time dateTime={instant} className="whitespace-nowrap">
+      {formatInstant(instant, 'en')}
+    </time>
+  );
 }
 
 /** `2 min ago`, kept current, with the date and time as its tooltip. */

@@ -12,7 +12,7 @@ function StreetPattern() {
       aria-hidden
       viewBox="0 0 800 900"
       preserveAspectRatio="xMidYMid slice"
-      className="absolute inset-0 size-full"
+      className="absolute inset-0 hidden size-full lg:block"
     >
       <g transform="rotate(14 400 450)" fill="none" strokeLinecap="round" strokeLinejoin="round">
         {streetOffsets.map((offset, index) => (
@@ -52,9 +52,7 @@ export function AuthLayout({ title, introduction, footer, children }: AuthLayout
     <div className="flex min-h-dvh flex-col bg-surface lg:flex-row">
       <title>{`${title} · Sectormark`}</title>
       <header className="relative flex flex-col justify-between bg-banner p-6 dark:bg-scrim lg:w-1/2 lg:p-10">
-        <div className="hidden lg:block">
-          <StreetPattern />
-        </div>
+        <StreetPattern />
         <div className="relative">
           <Logo />
         </div>

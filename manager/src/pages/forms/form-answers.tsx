@@ -49,6 +49,7 @@ export function FormAnswers({ answers, violations = [], withheldText }: FormAnsw
             {violation && answer.field ? (
               <p className="mt-0.5 flex gap-1.5 text-caption text-danger">
                 <CircleAlert size={16} className="mt-px shrink-0" />
+                Form rule:{' '}
                 {describeFieldError(answer.field, violation.code as FieldErrorCode, 'en')}
               </p>
             ) : null}

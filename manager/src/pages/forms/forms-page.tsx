@@ -81,7 +81,7 @@ const columns: Column<FormItem, (typeof sortKeys)[number]>[] = [
     sort: { key: 'worksiteId', direction: 'ascending' },
     renderCell: (item) => <FormTitle item={item} />,
   },
-  { header: 'Findings', renderCell: (item) => <FormFindings item={item} /> },
+  { header: 'Findings', className: 'w-[32%]', renderCell: (item) => <FormFindings item={item} /> },
   {
     header: 'Time at the site',
     className: 'hidden lg:table-cell',

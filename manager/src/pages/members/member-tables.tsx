@@ -5,7 +5,7 @@ import { DialogButton } from '@manager/components/ui/dialog-button';
 import { type Column, Table } from '@manager/components/ui/table';
 import { AgeText, InstantText } from '@manager/components/ui/time-text';
 import { TitleCell } from '@manager/components/ui/title-cell';
-import { ShieldCheck, UserMinus, UserX } from 'lucide-react';
+import { ShieldCheck, ShieldOff, UserMinus, UserX } from 'lucide-react';
 
 import type { TeamMember } from '@/api/generated/schema';
 
@@ -25,19 +25,24 @@ function DecisionText({ member: { decidedAt, decidedByName } }: { member: TeamMe
 
 function MemberActions({ member }: { member: TeamMember }) {
   return (
-    <div className="flex flex-wrap justify-end">
+    <div className="flex justify-end">
       <DialogButton
         variant="ghost"
+        icon={member.role === 'member' ? ShieldCheck : ShieldOff}
+        className="!px-3"
         renderDialog={(close) => <RoleDialog member={member} onClose={close} />}
       >
-        {member.role === 'member' ? 'Make admin' : 'Make member'}
+        <span className="max-lg:sr-only">
+          {member.role === 'member' ? 'Make admin' : 'Make member'}
+        </span>
       </DialogButton>
       <DialogButton
         variant="ghost"
-        className="!text-danger"
+        icon={UserMinus}
+        className="!px-3 !text-danger"
         renderDialog={(close) => <RemoveDialog member={member} onClose={close} />}
       >
-        Remove
+        <span className="max-lg:sr-only">Remove</span>
       </DialogButton>
     </div>
   );

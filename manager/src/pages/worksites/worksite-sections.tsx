@@ -66,7 +66,7 @@ function describeCount(count: ReportedCount | null) {
 
 export function WorksiteCounts({ worksite }: { worksite: IncidentWorksite }) {
   const { live, missing, deceased, rescuedCount, recoveredCount } = worksite;
-  const extricationFootnote = 'Not subtracted from the reported counts';
+  const extricationFootnote = 'Not subtracted from the reports';
   return (
     <StatTiles>
       <StatTile
