@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Switch, View } from 'react-native';
-
-import { useThemeColors } from '@/hooks/use-theme';
+import Check from 'lucide-react-native/icons/check';
+import { View } from 'react-native';
 
 import { Icon } from './icon';
 import { mergeClasses } from './merge-classes';
@@ -26,7 +25,6 @@ export function SwitchRow({
   onChange,
   className,
 }: SwitchRowProps) {
-  const colors = useThemeColors();
   return (
     <Pressable
       role="switch"
@@ -40,13 +38,12 @@ export function SwitchRow({
         <Text className="font-medium">{label}</Text>
         {description ? <Text variant="caption">{description}</Text> : null}
       </View>
-      <View aria-hidden className="pointer-events-none">
-        <Switch
-          value={value}
-          trackColor={{ false: colors.outline, true: colors.successFill }}
-          thumbColor={colors.onAccent}
-          ios_backgroundColor={colors.outline}
-        />
+      <View
+        className={`h-8 w-13 justify-center rounded-full px-[3px] ${value ? 'items-end bg-success-fill' : 'items-start bg-outline'}`}
+      >
+        <View className="size-[26px] items-center justify-center rounded-full bg-on-accent">
+          {value ? <Icon as={Check} size={16} color="successFill" /> : null}
+        </View>
       </View>
     </Pressable>
   );

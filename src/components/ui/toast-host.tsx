@@ -17,7 +17,7 @@ const toastStyles = {
   info: { icon: Info, className: 'bg-slate-fill' },
 };
 
-/** Shows the toast at the top, clear of the keyboard. Touches pass through to the screen. */
+/** Shows the toast over the title bar, clear of content and keyboard. Touches pass through it. */
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const insets = useSafeAreaInsets();
@@ -33,14 +33,16 @@ export function ToastHost() {
   return (
     <View
       role="alert"
-      pointerEvents={action ? 'auto' : 'none'}
-      className={`absolute inset-x-4 min-h-13 flex-row items-center gap-2.5 rounded-card px-3.5 shadow-lg shadow-scrim/30 ${className}`}
-      style={{ top: insets.top + 64 }}
+      pointerEvents="box-none"
+      className={`absolute inset-x-2 min-h-13 flex-row items-center gap-2.5 rounded-card px-3.5 shadow-lg shadow-scrim/30 ${className}`}
+      style={{ top: insets.top + 4 }}
     >
-      <Icon as={icon} size={20} color="onAccent" />
-      <Text color="onAccent" className="flex-1 py-3 font-medium text-label">
-        {toast.message}
-      </Text>
+      <View pointerEvents="none" className="flex-1 flex-row items-center gap-2.5">
+        <Icon as={icon} size={20} color="onAccent" />
+        <Text color="onAccent" className="flex-1 py-3 font-medium text-label">
+          {toast.message}
+        </Text>
+      </View>
       {action ? (
         <Pressable
           className="min-h-12 justify-center px-2"
