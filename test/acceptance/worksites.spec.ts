@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
-import { getField } from '../support/form-steps';
+import { getField, openSection } from '../support/form-steps';
 import { getMarkingPicture } from '../support/marking-steps';
 import {
   getVisibleText,
@@ -62,6 +62,7 @@ test.describe('with the sample worksites', () => {
     await pressButton(phone, 'Add extrication');
 
     await expect(getField(phone, 'worksiteId').getByRole('textbox')).toHaveValue('NZL01-0049');
+    await openSection(phone, 'Victim');
     await expect(getField(phone, 'victimNumber').getByRole('textbox')).toHaveValue('3');
   });
 

@@ -1,3 +1,7 @@
+import { randomInt } from 'node:crypto';
+
+import { createSampleRecords } from '../../dev/sample-records';
+import { uploadMutations } from '../../dev/samples/upload-samples';
 import { expect, test } from '../support/fixtures';
 import { openSection, storeDraft } from '../support/form-steps';
 import { createFormContent } from '../support/form-values';
@@ -45,4 +49,14 @@ test("a teammate's photo without a signal", async ({ server, team, phone }) => {
   await captureScreen(phone, 'photos/offline');
   await getThumbnails(phone).first().click();
   await captureScreen(phone, 'photos/viewer-offline');
+});
+
+test("a teammate's photo that has not been sent", async ({ server, team, phone }) => {
+  const target = { serverUrl: server.url, teamId: team.id, accessToken: team.admin.accessToken };
+  await uploadMutations(target, createSampleRecords({ seed: randomInt(2 ** 31) }).forms);
+  await syncPhone(phone);
+  await openRoute(phone, '/worksites/nzl01-0056');
+  await expect(getThumbnails(phone).first()).toHaveText('Not sent yet');
+  await getThumbnails(phone).first().scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'photos/pending');
 });
