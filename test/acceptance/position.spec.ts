@@ -3,16 +3,13 @@ import type { Page } from '@playwright/test';
 import { expect, test } from '../support/fixtures';
 import { moveMap } from '../support/map-steps';
 import { getVisibleText, pressButton, restartApp, setDeviceState } from '../support/phone-steps';
+import { openWaypointEditor } from '../support/waypoint-steps';
 
 const noFixAdvice = 'an external GPS receiver is recommended';
 
 async function openGpsPanel(phone: Page) {
   await pressButton(phone, /^GPS/);
   await expect(getVisibleText(phone, 'Your position · WGS84')).toBeVisible();
-}
-
-async function openWaypointEditor(phone: Page) {
-  await pressButton(phone, /^Mark Waypoint/);
 }
 
 test.describe('in airplane mode', { tag: '@check-05' }, () => {

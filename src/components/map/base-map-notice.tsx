@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBaseMap, useHasNetworkLink } from '@/hooks/map/use-base-map';
 import { useTilePacks } from '@/hooks/map/use-tile-packs';
+import { baseMaps } from '@/lib/map/base-maps';
 import { isCoveredByTilePack } from '@/lib/map/tile-packs';
 
 import { useMapCanvas } from './map-canvas-context';
@@ -12,7 +13,7 @@ import { MapNotice } from './map-notice';
 export function BaseMapNotice() {
   const { t } = useTranslation(['map', 'common']);
   const { viewport, isBlank, reloadBaseMap } = useMapCanvas();
-  const [baseMap] = useBaseMap();
+  const [baseMap, setBaseMap] = useBaseMap();
   const hasNetworkLink = useHasNetworkLink();
   const packs = useTilePacks();
 
@@ -20,7 +21,16 @@ export function BaseMapNotice() {
     const action = { label: t('common:retry'), onPress: reloadBaseMap };
     return <MapNotice icon={CloudOff} message={t('notices.unreachable')} action={action} />;
   }
-  if (isBlank) return <MapNotice icon={CloudOff} message={t('notices.blank')} />;
-  if (hasNetworkLink || isCoveredByTilePack(packs, baseMap, viewport.center)) return null;
-  return <MapNotice icon={CloudOff} message={t('notices.notSaved')} />;
+  const savedBaseMaps = baseMaps.filter((candidate) =>
+    isCoveredByTilePack(packs, candidate, viewport.center),
+  );
+  if (!isBlank && (hasNetworkLink || savedBaseMaps.includes(baseMap))) return null;
+
+  const otherBaseMap = savedBaseMaps.find((candidate) => candidate !== baseMap);
+  if (otherBaseMap) {
+    const label = t('notices.showSaved', { baseMap: t(`baseMaps.${otherBaseMap}`) });
+    const action = { label, onPress: () => setBaseMap(otherBaseMap) };
+    return <MapNotice icon={CloudOff} message={t('notices.otherSaved')} action={action} />;
+  }
+  return <MapNotice icon={CloudOff} message={t(isBlank ? 'notices.blank' : 'notices.notSaved')} />;
 }

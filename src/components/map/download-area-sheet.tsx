@@ -19,10 +19,10 @@ import type { Bounds } from '@/lib/map/camera';
 import {
   estimateTilePackByteCount,
   formatAreaSize,
+  formatEstimate,
   maximumTilePackByteCount,
   maximumTilePackNameLength,
 } from '@/lib/map/tile-packs';
-import { formatByteCount } from '@/lib/text';
 import { useTilePackStore } from '@/stores/tile-pack-store';
 import { useServices } from '@/stores/use-services';
 
@@ -82,7 +82,7 @@ function DownloadAreaForm({ bounds, onClose }: { bounds: Bounds; onClose: () => 
         <StatTile label={t('download.area')} value={formatAreaSize(bounds, language)} />
         <StatTile
           label={t('download.estimate')}
-          value={`${isTooLarge ? '> ' : ''}${formatByteCount(Math.min(byteCount, maximumTilePackByteCount))}`}
+          value={formatEstimate(byteCount)}
           color={isTooLarge ? 'danger' : undefined}
         />
       </View>

@@ -66,7 +66,8 @@ export function LayersSheet({
               key={group}
               icon={isShown ? Check : EyeOff}
               color="muted"
-              label={`${t(`groups.${group}`)} ${counts.get(group) ?? 0}`}
+              className="min-w-[45%] grow justify-start px-3"
+              label={`${t(`groups.${group}`)} (${counts.get(group) ?? 0})`}
               isSelected={isShown}
               onPress={() => toggleGroup(group)}
             />

@@ -55,7 +55,7 @@ interface CoordinateEntryProps extends Pick<CoordinateEntrySheetProps, 'onSubmit
 function CoordinateEntry({ initialText, onChangeText, onSubmit }: CoordinateEntryProps) {
   const { t } = useTranslation('position');
   const [text, setText] = useState(initialText);
-  const [error, setError] = useState<string>();
+  const [error, setError] = useState<'emptyClipboard' | 'unreadable'>();
   const coordinates = parseCoordinates(text);
 
   function changeText(newText: string) {
@@ -66,14 +66,14 @@ function CoordinateEntry({ initialText, onChangeText, onSubmit }: CoordinateEntr
 
   async function pasteText() {
     const clipboardText = await getStringAsync().catch(() => '');
-    if (!clipboardText.trim()) return setError(t('entry.emptyClipboard'));
+    if (!clipboardText.trim()) return setError('emptyClipboard');
     changeText(clipboardText.slice(0, maximumCoordinateInputLength));
-    if (!parseCoordinates(clipboardText)) setError(t('entry.unreadable'));
+    if (!parseCoordinates(clipboardText)) setError('unreadable');
   }
 
   function submitText() {
     if (coordinates) onSubmit(roundCoordinates(coordinates));
-    else setError(t('entry.unreadable'));
+    else setError('unreadable');
   }
 
   return (
@@ -81,7 +81,7 @@ function CoordinateEntry({ initialText, onChangeText, onSubmit }: CoordinateEntr
       <TextField
         label={t('entry.label')}
         value={text}
-        error={error}
+        error={error && t(`entry.${error}`)}
         maxLength={maximumCoordinateInputLength}
         autoCapitalize="characters"
         autoComplete="off"

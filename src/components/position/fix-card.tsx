@@ -12,6 +12,7 @@ import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { formatLatitude, formatLongitude } from '@/lib/coordinates/format-coordinates';
 import { formatAccuracy } from '@/lib/coordinates/format-distance';
 import { formatAge, SECOND_MS } from '@/lib/time';
@@ -40,6 +41,8 @@ export function FixCard({ fix, status }: FixCardProps) {
   const { t } = useTranslation('position');
   const language = useLanguage();
   const nowMs = useNow(SECOND_MS);
+  // At large text sizes the display size would push the hemisphere onto a line of its own.
+  const figureVariant = useTextScale() > 1.3 ? 'heading' : 'display';
   const quality = rateFix({ fix, status });
   const axes = [
     { label: t('panel.latitude'), text: formatLatitude(fix.lat, 'decimal') },
@@ -51,15 +54,15 @@ export function FixCard({ fix, status }: FixCardProps) {
       <View className="items-start">
         <Badge label={t(`panel.qualities.${quality}`)} {...qualityStyles[quality]} />
       </View>
-      <View className="gap-1">
+      <View className="gap-2">
         {axes.map(({ label, text }) => (
-          <View
-            key={label}
-            accessible
-            className="flex-row flex-wrap items-baseline justify-between gap-x-3"
-          >
+          <View key={label} accessible>
             <Text variant="caption">{label}</Text>
-            <Text variant="display" color={status === 'fix' ? 'foreground' : 'muted'} isNumeric>
+            <Text
+              variant={figureVariant}
+              color={status === 'fix' ? 'foreground' : 'muted'}
+              isNumeric
+            >
               {text}
             </Text>
           </View>

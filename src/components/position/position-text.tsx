@@ -13,6 +13,7 @@ import type { Coordinates } from '@/lib/coordinates/coordinates';
 import { formatCoordinates } from '@/lib/coordinates/format-coordinates';
 import { formatAccuracy, formatDistanceAndBearing } from '@/lib/coordinates/format-distance';
 import { useSettingsStore } from '@/stores/settings-store';
+import { useServices } from '@/stores/use-services';
 
 interface PositionTextProps {
   position: Coordinates & { accuracyM?: number | null };
@@ -22,6 +23,7 @@ interface PositionTextProps {
 export function PositionText({ position }: PositionTextProps) {
   const { t } = useTranslation('position');
   const router = useRouter();
+  const { map } = useServices().adapters;
   const language = useLanguage();
   const ownPosition = useOwnPosition();
   const copyCoordinates = useCopyCoordinates();
@@ -50,12 +52,14 @@ export function PositionText({ position }: PositionTextProps) {
         label={t('copy')}
         onPress={() => copyCoordinates(text)}
       />
-      <IconButton
-        icon={MapIcon}
-        color="accentText"
-        label={t('showOnMap')}
-        onPress={() => router.dismissTo({ pathname: '/map', params: { lat, lon } })}
-      />
+      {map.isAvailable() ? (
+        <IconButton
+          icon={MapIcon}
+          color="accentText"
+          label={t('showOnMap')}
+          onPress={() => router.dismissTo({ pathname: '/map', params: { lat, lon } })}
+        />
+      ) : null}
     </View>
   );
 }

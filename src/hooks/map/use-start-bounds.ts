@@ -5,6 +5,7 @@ import { type Bounds, computeBounds, computeBoundsAround } from '@/lib/map/camer
 import { usePositionStore } from '@/stores/position-store';
 
 import type { MapRecords } from './use-map-records';
+import { useTilePacks } from './use-tile-packs';
 
 const focusRadiusM = 80;
 const ownPositionRadiusM = 120;
@@ -17,8 +18,9 @@ export function computeRecordBounds({ markers, trackLines }: MapRecords): Bounds
   return computeBounds([...markers, ...trackPoints]);
 }
 
-/** Returns what a map opens on: `focus`, else the first fix, else the records. */
+/** Returns what a map opens on: `focus`, else the first fix, else the records, else a saved area. */
 export function useStartBounds(records: MapRecords, focus?: Coordinates): Bounds | null {
+  const packs = useTilePacks();
   const [firstPosition, setFirstPosition] = useState<Coordinates | null>(null);
   const position = usePositionStore((state) => firstPosition ?? state.steadyPosition);
   if (position !== firstPosition) setFirstPosition(position);
@@ -26,6 +28,6 @@ export function useStartBounds(records: MapRecords, focus?: Coordinates): Bounds
   return useMemo(() => {
     if (focus) return computeBoundsAround(focus, focusRadiusM);
     if (position) return computeBoundsAround(position, ownPositionRadiusM);
-    return computeRecordBounds(records);
-  }, [focus, position, records]);
+    return computeRecordBounds(records) ?? packs[0]?.bounds ?? null;
+  }, [focus, position, records, packs]);
 }

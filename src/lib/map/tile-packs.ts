@@ -49,6 +49,12 @@ export function estimateTilePackByteCount({ baseMap, bounds }: TilePackArea): nu
   return baseByteCount + tileCount * tileByteCount;
 }
 
+/** Returns `≈ 30 MB`, rounded up to 5 MB since it is a rough figure, or `> 500 MB` past the limit. */
+export function formatEstimate(byteCount: number): string {
+  if (byteCount > maximumTilePackByteCount) return `> ${maximumTilePackByteCount / 1e6} MB`;
+  return `≈ ${Math.ceil(byteCount / 5e6) * 5} MB`;
+}
+
 /** Returns the width and height of an area, such as `1.2 × 2.4 km`. */
 export function formatAreaSize({ west, south, east, north }: Bounds, language: Language): string {
   const lat = (south + north) / 2;

@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitForElementToBeRemoved } from '@testing-libr
 
 import type { MapViewProps } from '@/adapters/map';
 import { computeDestination } from '@/lib/coordinates/geodesic';
+import type { TilePack } from '@/lib/map/tile-packs';
 
 import { deviceStore } from '../../../../dev/device-state';
 import { waypointInput } from '../../../../test/support/record-inputs';
@@ -9,11 +10,21 @@ import { createScreenServices, renderRoutes } from '../../../../test/support/ren
 import { MapScreen } from '../map-screen';
 
 const { gpsPosition } = deviceStore.getInitialState();
+const satellitePack: TilePack = {
+  id: 'pack',
+  name: 'Antakya',
+  baseMap: 'satellite',
+  bounds: { west: 36, south: 36, east: 37, north: 37 },
+  createdAt: '2027-01-10T10:00:00Z',
+  isComplete: true,
+  byteCount: 1,
+};
 
-async function renderMapScreen({ isAvailable = true } = {}) {
+async function renderMapScreen({ isAvailable = true, packs = [] as TilePack[] } = {}) {
   const services = await createScreenServices();
   const MapView = jest.fn((_props: MapViewProps) => null);
   services.adapters.map = { isAvailable: () => isAvailable, MapView };
+  services.adapters.tilePacks.listPacks = async () => packs;
   const saveWaypoint = (name: string, bearing: number, distanceM: number) =>
     services.repositories.waypoints.save({
       ...waypointInput,
@@ -59,6 +70,13 @@ describe('MapScreen', () => {
     });
   });
 
+  it('offers the other base map when only that one is saved for this area', async () => {
+    const { services, getMapProps } = await renderMapScreen({ packs: [satellitePack] });
+    await act(async () => services.device.setState({ isAirplaneMode: true }));
+    act(() => getMapProps().onBaseMapError());
+    expect(screen.getByRole('button', { name: /Show Satellite/ })).toBeOnTheScreen();
+  });
+
   it('tries the base map again when a network link returns', async () => {
     const { services, getMapProps } = await renderMapScreen();
     await act(async () => services.device.setState({ isAirplaneMode: true }));
@@ -78,7 +96,7 @@ describe('MapScreen', () => {
   it('says that a layer is hidden while it is', async () => {
     const { getMapProps } = await renderMapScreen();
     fireEvent.press(screen.getByRole('button', { name: 'Layers' }));
-    fireEvent.press(screen.getByRole('checkbox', { name: 'Waypoints 2' }));
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Waypoints (2)' }));
     expect(getMapProps().layerData.markers?.features).toEqual([]);
     expect(screen.getByText(/1 layer is hidden/)).toBeOnTheScreen();
   });

@@ -89,7 +89,7 @@ describe('PositionField', () => {
     await emitFix({ timestampMs: Date.now() - 2 * HOUR_MS });
     await act(() => jest.advanceTimersByTimeAsync(noFixTimeoutMs));
     expect(onChange).not.toHaveBeenCalled();
-    await pressButton('Use last known position (±4 m · 2 h ago)');
+    await pressButton('Use last fix (±4 m · 2 h ago)');
     expect(onChange).toHaveBeenCalledTimes(1);
   });
 
