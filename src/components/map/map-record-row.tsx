@@ -103,7 +103,7 @@ function FormRow({ marker, form }: { marker: MapMarker; form: FormRecord }) {
 }
 
 function TrackRow({ track }: { track: Track }) {
-  const { t } = useTranslation('tracks');
+  const { t } = useTranslation();
   const startText = formatInstant(new Date(track.startedAt), useLanguage());
   return (
     <RecordRow

@@ -1,6 +1,6 @@
 import type { Feature } from 'geojson';
 
-import { getFeatureKey, type MapFeatureReference } from './layer-data';
+import { getFeatureKey, type MapFeatureReference, type MapMarker } from './layer-data';
 
 export type PressTarget =
   { type: 'cluster'; feature: Feature } | { type: 'features'; references: MapFeatureReference[] };
@@ -24,4 +24,20 @@ export function resolvePress(features: readonly Feature[]): PressTarget {
   if (markerReferences.length > 0) return { type: 'features', references: markerReferences };
   const cluster = features.find(({ properties }) => properties?.point_count);
   return cluster ? { type: 'cluster', feature: cluster } : { type: 'features', references };
+}
+
+/** Puts live victims first, and otherwise follows `markers`, which start with ranked worksites. */
+export function sortByUrgency(
+  references: MapFeatureReference[],
+  markers: readonly MapMarker[],
+): MapFeatureReference[] {
+  if (references.length < 2) return references;
+  const ranksByKey = new Map(
+    markers.map((marker, index) => [
+      getFeatureKey(marker),
+      marker.hasLiveVictims ? index : markers.length + index,
+    ]),
+  );
+  const getRank = (reference: MapFeatureReference) => ranksByKey.get(getFeatureKey(reference)) ?? 0;
+  return [...references].sort((first, second) => getRank(first) - getRank(second));
 }

@@ -1,6 +1,7 @@
 import type { Feature } from 'geojson';
 
-import { resolvePress } from '../resolve-press';
+import type { MapMarker } from '../layer-data';
+import { resolvePress, sortByUrgency } from '../resolve-press';
 
 function createFeature(properties: object): Feature {
   return { type: 'Feature', geometry: { type: 'Point', coordinates: [0, 0] }, properties };
@@ -32,5 +33,17 @@ describe('resolvePress', () => {
 
   it('returns a track that has nothing above it', () => {
     expect(resolvePress([createFeature(track)])).toEqual({ type: 'features', references: [track] });
+  });
+});
+
+describe('sortByUrgency', () => {
+  function createMarker(id: string, hasLiveVictims: boolean): MapMarker {
+    return { kind: 'worksite', id, lat: 0, lon: 0, symbolId: '', hasLiveVictims, isDimmed: false };
+  }
+
+  it('lists live victims first, each group in the order of the markers', () => {
+    const markers = [createMarker('a', true), createMarker('b', false), createMarker('c', true)];
+    const references = sortByUrgency([...markers].reverse(), markers);
+    expect(references.map(({ id }) => id)).toEqual(['a', 'c', 'b']);
   });
 });
