@@ -2,34 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { gzipSync, strToU8 } from 'fflate';
 
-import type { FetchHandler } from '../../dev/adapters/network';
-import { createFakeApi } from '../../dev/fake-api/fake-api';
-import { createTeam, createUniqueEmail, TEST_PASSWORD } from '../../dev/team-setup';
+import { createUniqueEmail, TEST_PASSWORD } from '../../dev/team-setup';
+import { type Backend, startFakeBackend, startRealBackend } from '../support/api-backends';
 import { smallestJpeg, waypointInput } from '../support/record-inputs';
-import { startTestServer } from '../support/server';
-
-interface Backend {
-  fetch: FetchHandler;
-  url: string;
-  teamId: string;
-  teamCode: string;
-  adminEmail: string;
-  stop(): Promise<void>;
-}
-
-async function startFakeBackend(): Promise<Backend> {
-  const api = createFakeApi();
-  const admin = { email: createUniqueEmail(), password: TEST_PASSWORD, displayName: 'Mere Tahana' };
-  const { id: teamId, code: teamCode } = api.createTeam('NZL01 Heavy USAR', 'AB12CD34', admin);
-  const url = 'https://sectormark.test';
-  return { fetch: api.fetch, url, teamId, teamCode, adminEmail: admin.email, stop: async () => {} };
-}
-
-async function startRealBackend(): Promise<Backend> {
-  const server = await startTestServer();
-  const { id: teamId, code: teamCode, admin } = await createTeam(server);
-  return { fetch, url: server.url, teamId, teamCode, adminEmail: admin.email, stop: server.stop };
-}
 
 const time = '2027-01-10T11:32:00.000Z';
 

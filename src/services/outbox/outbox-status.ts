@@ -1,5 +1,5 @@
 import type { Photo } from '@/db/schema/photos';
-import { throttleKey } from '@/services/queue/retry-schedule';
+import { getRetryKey, throttleKey } from '@/services/queue/retry-schedule';
 import type { SessionState } from '@/services/session/session-state';
 import { arePhotosHeld, type SyncState } from '@/services/sync/sync-state';
 
@@ -45,6 +45,14 @@ function findNetworkObstacle(sync: SyncState): OutboxStatus | null {
 
 function findActivity(waiting: OutboxEntry[], sync: SyncState, holdsPhotos: boolean): OutboxStatus {
   if (sync.sendingSequences.length > 0) return 'sendingRecords';
+  // The photo statuses say that the answers have arrived, so an unsent form comes before them.
+  const hasUnsentForm = waiting.some(
+    ({ item }) =>
+      item?.recordType === 'form' &&
+      item.state === 'queued' &&
+      getRetryKey(item) in sync.retryDueAt,
+  );
+  if (hasUnsentForm) return 'retrying';
   if (Object.keys(sync.photoProgress).length > 0) return 'sendingPhotos';
   if (waiting.length === 0) return 'idle';
   const hasPhotosLeft = waiting.some(({ item }) => item?.state === 'accepted');

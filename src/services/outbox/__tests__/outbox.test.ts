@@ -80,6 +80,14 @@ describe('status', () => {
     expect(await readStatusWithQueuedForm()).toBe('photosHeld');
   });
 
+  it('does not say that answers have arrived while a form waits for a retry', async () => {
+    deployment.intercept(photoUploads, answerNever);
+    await readStatusWithQueuedForm();
+    deployment.intercept(mutationRequests, answerWithError(503));
+
+    expect(await readStatusWithQueuedForm()).toBe('retrying');
+  });
+
   it('names a missing approval before a missing connection', async () => {
     phone = await createTestServices({ session: 'pending' });
 

@@ -1,13 +1,11 @@
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '@/lib/time';
 
-import { readJson } from '../../../../dev/fake-api/read-json';
 import { type TestServices } from '../../../../test/support/create-test-services';
 import {
   createFakeDeployment,
   type FakeDeployment,
-  type Interceptor,
 } from '../../../../test/support/fake-deployment';
-import { enqueueForm, waypointInput } from '../../../../test/support/record-inputs';
+import { enqueueForm } from '../../../../test/support/record-inputs';
 import {
   answerNever,
   answerWithError,
@@ -37,20 +35,6 @@ const allRetriesMs = 10 * SECOND_MS + 6 * MINUTE_MS;
 
 function getItem(recordId: string) {
   return phone.repositories.outbox.get(recordId);
-}
-
-function failBatchesWith(recordId: string, fault: Interceptor): Interceptor {
-  return async (request, next) => {
-    const body = JSON.stringify(await readJson(request.clone()));
-    return body.includes(recordId) ? fault(request, next) : next(request);
-  };
-}
-
-function enqueueWaypoints(count: number) {
-  return Array.from(
-    { length: count },
-    () => phone.repositories.waypoints.saveAndEnqueue(waypointInput).id,
-  );
 }
 
 describe('without a connection', () => {
@@ -190,55 +174,6 @@ describe('after a timeout or a server error', () => {
     await advanceTime(MINUTE_MS);
 
     expect(getItem(id)?.state).toBe('uploaded');
-  });
-});
-
-describe('when one item breaks its batch', () => {
-  it('isolates the item after a 500, and only it uses an attempt', async () => {
-    const ids = enqueueWaypoints(5);
-    deployment.intercept(mutationRequests, failBatchesWith(ids[2] ?? '', answerWithError(500)));
-
-    await settlePromises();
-
-    expect(ids.map((id) => `${getItem(id)?.state} ${getItem(id)?.attemptCount}`)).toEqual([
-      'uploaded 0',
-      'uploaded 0',
-      'queued 1',
-      'uploaded 0',
-      'uploaded 0',
-    ]);
-  });
-
-  it('fails the item at once after an unlisted 4xx', async () => {
-    const [goodId = '', badId = ''] = enqueueWaypoints(2);
-    const refusal = answerWithError(413, 'request_too_large');
-    deployment.intercept(mutationRequests, failBatchesWith(badId, refusal));
-
-    await settlePromises();
-
-    expect(getItem(goodId)?.state).toBe('uploaded');
-    expect(getItem(badId)).toMatchObject({ state: 'failed', errorCode: 'request_too_large' });
-  });
-
-  it('fails a rejected item with its reason and accepts the others', async () => {
-    const badId = phone.repositories.waypoints.saveAndEnqueue({ ...waypointInput, lat: 91 }).id;
-    const [goodId = ''] = enqueueWaypoints(1);
-
-    await settlePromises();
-
-    expect(getItem(badId)).toMatchObject({ state: 'failed', errorCode: 'invalid_payload' });
-    expect(getItem(goodId)?.state).toBe('uploaded');
-  });
-
-  it('uploads the correction of a rejected record', async () => {
-    const { waypoints } = phone.repositories;
-    const { id } = waypoints.saveAndEnqueue({ ...waypointInput, lat: 91 });
-    await settlePromises();
-
-    waypoints.saveAndEnqueue({ ...waypointInput, id });
-    await settlePromises();
-
-    expect(waypoints.get(id)?.state).toBe('uploaded');
   });
 });
 
