@@ -20,9 +20,9 @@ import { FlagNotices } from './worksite-flags';
 
 function LocationCard({ worksite }: { worksite: Worksite }) {
   const { t } = useTranslation('worksites');
-  const { building, distance } = useWorksiteText(worksite);
+  const { building } = useWorksiteText(worksite);
   const { address, sector, boundaryDescription, position } = worksite;
-  const details = joinDetails(building, sector && t('sector', { sector }), distance);
+  const details = joinDetails(building, sector && t('sector', { sector }));
   if (!address && !details && !boundaryDescription && !position) return null;
 
   return (

@@ -41,6 +41,13 @@ it('finishes an import after the screen has closed', async () => {
   expect(onChange).toHaveBeenLastCalledWith([{ id: 'a' }, { id: 'b' }]);
 });
 
+it('adds the first ten of eleven images and reports the rest', async () => {
+  const images = Array.from({ length: 11 }, (_, index) => ({ uri: `${index}`, takenAt: null }));
+  const { result, onChange } = renderPhotoImport(async () => images);
+  await act(() => result.current.importFromLibrary());
+  expect([onChange.mock.lastCall[0].length, result.current.problem]).toEqual([10, 'tooMany']);
+});
+
 it('reports a failed capture and frees its slot', async () => {
   const { result } = renderPhotoImport();
   await act(() =>

@@ -71,7 +71,7 @@ function listCrossedTexts(drawing: Drawing): string[] {
     .map(({ text }) => text);
 }
 
-function overlaps(first: InkBox, second: InkBox): boolean {
+function isOverlapping(first: InkBox, second: InkBox): boolean {
   const isBeside = first.right <= second.left || second.right <= first.left;
   return !isBeside && first.bottom > second.top && second.bottom > first.top;
 }
@@ -168,7 +168,7 @@ describe.each(Object.entries(markingsByKind))('any %s marking', (_, markings) =>
     checkProperty(markings, (marking) => {
       const inks = listTexts(createMarkingDrawing(marking)).map(measureInk);
       const overlappingInks = inks.filter((ink, index) =>
-        inks.slice(index + 1).some((otherInk) => overlaps(ink, otherInk)),
+        inks.slice(index + 1).some((otherInk) => isOverlapping(ink, otherInk)),
       );
       expect(overlappingInks).toEqual([]);
     });
