@@ -39,6 +39,8 @@ const logicProject = {
   ...sharedConfig,
   displayName: 'logic',
   testEnvironment: 'node',
+  // Drizzle reads these globals constantly, and a lookup through Jest's sandbox is slow.
+  sandboxInjectedGlobals: ['Object', 'Array', 'Symbol'],
   testMatch: ['**/*.test.ts'],
   testPathIgnorePatterns: ['<rootDir>/src/adapters/native/'],
   transform: {
