@@ -9,7 +9,7 @@ interface AuthoredRecord {
 
 /** Returns a function that says who made a record and when: "Ana Ruiz · Today 14:32". */
 export function useDescribeRecord(): (record: AuthoredRecord) => string {
-  const { t } = useTranslation('waypoints');
+  const { t } = useTranslation();
   const getTimeLabel = useTimeLabel();
   return ({ authorName, createdAt }) =>
     `${authorName ?? t('formerMember')} · ${getTimeLabel(createdAt)}`;

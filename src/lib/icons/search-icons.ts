@@ -33,7 +33,7 @@ const inexactMatchWeight = 0.8;
 const sarWeight = 1.15;
 
 /** Corrects `word` only if nothing begins with it, so "boat" never finds "goat". */
-function searchWord({ miniSearch }: SearchIndex, word: string): SearchResult[] {
+function searchWord({ miniSearch, wordsByInitial }: SearchIndex, word: string): SearchResult[] {
   if (word.length < minPrefixLength) {
     const labelStarts = { queries: [word], prefix: true, fields: ['label'] };
     return miniSearch.search({ queries: [word, labelStarts] });
@@ -45,9 +45,10 @@ function searchWord({ miniSearch }: SearchIndex, word: string): SearchResult[] {
   const oneEditResults = miniSearch.search({
     queries: [swappedLetters, { queries: [word], fuzzy: 1 }],
   });
-  return oneEditResults.length > 0 || word.length < minTwoEditLength
-    ? oneEditResults
-    : miniSearch.search(word, { fuzzy: 2 });
+  if (oneEditResults.length > 0 || word.length < minTwoEditLength) return oneEditResults;
+
+  const corrections = wordsByInitial.get(word.charAt(0))?.fuzzyGet(word, 2).keys() ?? [];
+  return miniSearch.search({ queries: [...corrections] });
 }
 
 /** Returns the weight of the best field in which `result` has `word`. */

@@ -1,4 +1,5 @@
 import MiniSearch from 'minisearch';
+import SearchableMap from 'minisearch/SearchableMap';
 
 import type { Language } from '@/translations/languages';
 
@@ -25,6 +26,8 @@ export interface SearchIndex {
   miniSearch: MiniSearch<IconDocument>;
   /** In catalogue order; shorter than the catalogue while the index is being built. */
   entries: SearchEntry[];
+  /** The words of labels and keywords by first letter, which keeps a two-edit search small. */
+  wordsByInitial: Map<string, SearchableMap<true>>;
 }
 
 /** Few enough to index within one frame on a phone. */
@@ -51,6 +54,10 @@ function addIcon(index: SearchIndex, icon: CatalogIcon, language: Language): voi
     group: searchLanguages.map((each) => getGroupLabel(icon.group, each)).join(' '),
     meaning: localizedIcon.meaning,
   });
+  for (const word of splitSearchWords([...labels, ...keywords].join(' '))) {
+    const words = index.wordsByInitial.get(word.charAt(0)) ?? new SearchableMap<true>();
+    index.wordsByInitial.set(word.charAt(0), words.set(word, true));
+  }
   index.entries.push({
     icon: localizedIcon,
     labelPhrases: [...new Set(labels)].map(toPhrase),
@@ -68,6 +75,7 @@ function extendIndex(language: Language, iconCount: number): SearchIndex {
       searchOptions: { tokenize: (word) => [word] },
     }),
     entries: [],
+    wordsByInitial: new Map(),
   };
   indexes.set(language, index);
   const start = index.entries.length;

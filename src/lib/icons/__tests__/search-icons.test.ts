@@ -55,6 +55,10 @@ describe('searchIcons', () => {
     expect(searchIconIds('hosptia', 'en')[0]).toBe('sar-hospital');
   });
 
+  it('corrects two typos in a long word', () => {
+    expect(searchIconIds('hazerdoys', 'en')[0]).toBe('sar-hazardous-material');
+  });
+
   it('does not correct a word that the catalogue has', () => {
     expect(searchIconIds('boat', 'en')).not.toContain('ocha-livestock');
   });
