@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { createSampleRecords } from '../../dev/sample-records';
 import { uploadSampleRecords } from '../../dev/samples/upload-samples';
 import { test } from '../support/fixtures';
@@ -13,6 +15,7 @@ import {
   typeAnswers,
   uploadForm,
 } from '../support/form-steps';
+import { createFormContent } from '../support/form-values';
 import { fillSection, fullFormEntries, templateNames } from '../support/full-form-steps';
 import { openRoute, openTab, pressButton, setDeviceState, syncPhone } from '../support/phone-steps';
 import { captureScreen } from '../support/screenshots';
@@ -99,7 +102,7 @@ test('list and read states', async ({ phone, team, server }) => {
   await getField(phone, 'position').getByRole('button', { name: 'Clear position' }).click();
   await takePosition(phone);
   await captureScreen(phone, 'forms/editor-far-position');
-  await pressButton(phone, 'Save draft');
+  await pressButton(phone, 'Back');
   await captureScreen(phone, 'forms/list');
   await pressButton(phone, 'Filter forms');
   await phone.getByRole('radio', { name: 'Victim Extrication' }).click();
@@ -109,4 +112,37 @@ test('list and read states', async ({ phone, team, server }) => {
 
   await openRoute(phone, `/forms/${records.forms[0]?.recordId}`);
   await captureScreen(phone, 'forms/read-teammate');
+});
+
+test('a void form of a newer version', async ({ phone, team }) => {
+  const recordId = randomUUID();
+  const createdAt = new Date().toISOString();
+  const { templateId, values } = createFormContent('structure-triage', { craneCount: 2 });
+  const form = {
+    templateId,
+    templateVersion: 2,
+    values,
+    photos: [],
+    createdAt,
+    updatedAt: createdAt,
+  };
+  const annotation = {
+    targetRecordId: recordId,
+    status: 'void',
+    note: 'Wrong building',
+    createdAt,
+  };
+  const upsert = { revision: 1, operation: 'upsert' };
+  await team.admin.sendRequest('POST', `/teams/${team.id}/mutations`, {
+    mutations: [
+      { ...upsert, recordType: 'form', recordId, payload: form },
+      { ...upsert, recordType: 'annotation', recordId: randomUUID(), payload: annotation },
+    ],
+  });
+  await syncPhone(phone);
+
+  await openTab(phone, 'Forms');
+  await captureScreen(phone, 'forms/list-void');
+  await pressButton(phone, /NZL01-0056/);
+  await captureScreen(phone, 'forms/read-void');
 });

@@ -25,6 +25,8 @@ function FormBadge({ form, annotationStatus }: FormListItemProps) {
   if (annotationStatus === 'duplicate' || annotationStatus === 'void') {
     return <Badge tone="neutral" icon={Ban} label={t(`annotation.${annotationStatus}`)} />;
   }
+  // A form from another phone is always uploaded, so the badge would say nothing.
+  if (!form.isLocal) return null;
   return form.correction && form.state !== 'failed' ? (
     <Badge tone="warning" icon={Pencil} label={t('list.correcting')} />
   ) : (
@@ -38,7 +40,9 @@ export function FormListItem({ form, annotationStatus }: FormListItemProps) {
   const language = useLanguage();
   const { title, templateName, detail } = summarizeForm(form, language);
   const pathname = form.state === 'draft' ? '/forms/[id]/edit' : '/forms/[id]';
-  const joinParts = (...parts: (string | null)[]) => parts.filter(Boolean).join(' · ');
+  const detailLine = [detail, formatTime(form.updatedAt)].filter(Boolean).join(' · ');
+  const typeLine =
+    form.isLocal || !form.authorName ? templateName : `${templateName} · ${form.authorName}`;
   return (
     <Card
       onPress={() => router.navigate({ pathname, params: { id: form.id } })}
@@ -46,11 +50,9 @@ export function FormListItem({ form, annotationStatus }: FormListItemProps) {
     >
       <RecordRow
         leading={<FormIcon form={annotationStatus ? { ...form, values: {} } : form} />}
-        title={title}
-        details={[
-          joinParts(templateName, form.isLocal ? null : form.authorName),
-          joinParts(detail, formatTime(form.updatedAt)),
-        ]}
+        // A line break must not part a victim's number from its word.
+        title={title.replace(/ (?=\d+$)/, '\u00A0')}
+        details={[typeLine, detailLine]}
         trailing={<FormBadge form={form} annotationStatus={annotationStatus} />}
       />
     </Card>

@@ -13,8 +13,11 @@ export function describeFieldError(
 ): string {
   const t = getFormsTranslator(language);
   switch (code) {
-    case 'required':
-      return field.requiredHint ?? t(`errors.required.${field.type}`);
+    case 'required': {
+      const message = field.requiredHint ?? t(`errors.required.${field.type}`);
+      // An error takes the help text's position, and that of a text field holds its example.
+      return field.type === 'text' && field.helpText ? `${message} ${field.helpText}` : message;
+    }
     case 'invalidType':
     case 'notInteger':
       if (field.type !== 'number') return t('errors.answerAgain');

@@ -9,6 +9,8 @@ import type { LocalizedSection, LocalizedTemplate } from '@/lib/forms/template';
 /** No section can have this key: a section's key has no dash. */
 export const PHOTOS_PAGE_KEY = 'photos-page';
 
+const SCROLL_MARGIN = 16;
+
 export interface EditorPage {
   key: string;
   title: string;
@@ -67,7 +69,9 @@ export function useEditorNavigation(
       // The page has its full height only after the next frame.
       requestAnimationFrame(() => {
         if (!contentRef.current) return;
-        view.measureLayout(contentRef.current, (_x, y) => scrollViewRef.current?.scrollTo({ y }));
+        view.measureLayout(contentRef.current, (_x, y) =>
+          scrollViewRef.current?.scrollTo({ y: Math.max(0, y - SCROLL_MARGIN) }),
+        );
       });
     },
     [contentRef, scrollViewRef],

@@ -7,6 +7,7 @@ const fields = listTopLevelFields(localizeTemplate(requireTemplate('structure-tr
 
 it.each([
   ['isRescueUnder12Hours', 'required', 'Choose Yes or No. It sets the category.'],
+  ['teamIdLabel', 'required', 'Fill this in. For example NZL01 or CA-TF1.'],
   ['position', 'required', 'Use your position, or enter coordinates.'],
   ['missingCount', 'invalidType', 'Enter a whole number, with digits only.'],
   ['footprintLengthM', 'invalidType', 'Enter a number such as 12.5 or 1200.'],
