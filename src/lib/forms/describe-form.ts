@@ -28,6 +28,8 @@ export interface DescribedAnswer {
 export interface DescribedSection {
   key: string;
   title: string;
+  /** Present when the section is a repeating row. */
+  rowIndex?: number;
   answers: DescribedAnswer[];
 }
 
@@ -85,6 +87,7 @@ export function describeForm(
       const rowPath = `${key}.${rowIndex}`;
       sections.push({
         key: rowPath,
+        rowIndex,
         title: `${repeat.rowLabel} ${rowIndex + 1}`,
         answers: [
           ...describeFields(fields, fields, row, `${rowPath}.`),

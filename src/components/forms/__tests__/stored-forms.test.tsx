@@ -42,7 +42,7 @@ describe('the list', () => {
 
     fireEvent.press(screen.getByText('Drafts 1'));
 
-    expect(listTitles()).toEqual(['B-2 · Victim 1']);
+    expect(listTitles()).toEqual(['B-2 · Victim\u00A01']);
   });
 
   it('filters by type', () => {
@@ -109,6 +109,17 @@ describe('the read view', () => {
     pressByLabel('Cancel');
 
     expect(services.repositories.forms.get('form')).not.toBeNull();
+  });
+
+  it('shows the rows of a long form in steps', () => {
+    const worksites = Array.from({ length: 21 }, (_, index) => ({ worksiteId: `B-${index + 1}` }));
+    storeTriage(createFormContent('sector-assessment', { worksites }));
+    renderFormScreens(services, '/forms/form');
+    expect(screen.queryByText('B-21')).toBeNull();
+
+    pressByLabel('Show more rows');
+
+    expect(screen.getByText('B-21')).toBeOnTheScreen();
   });
 
   it('says that a form is gone', () => {

@@ -1,9 +1,10 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { Fragment, useMemo } from 'react';
+import { Fragment, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { PositionText } from '@/components/position/position-text';
+import { Button } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { ListGroup } from '@/components/ui/list-row';
 import { SectionHeading } from '@/components/ui/section-heading';
@@ -13,6 +14,9 @@ import { useLanguage } from '@/hooks/use-language';
 import { isPosition } from '@/lib/forms/answer-checks';
 import { type DescribedAnswer, describeForm } from '@/lib/forms/describe-form';
 import { useSettingsStore } from '@/stores/settings-store';
+
+/** A form may have 200 rows of nine answers, which is too many views to mount at once. */
+const ROW_PAGE_SIZE = 20;
 
 /** A blank count of people is information: it means unknown, which is not 0. */
 const peopleCountKeys = ['confirmedLiveCount', 'liveContactCount', 'missingCount', 'deceasedCount'];
@@ -48,14 +52,23 @@ function AnswerRow({ answer, value }: { answer: DescribedAnswer; value: unknown 
 }
 
 export function AnswerSections({ form }: { form: FormRecord }) {
+  const { t } = useTranslation('forms');
   const language = useLanguage();
+  const [rowLimit, setRowLimit] = useState(ROW_PAGE_SIZE);
   const coordinateFormat = useSettingsStore((state) => state.coordinateFormat);
   const sections = useMemo(
     () => describeForm(form, language, coordinateFormat),
     [form, language, coordinateFormat],
   );
 
-  return sections.map(({ key, title, answers }) => {
+  return sections.map(({ key, title, answers, rowIndex = 0 }) => {
+    if (rowIndex > rowLimit) return null;
+    if (rowIndex === rowLimit) {
+      const showMoreRows = () => setRowLimit(rowLimit + ROW_PAGE_SIZE);
+      return (
+        <Button key={key} variant="secondary" label={t('read.moreRows')} onPress={showMoreRows} />
+      );
+    }
     const shownAnswers = answers.filter(
       ({ isAnswered, path }) => isAnswered || peopleCountKeys.includes(path),
     );
