@@ -116,9 +116,10 @@ test('offline maps', async ({ phone }) => {
   await setDeviceState(phone, { isStorageFull: true });
   await downloadAnotherArea(phone);
   await expect(phone.getByText('did not finish')).toBeVisible();
+  await setDeviceState(phone, { isStorageFull: false });
   await captureScreen(phone, 'map/packs-failed');
 
-  await setDeviceState(phone, { isStorageFull: false, networkType: 'cellular' });
+  await setDeviceState(phone, { networkType: 'cellular' });
   await downloadAnotherArea(phone);
   await expect(phone.getByText('did not finish')).toBeHidden();
   await captureScreen(phone, 'map/packs');
