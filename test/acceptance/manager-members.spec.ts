@@ -117,3 +117,18 @@ test('the replaced team code is the one that gets copied', async ({ team, openMa
   expect(code).not.toBe(team.code);
   expect(await manager.evaluate(() => navigator.clipboard.readText())).toBe(code);
 });
+
+test('a changed password is the one that signs in', async ({ team, openManager }) => {
+  const password = 'a new long password';
+  const manager = await openManager(team.admin, '/account');
+  await manager.getByLabel('Current password').fill(team.admin.password);
+  await manager.getByLabel('New password').fill(password);
+  await manager.getByRole('button', { name: 'Change password' }).click();
+  await expect(manager.getByText('Changed your password')).toBeVisible();
+
+  await manager.getByRole('button', { name: 'Sign out' }).click();
+  await expect(manager).toHaveURL('/sign-in');
+  await signInToManager(manager, { email: team.admin.email, password });
+
+  await expect(manager.getByRole('heading', { level: 1 })).toHaveText('Account');
+});

@@ -206,3 +206,17 @@ test('a chat message whose response was lost arrives once', async ({ team, openM
 
   await expect(manager.getByRole('article')).toHaveText([/Shut off the <gas> at 0056/]);
 });
+
+test('chat loads earlier messages on request', async ({ team, upload, openManager }) => {
+  const texts = Array.from({ length: 105 }, (_, index) => `Message ${index}.`);
+  const sentAt = new Date().toISOString();
+  const envelope = { operation: 'upsert', recordType: 'message', revision: 1 } as const;
+  await upload(
+    ...texts.map((text) => ({ ...envelope, recordId: randomUUID(), payload: { text, sentAt } })),
+  );
+  const manager = await openManager(team.admin, '/chat');
+
+  await manager.getByRole('button', { name: 'Load earlier messages' }).click();
+
+  await expect(manager.getByRole('article')).toContainText(texts);
+});

@@ -30,7 +30,7 @@ export function ZoomControls({ map, onFit }: { map: MapLibreMap; onFit: () => vo
 /** For a map with a Mapbox token. It also reports tiles that fail to load. */
 export function BaseMapControl({ map }: { map: MapLibreMap }) {
   const [selectedBaseMap, setSelectedBaseMap] = useState<BaseMap>('street');
-  const [hasTileError, setHasTileError] = useState(false);
+  const [failedBaseMap, setFailedBaseMap] = useState<BaseMap | null>(null);
 
   useEffect(() => {
     for (const baseMap of baseMaps) {
@@ -39,19 +39,18 @@ export function BaseMapControl({ map }: { map: MapLibreMap }) {
     }
     const subscriptions = [
       map.on('error', (event) => {
-        if ('sourceId' in event && event.sourceId === selectedBaseMap) setHasTileError(true);
+        if ('sourceId' in event && event.sourceId === selectedBaseMap)
+          setFailedBaseMap(selectedBaseMap);
       }),
       map.on('sourcedata', ({ sourceId, tile }) => {
-        if (sourceId === selectedBaseMap && tile) setHasTileError(false);
+        if (sourceId === selectedBaseMap && tile) setFailedBaseMap(null);
       }),
     ];
     return () => subscriptions.forEach((subscription) => subscription.unsubscribe());
   }, [map, selectedBaseMap]);
 
   return (
-    <div
-      className={clsx(panelClasses, 'bottom-11 start-2.5 max-w-[70%] flex-wrap items-center p-1')}
-    >
+    <div className={clsx(panelClasses, 'bottom-16 start-2.5 items-center p-1')}>
       {baseMaps.map((baseMap) => (
         <button
           key={baseMap}
@@ -63,9 +62,9 @@ export function BaseMapControl({ map }: { map: MapLibreMap }) {
           {baseMapLabels[baseMap]}
         </button>
       ))}
-      {hasTileError ? (
+      {failedBaseMap === selectedBaseMap ? (
         <p role="status" className="px-2 font-medium text-caption text-warning">
-          The base map did not load. Positions are still exact.
+          The base map did not load. Check the internet.
         </p>
       ) : null}
     </div>

@@ -55,7 +55,8 @@ function listLiveCallouts(worksites: IncidentWorksite[]): MapCallout[] {
 function buildMapContent(snapshot: IncidentSnapshot, filter: MapFilter) {
   const { worksites, annotations } = snapshot;
   const allMarkers = buildMarkers({ ...snapshot, annotatedIds: annotations });
-  const markers = allMarkers.filter(filter.includesMarker);
+  // A later marker is drawn on top, and worksites come most urgent first.
+  const markers = allMarkers.filter(filter.includesMarker).reverse();
   const tracks = filter.includesTracks ? snapshot.tracks : [];
   // The phone's emphasis on the user's own tracks suits every track here.
   const mapTracks = tracks.map(({ id, simplifiedLine }) => ({
