@@ -7,10 +7,9 @@ import { I18nextProvider } from 'react-i18next';
 import { createBrowserRouter } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 
-import { createI18n } from '@/translations/create-i18n';
-
 import { queryClient } from './api/query-client';
 import { initializeTheme } from './hooks/use-theme';
+import { i18n } from './lib/i18n';
 import { routes } from './routes';
 
 const rootElement = document.getElementById('root');
@@ -19,7 +18,7 @@ if (!rootElement) throw new Error('index.html has no element with the id "root"'
 initializeTheme();
 createRoot(rootElement).render(
   <StrictMode>
-    <I18nextProvider i18n={createI18n('en')}>
+    <I18nextProvider i18n={i18n}>
       <QueryClientProvider client={queryClient}>
         <RouterProvider router={createBrowserRouter(routes)} />
       </QueryClientProvider>

@@ -3,7 +3,7 @@ import { TitleCell } from '@manager/components/ui/title-cell';
 import { useTeam } from '@manager/hooks/use-team';
 import { useTheme } from '@manager/hooks/use-theme';
 import { formatAuthor } from '@manager/lib/format';
-import { getMarkingTitle, summarizeMarking } from '@manager/lib/record-text';
+import { describeMarking, getMarkingTitle } from '@manager/lib/record-text';
 import type { ThemeName } from '@theme/tokens';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
@@ -25,7 +25,7 @@ export function MarkingImage({ marking, className, theme }: MarkingImageProps) {
   return (
     <DrawingView
       drawing={createMarkingDrawing(marking, theme ?? pageTheme)}
-      label={`${getMarkingTitle(marking)}: ${summarizeMarking(marking)}`}
+      label={`${getMarkingTitle(marking)}: ${describeMarking(marking)}`}
       className={className}
     />
   );
@@ -52,7 +52,7 @@ export function MarkingGrid<Item extends { id: string; record: MarkingRecord }>(
             <TitleCell
               title={getMarkingTitle(item.record)}
               to={buildPath(`/markings/${item.id}`)}
-              subtitle={summarizeMarking(item.record)}
+              subtitle={describeMarking(item.record)}
             >
               <p className="user-text text-caption text-muted">
                 {formatAuthor(item.record)} · <AgeText instant={item.record.receivedAt} />

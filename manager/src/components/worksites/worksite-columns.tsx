@@ -56,6 +56,6 @@ export const missingColumn: Column<IncidentWorksite, 'missing'> = {
 export const updatedColumn: Column<IncidentWorksite, 'updated'> = {
   header: 'Updated',
   sort: { key: 'updated', direction: 'descending' },
-  className: 'text-muted',
+  className: 'text-muted max-sm:hidden',
   renderCell: ({ lastReportedAt }) => <AgeText instant={lastReportedAt} suffix="" />,
 };

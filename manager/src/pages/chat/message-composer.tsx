@@ -2,12 +2,12 @@ import { describeError } from '@manager/api/errors';
 import { useRecordMutation } from '@manager/api/mutations';
 import { Button } from '@manager/components/ui/button';
 import { Notice } from '@manager/components/ui/notice';
+import { useTeam } from '@manager/hooks/use-team';
 import { createId } from '@manager/lib/create-id';
 import { formatCount } from '@manager/lib/format';
 import { SendHorizontal } from 'lucide-react';
 import { type KeyboardEvent, useRef, useState } from 'react';
 import { create } from 'zustand';
-import { useTeam } from '@manager/hooks/use-team';
 
 import type { MessageUpsert } from '@/api/generated/schema';
 import { stripInvalidCharacters } from '@/lib/text';

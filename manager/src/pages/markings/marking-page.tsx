@@ -9,7 +9,7 @@ import { RecordNotices } from '@manager/components/records/record-status';
 import { ButtonLink } from '@manager/components/ui/button';
 import { Card } from '@manager/components/ui/card';
 import { useTeam } from '@manager/hooks/use-team';
-import { getMarkingTitle, summarizeMarking } from '@manager/lib/record-text';
+import { describeMarking, getMarkingTitle } from '@manager/lib/record-text';
 import { ClipboardList } from 'lucide-react';
 import { useParams } from 'react-router';
 
@@ -25,7 +25,7 @@ function MarkingView({ item }: { item: MarkingItem }) {
   return (
     <Page
       title={getMarkingTitle(item.record)}
-      subtitle={summarizeMarking(item.record)}
+      subtitle={describeMarking(item.record)}
       parent={parent}
       actions={
         hasUploadedForm ? (

@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import { Dialog } from '@manager/components/ui/dialog';
 import { DialogButton } from '@manager/components/ui/dialog-button';
 import { AgeText } from '@manager/components/ui/time-text';
@@ -8,6 +6,7 @@ import { useTeam } from '@manager/hooks/use-team';
 import { formatQuantity } from '@manager/lib/format';
 import type { IncidentSnapshot } from '@manager/lib/incident-snapshot';
 import { listUntriagedReports, type UntriagedReport } from '@manager/lib/untriaged-reports';
+import { useMemo } from 'react';
 
 function ReportList({ reports }: { reports: UntriagedReport[] }) {
   const { buildPath } = useTeam();

@@ -2,6 +2,7 @@ import { CategoryBadge } from '@manager/components/records/category-badge';
 import { WarningNotices } from '@manager/components/records/record-status';
 import { Description, DescriptionList } from '@manager/components/ui/description-list';
 import { HazardNotice } from '@manager/components/worksites/hazards';
+import { useTeam } from '@manager/hooks/use-team';
 import { formatQuantity, joinParts } from '@manager/lib/format';
 import { listWorksiteWarnings } from '@manager/lib/record-warnings';
 import { formatWorksiteLocation, getWorksiteTitle } from '@manager/lib/worksite-text';
@@ -20,6 +21,7 @@ import { PrintSheet } from './print-sheet';
 import { PrintedForm, PrintedMarkings } from './printed-content';
 
 function WorksiteSheet({ worksite, markings }: WorksiteViewProps) {
+  const { incident } = useTeam();
   const { key, category, position, status, teamOnSite } = worksite;
   const countedEntries = worksite.entries.filter(({ isExcluded }) => !isExcluded);
   const excludedCount = worksite.entries.length - countedEntries.length;
@@ -65,6 +67,7 @@ function WorksiteSheet({ worksite, markings }: WorksiteViewProps) {
         <section key={form.id} className="break-before-page space-y-3 pt-4 print:pt-0">
           <h2 className="user-text font-bold text-heading">
             {joinParts([
+              incident.isExercise && 'EXERCISE',
               summarizeForm(form, 'en').title,
               summarizeForm(form, 'en').templateName,
               formatInstant(time, 'en'),
