@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { text } from 'node:stream/consumers';
 
+import type { Page } from '@playwright/test';
 import { SMTPServer } from 'smtp-server';
 
 import { findFreePort } from '../../dev/runner/ports';
@@ -17,8 +18,16 @@ test('without mail, the page says who can reset a password', async ({ openManage
   await expect(manager.getByText('Ask the person who runs it')).toBeVisible();
 });
 
-const mailTest = test.extend<{ mailbox: { serverUrl: string; messages: string[] } }>({
-  mailbox: async ({}, use) => {
+interface MailDeployment {
+  serverUrl: string;
+  /** What the server has mailed. */
+  messages: string[];
+  /** On the page "Forgot password". */
+  manager: Page;
+}
+
+const mailTest = test.extend<{ deployment: MailDeployment }>({
+  deployment: async ({ openManager }, use) => {
     const messages: string[] = [];
     const smtpServer = new SMTPServer({
       disabledCommands: ['AUTH', 'STARTTLS'],
@@ -38,7 +47,8 @@ const mailTest = test.extend<{ mailbox: { serverUrl: string; messages: string[] 
         SMTP_FROM: 'sectormark@example.org',
       },
     });
-    await use({ serverUrl: server.url, messages });
+    const manager = await openManager(undefined, `${server.url}/forgot-password`);
+    await use({ serverUrl: server.url, messages, manager });
     await server.stop();
     smtpServer.close();
   },
@@ -51,15 +61,15 @@ function readResetCode(message: string): string {
   return code;
 }
 
-mailTest('a mailed code sets a new password', async ({ mailbox, openManager }) => {
-  const { email } = await signUpAccount(mailbox.serverUrl, 'Hana Kimura');
+mailTest('a mailed code sets a new password', async ({ deployment }) => {
+  const { serverUrl, messages, manager } = deployment;
+  const { email } = await signUpAccount(serverUrl, 'Hana Kimura');
   const password = 'a new long password';
-  const manager = await openManager(undefined, `${mailbox.serverUrl}/forgot-password`);
   await manager.getByLabel('Email').fill(email);
   await manager.getByRole('button', { name: 'Send code' }).click();
-  await expect.poll(() => mailbox.messages).toHaveLength(1);
+  await expect.poll(() => messages).toHaveLength(1);
 
-  await manager.getByLabel('Code from the email').fill(readResetCode(mailbox.messages.join()));
+  await manager.getByLabel('Code from the email').fill(readResetCode(messages.join()));
   await manager.getByLabel('New password').fill(password);
   await manager.getByRole('button', { name: 'Set password' }).click();
   await expect(manager.getByRole('heading', { name: 'Sign in' })).toBeVisible();
