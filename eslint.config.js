@@ -98,8 +98,8 @@ module.exports = defineConfig(
     },
   },
   { files: ['*.js', 'dev/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
-  // Playwright names a fixture's callback `use`, which is not React's hook.
-  { files: ['test/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  // A Playwright fixture must destructure its first parameter, and its `use` is not React's hook.
+  { files: ['test/**'], rules: { 'react-hooks/rules-of-hooks': 'off', 'no-empty-pattern': 'off' } },
   layers.flatMap((names, layerIndex) => names.map((name) => restrictLayer(name, layerIndex))),
   restrictImports(
     ['manager/src/**'],
