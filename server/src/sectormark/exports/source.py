@@ -1,12 +1,23 @@
 """Reads an incident's records in pages, for exports of any size in constant memory."""
 
+import asyncio
 from collections.abc import AsyncIterator, Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, SQLColumnExpression, Text, cast, func, select, tuple_
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Row,
+    SQLColumnExpression,
+    Text,
+    cast,
+    func,
+    select,
+    tuple_,
+)
 
-from sectormark.database import SessionFactory
+from sectormark.database import AUTOCOMMIT, SessionFactory
 from sectormark.photos.models import Photo
 from sectormark.records.models import Annotation, Form, StoredRecord
 from sectormark.records.payloads import AnnotationStatus
@@ -63,24 +74,27 @@ class ExportSource:
             .order_by(model.received_at, model.id)
             .limit(page_size)
         )
-        query = first_query
-        while True:
-            async with self.session_factory() as session:
-                connection = await session.connection()
-                page = (await connection.execute(query)).all()
-            if page:
-                yield page
-            if len(page) < page_size:
-                return
+        page = await self.fetch_page(first_query)
+        while len(page) == page_size:
             last_key = (page[-1].received_at, page[-1].id)
-            query = first_query.where(tuple_(model.received_at, model.id) > last_key)
+            next_query = first_query.where(tuple_(model.received_at, model.id) > last_key)
+            next_page = asyncio.create_task(self.fetch_page(next_query))
+            # Lets the task send its query, so that PostgreSQL works while this page is formatted.
+            await asyncio.sleep(0)
+            yield page
+            page = await next_page
+        if page:
+            yield page
+
+    async def fetch_page(self, query: Executable) -> Page:
+        async with self.session_factory() as session:
+            connection = await session.connection(execution_options=AUTOCOMMIT)
+            return (await connection.execute(query)).all()
 
     async def list_photos(self) -> Page:
         """The incident's photos whose files have arrived."""
-        async with self.session_factory() as session:
-            photos = await session.execute(
-                select(Photo.owner_type, Photo.owner_id, Photo.list_index, Photo.file_id)
-                .where(Photo.incident_id == self.incident.id, Photo.file_id.is_not(None))
-                .order_by(Photo.owner_id, Photo.list_index)
-            )
-            return photos.all()
+        return await self.fetch_page(
+            select(Photo.owner_type, Photo.owner_id, Photo.list_index, Photo.file_id)
+            .where(Photo.incident_id == self.incident.id, Photo.file_id.is_not(None))
+            .order_by(Photo.owner_id, Photo.list_index)
+        )

@@ -3,6 +3,7 @@ from uuid import UUID
 from sqlalchemy import bindparam, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sectormark.database import AUTOCOMMIT
 from sectormark.errors import ApiError, ErrorCode
 from sectormark.photos.images import check_jpeg_header
 from sectormark.photos.models import Photo
@@ -49,7 +50,7 @@ async def get_listed_photo(session: AsyncSession, team_id: UUID, photo_id: UUID)
 
 async def attach_file(session: AsyncSession, photo: Photo, file_id: UUID) -> bool:
     """Commit `file_id` as the photo's file, unless its row has changed since `photo` was read."""
-    connection = await session.connection(execution_options={"isolation_level": "AUTOCOMMIT"})
+    connection = await session.connection(execution_options=AUTOCOMMIT)
     result = await connection.execute(
         ATTACH_FILE_STATEMENT,
         {
