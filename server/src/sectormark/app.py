@@ -39,6 +39,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
 def create_app(settings: Settings, manager_directory: Path = MANAGER_DIRECTORY) -> FastAPI:
     app = create_api(lifespan)
     app.state.settings = settings
+    app.state.semaphores = {}
     add_error_handlers(app)
     # Innermost first.
     app.add_middleware(RequestBodyMiddleware)

@@ -16,9 +16,7 @@ PUBLISHED_DIGESTS = {
     "victim-extrication.v1.json": (
         "70296eb6d243d6755f0f6ee0b4af176328d12a665a8b8a494bf4419bbb7f4cd2"
     ),
-    "worksite-report.v1.json": (
-        "de4522576498cfd1a9f8fa44f5bc999573558b6f597a7db07b5fd9cf1eea8a36"
-    ),
+    "worksite-report.v1.json": ("de4522576498cfd1a9f8fa44f5bc999573558b6f597a7db07b5fd9cf1eea8a36"),
 }
 
 

@@ -1,9 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path, Response, UploadFile
+from fastapi import APIRouter, Depends, Path, Response, UploadFile
 from fastapi.responses import FileResponse
+from starlette.formparsers import MultiPartParser
 
+from sectormark.concurrency import ConcurrencyLimit
 from sectormark.database import DatabaseSession
 from sectormark.errors import ApiError, ErrorCode
 from sectormark.photos.schemas import PhotoSize, PhotoUploadResult, build_remote_path
@@ -14,10 +16,17 @@ from sectormark.teams.access import TEAM_PREFIX, MemberAccess
 JPEG_MEDIA_TYPE = "image/jpeg"
 CACHE_HEADERS = {"Cache-Control": "private, max-age=3600", "Vary": "Authorization, Cookie"}
 
+# An upload waits in a temporary file. By default each would hold up to 1 MB of memory.
+MultiPartParser.spool_max_size = 64 * 1024
+
 router = APIRouter(prefix=f"{TEAM_PREFIX}/photos", tags=["photos"])
 
 
-@router.put("/{photoId}", form_limits={"max_files": 1, "max_fields": 10})
+@router.put(
+    "/{photoId}",
+    form_limits={"max_files": 1, "max_fields": 10},
+    dependencies=[Depends(ConcurrencyLimit(5), scope="function")],
+)
 async def upload_photo(
     photo_id: Annotated[UUID, Path(alias="photoId")],
     file: UploadFile,

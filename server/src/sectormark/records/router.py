@@ -2,10 +2,11 @@ from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Header, Path, Query, Response
+from fastapi import APIRouter, Depends, Header, Path, Query, Response
 from pydantic import BeforeValidator
 from sqlalchemy import Text, cast, select
 
+from sectormark.concurrency import ConcurrencyLimit
 from sectormark.database import DatabaseSession
 from sectormark.errors import ApiError, ErrorCode
 from sectormark.photos.storage import MediaStorage
@@ -47,7 +48,7 @@ async def submit_mutations(
     return MutationResults(results=results)
 
 
-@router.get("/changes")
+@router.get("/changes", dependencies=[Depends(ConcurrencyLimit(2), scope="function")])
 async def get_changes(
     access: MemberAccess,
     session: DatabaseSession,

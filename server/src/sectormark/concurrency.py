@@ -1,0 +1,22 @@
+"""Keeps bulk work from taking every database connection, so that answers never wait behind it."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from dataclasses import dataclass
+
+from fastapi import Request
+
+
+@dataclass(frozen=True, eq=False)
+class ConcurrencyLimit:
+    """A route dependency that admits `request_count` requests at a time in each worker.
+
+    It runs after the body has been received, so a slow link does not hold a slot.
+    """
+
+    request_count: int
+
+    async def __call__(self, request: Request) -> AsyncIterator[None]:
+        semaphores: dict[ConcurrencyLimit, asyncio.Semaphore] = request.app.state.semaphores
+        async with semaphores.setdefault(self, asyncio.Semaphore(self.request_count)):
+            yield
