@@ -20,13 +20,16 @@ interface AccountConnectionOptions {
 /** Authorised requests of one account to one server. Its tokens never go anywhere else. */
 export interface AccountConnection {
   request<Data>(call: ApiCall<Data>): Promise<Data>;
-  /** Runs `send` with an access token, and once more with a new one after a 401. */
+  /** Runs `send` with an access token, and again with a new one after a 401. */
   runAuthorized<Result>(send: (options: TransportOptions) => Promise<Result>): Promise<Result>;
   /** Aborts requests in flight. The stored tokens stay. */
   close(): void;
   /** Closes, deletes the stored tokens, and asks the server to end the session if it answers. */
   revoke(): Promise<void>;
 }
+
+/** A renewed token can itself expire before it is used, as when the app is suspended in between. */
+const maxRenewalCount = 2;
 
 function isUnauthorized(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;
@@ -93,19 +96,16 @@ export function createAccountConnection(options: AccountConnectionOptions): Acco
   }
 
   async function runAuthorized<Result>(send: (options: TransportOptions) => Promise<Result>) {
-    const firstTokens = (isRefused ? null : await readTokens()) ?? refuseSession();
-    await storeTokens(firstTokens);
-    try {
-      return await send({ ...transport, accessToken: firstTokens.accessToken });
-    } catch (error) {
-      if (!isUnauthorized(error)) throw error;
-    }
-    const { accessToken } = await refreshTokens(firstTokens);
-    try {
-      return await send({ ...transport, accessToken });
-    } catch (error) {
-      if (isUnauthorized(error)) refuseSession();
-      throw error;
+    let sentTokens = (isRefused ? null : await readTokens()) ?? refuseSession();
+    await storeTokens(sentTokens);
+    for (let renewalCount = 0; ; renewalCount += 1) {
+      try {
+        return await send({ ...transport, accessToken: sentTokens.accessToken });
+      } catch (error) {
+        if (!isUnauthorized(error)) throw error;
+      }
+      if (renewalCount === maxRenewalCount) refuseSession();
+      sentTokens = await refreshTokens(sentTokens);
     }
   }
 

@@ -12,7 +12,7 @@ import type { ModelPhone, World } from './sync-model/model';
 import { createUnreliableLink } from './sync-model/unreliable-link';
 
 const firstSeed = Number(process.env.SYNC_MODEL_FIRST_SEED ?? 1);
-const seedCount = Number(process.env.SYNC_MODEL_SEED_COUNT ?? 3);
+const seedCount = Number(process.env.SYNC_MODEL_SEED_COUNT ?? 8);
 const seeds = Array.from({ length: seedCount }, (_, index) => firstSeed + index);
 const actionCount = 50;
 const recordTables = ['photos', 'forms', 'waypoints', 'tracks', 'messages', 'record_versions'];
@@ -52,6 +52,10 @@ async function endFaults() {
   }
   await world.link.waitUntilQuiet();
   await syncAllPhones();
+  // Three expiries during one request look like a refused session, and the user then signs in.
+  for (const { services, member } of world.phones) {
+    if (services.session.store.getState().needsSignIn) await services.session.signIn(member);
+  }
   await world.link.deliverLateRequests();
   await syncAllPhones();
 }

@@ -1,4 +1,4 @@
-import type { MutationResults } from '@/api/generated/schema';
+import type { AuthTokens, MutationResults } from '@/api/generated/schema';
 
 import type { FetchHandler } from '../../../dev/adapters/network';
 import type { Interceptor } from '../../support/fake-deployment';
@@ -39,6 +39,11 @@ export function createUnreliableLink(random: () => number): UnreliableLink {
     if (token) usedTokens.add(token);
     const body = request.body && (await request.arrayBuffer());
     const response = await fetch(request.url, { method: request.method, headers, body });
+    // The server issues the same token twice within a second, and the second one is valid.
+    if (response.ok && request.url.endsWith('/refresh')) {
+      const { accessToken } = (await response.clone().json()) as AuthTokens;
+      expiredTokens.delete(`Bearer ${accessToken}`);
+    }
     if (response.ok && request.url.endsWith('/mutations')) {
       const { results } = (await response.clone().json()) as MutationResults;
       for (const { recordId, revision, status } of results) {

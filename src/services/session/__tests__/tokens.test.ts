@@ -119,6 +119,32 @@ it.each([
   expect(deployment.team.records.has(id)).toBe(true);
 });
 
+it('does not ask for sign-in when a renewed token expires before it is used', async () => {
+  deployment.api.expireAccessTokens();
+  deployment.intercept(
+    refreshRequests,
+    limitTo(1, async (request, next) => {
+      const response = await next(request);
+      deployment.api.expireAccessTokens();
+      return response;
+    }),
+  );
+
+  const { id } = await enqueueForm(phone);
+  await settlePromises();
+
+  expect(deployment.team.records.has(id)).toBe(true);
+});
+
+it('asks for sign-in when every renewed token is refused', async () => {
+  deployment.intercept(mutationRequests, answerWithError(401, 'not_authenticated'));
+
+  await enqueueForm(phone);
+  await settlePromises();
+
+  expect(phone.session.store.getState().needsSignIn).toBe(true);
+});
+
 it('stays signed in when secure storage cannot be read, and tries again later', async () => {
   const { secureStorage, lock } = createLockableStorage('getItem');
   const unlockedPhone = await deployment.addPhone({ adapters: { secureStorage } });
