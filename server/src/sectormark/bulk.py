@@ -1,12 +1,14 @@
 """Statements over many rows whose text, and so whose prepared plan, is the same for any count."""
 
 from collections.abc import Collection, Mapping, Sequence
+from functools import cache
 from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import (
     ColumnElement,
+    Executable,
     SQLColumnExpression,
     Text,
     Uuid,
@@ -17,6 +19,7 @@ from sqlalchemy import (
     inspect,
     literal_column,
     select,
+    true,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, JSON, insert
 from sqlalchemy.ext.asyncio import AsyncConnection
@@ -35,14 +38,15 @@ def match_id_parameter(column: SQLColumnExpression[Any], name: str) -> ColumnEle
 
 
 class BulkUpsert:
-    """Inserts or updates any number of rows with one statement and one JSON parameter."""
+    """Inserts or updates any number of rows of one table, given as one JSON parameter."""
 
     def __init__(self, model: type[Base], *, insert_only: Collection[str] = ()) -> None:
+        self.parameter_name = f"{model.__tablename__}_rows"
         mapper = inspect(model)
         column_names = [column.name for column in mapper.columns]
         rows = func.json_populate_recordset(
             literal_column(f"NULL::{model.__tablename__}"),
-            cast(bindparam("rows", type_=Text), JSON),
+            cast(bindparam(self.parameter_name, type_=Text), JSON),
         ).table_valued(*column_names)
         statement = insert(model).from_select(column_names, select(rows))
         self.statement = statement.on_conflict_do_update(
@@ -54,9 +58,22 @@ class BulkUpsert:
             },
         )
 
-    async def write_rows(
-        self, connection: AsyncConnection, rows: Sequence[Mapping[str, Any]]
-    ) -> None:
-        """A column that a row lacks is null. No two rows may have the same primary key."""
-        if rows:
-            await connection.execute(self.statement, {"rows": to_json(rows).decode()})
+
+RowsByUpsert = Mapping[BulkUpsert, Sequence[Mapping[str, Any]]]
+
+
+@cache
+def combine_upserts(upserts: frozenset[BulkUpsert]) -> Executable:
+    return select(true()).add_cte(*(upsert.statement.cte() for upsert in upserts))
+
+
+async def write_rows(connection: AsyncConnection, rows_by_upsert: RowsByUpsert) -> None:
+    """Write to all the tables in one round trip. A column that a row lacks is null.
+
+    No two rows of a table may have the same primary key.
+    """
+    upserts = frozenset(upsert for upsert, rows in rows_by_upsert.items() if rows)
+    parameters = {
+        upsert.parameter_name: to_json(rows_by_upsert[upsert]).decode() for upsert in upserts
+    }
+    await connection.execute(combine_upserts(upserts), parameters)

@@ -1,4 +1,4 @@
-"""Writes a planned batch, with one statement for each table that it touches."""
+"""Writes a planned batch, with multi-row statements."""
 
 from collections import defaultdict
 from dataclasses import dataclass
@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import delete, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from sectormark.bulk import BulkUpsert, match_ids
+from sectormark.bulk import BulkUpsert, match_ids, write_rows
 from sectormark.photos.models import Photo
 from sectormark.records.models import MODEL_BY_RECORD_TYPE, RecordVersion
 from sectormark.records.parsing import Content
@@ -22,6 +22,8 @@ from sectormark.teams.models import Team
 MAX_CLOCK_OFFSET_SECONDS = 600
 # JavaScript dates resolve milliseconds, and clients send `receivedAt` back as a cursor.
 MESSAGE_TIME_STEP = timedelta(milliseconds=1)
+
+Rows = list[dict[str, Any]]
 
 VERSION_UPSERT = BulkUpsert(RecordVersion)
 PHOTO_UPSERT = BulkUpsert(Photo, insert_only={"file_id", "uploaded_at"})
@@ -39,12 +41,23 @@ class BatchWriter:
     clock_offset_seconds: int | None
 
     async def write_batch(self) -> None:
-        await self.write_versions()
+        now = datetime.now(UTC)
+        rows_by_type = self.build_content_rows(now)
+        if RecordType.MESSAGE in rows_by_type:
+            await self.assign_message_times(rows_by_type[RecordType.MESSAGE], now)
         await self.delete_contents()
-        await self.write_contents()
-        await self.write_photos()
+        await write_rows(
+            self.connection,
+            {
+                VERSION_UPSERT: self.build_version_rows(),
+                PHOTO_UPSERT: self.build_photo_rows(),
+                **{
+                    CONTENT_UPSERTS[record_type]: rows for record_type, rows in rows_by_type.items()
+                },
+            },
+        )
 
-    async def write_versions(self) -> None:
+    def build_version_rows(self) -> Rows:
         rows = []
         sequences = iter(self.reservation.sequences)
         for record_id, content in self.plan.writes.items():
@@ -64,7 +77,7 @@ class BatchWriter:
                     "change_sequence": next(sequences),
                 }
             )
-        await VERSION_UPSERT.write_rows(self.connection, rows)
+        return rows
 
     async def delete_contents(self) -> None:
         ids_by_type: dict[RecordType, list[UUID]] = defaultdict(list)
@@ -79,17 +92,13 @@ class BatchWriter:
                 )
             )
 
-    async def write_contents(self) -> None:
-        now = datetime.now(UTC)
-        rows_by_type: dict[RecordType, list[dict[str, Any]]] = defaultdict(list)
+    def build_content_rows(self, now: datetime) -> dict[RecordType, Rows]:
+        rows_by_type: dict[RecordType, Rows] = defaultdict(list)
         for record_id, content in self.plan.writes.items():
             if content is not None:
                 row = self.build_content_row(record_id, content, now)
                 rows_by_type[self.plan.states[record_id].record_type].append(row)
-        if RecordType.MESSAGE in rows_by_type:
-            await self.assign_message_times(rows_by_type[RecordType.MESSAGE], now)
-        for record_type, rows in rows_by_type.items():
-            await CONTENT_UPSERTS[record_type].write_rows(self.connection, rows)
+        return rows_by_type
 
     def build_content_row(self, record_id: UUID, content: Content, now: datetime) -> dict[str, Any]:
         state = self.plan.states[record_id]
@@ -109,7 +118,7 @@ class BatchWriter:
             "device_clock_offset_seconds": self.clock_offset_seconds,
         }
 
-    async def assign_message_times(self, rows: list[dict[str, Any]], now: datetime) -> None:
+    async def assign_message_times(self, rows: Rows, now: datetime) -> None:
         """Make `received_at` increase strictly in the team, even if our clock goes back."""
         received_at = max(now, self.reservation.last_message_at)
         received_at -= timedelta(microseconds=received_at.microsecond % 1000)
@@ -122,8 +131,8 @@ class BatchWriter:
             .values(last_message_at=received_at)
         )
 
-    async def write_photos(self) -> None:
-        rows = [
+    def build_photo_rows(self) -> Rows:
+        return [
             {
                 **photo.model_dump(by_alias=False),
                 "team_id": self.plan.access.team_id,
@@ -137,4 +146,3 @@ class BatchWriter:
             if content is not None
             for list_index, photo in enumerate(content.photos)
         ]
-        await PHOTO_UPSERT.write_rows(self.connection, rows)
