@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { RepositoryContext } from '@/db/records/context';
 import { annotationDefinition } from '@/db/records/definitions';
@@ -7,6 +7,7 @@ import {
   type RecordInput,
   type RecordRepository,
 } from '@/db/records/record-repository';
+import { enqueueUpsert } from '@/db/records/record-rows';
 import { type Annotation, annotations } from '@/db/schema/annotations';
 import { mapEffectiveAnnotations } from '@/lib/annotations';
 
@@ -18,15 +19,41 @@ export interface AnnotationRepository extends RecordRepository<Annotation, Annot
 }
 
 export function createAnnotationRepository(context: RepositoryContext): AnnotationRepository {
-  return {
-    ...createRecordRepository<Annotation, AnnotationInput>(context, annotationDefinition),
-    mapEffective: () =>
-      mapEffectiveAnnotations(
-        context.database.orm
-          .select()
-          .from(annotations)
-          .where(eq(annotations.accountId, context.getScope().accountId))
-          .all(),
+  const { orm, runTransaction } = context.database;
+  const records = createRecordRepository<Annotation, AnnotationInput>(
+    context,
+    annotationDefinition,
+  );
+
+  function selectAnnotations(where?: SQL) {
+    return orm
+      .select()
+      .from(annotations)
+      .where(and(eq(annotations.accountId, context.getScope().accountId), where))
+      .orderBy(annotations.createdAt)
+      .all();
+  }
+
+  /** The last annotation to arrive is in force, so a retried one must not arrive after a new one. */
+  function requeueUnsentAnnotations(targetRecordId: string) {
+    const unsentAnnotations = selectAnnotations(
+      and(
+        eq(annotations.targetRecordId, targetRecordId),
+        inArray(annotations.state, ['queued', 'failed']),
       ),
+    );
+    for (const annotation of unsentAnnotations) {
+      enqueueUpsert(context, annotationDefinition, annotation);
+    }
+  }
+
+  return {
+    ...records,
+    saveAndEnqueue: (input) =>
+      runTransaction(() => {
+        requeueUnsentAnnotations(input.targetRecordId);
+        return records.saveAndEnqueue(input);
+      }),
+    mapEffective: () => mapEffectiveAnnotations(selectAnnotations()),
   };
 }

@@ -1,4 +1,5 @@
-import { SECOND_MS } from '@/lib/time';
+import { MINUTE_MS, SECOND_MS } from '@/lib/time';
+import { setWaypointStatus } from '@/services/waypoints/waypoint-actions';
 
 import { type TestServices } from '../../../../test/support/create-test-services';
 import {
@@ -150,4 +151,28 @@ it('does not let a new message overtake one that waits for a retry', async () =>
   await settlePromises();
 
   expect([...deployment.team.records.keys()]).toEqual([first.id, second.id]);
+});
+
+describe('a waypoint that is resolved and then reopened', () => {
+  let waypointId: string;
+
+  beforeEach(async () => {
+    waypointId = phone.repositories.waypoints.saveAndEnqueue(waypointInput).id;
+    await settlePromises();
+  });
+
+  it.each([
+    ['waits for a retry', 1, SECOND_MS],
+    ['has failed', 4, 7 * MINUTE_MS],
+  ])('stays open although its resolution %s', async (_description, failureCount, elapsedMs) => {
+    deployment.intercept(mutationRequests, limitTo(failureCount, answerWithError(503)));
+    setWaypointStatus(phone.repositories, waypointId, 'resolved');
+    await advanceTime(elapsedMs);
+
+    setWaypointStatus(phone.repositories, waypointId, 'active');
+    await advanceTime(SECOND_MS);
+    await phone.teamSync.syncNow();
+
+    expect(phone.repositories.waypoints.getAnnotated(waypointId)?.resolution).toBeNull();
+  });
 });
