@@ -2,10 +2,12 @@ import { and, eq, isNull } from 'drizzle-orm';
 
 import type { RepositoryContext, TeamKey } from '@/db/records/context';
 import { recordDefinitions, type StoredRecord } from '@/db/records/definitions';
+import { deletePhotoRows } from '@/db/records/photo-rows';
 import { purgeRecord } from '@/db/records/record-rows';
 import { type Account, accounts, type Team, teams } from '@/db/schema/accounts';
 import { outbox } from '@/db/schema/outbox';
 import { pdfMaps } from '@/db/schema/pdf-maps';
+import { photos } from '@/db/schema/photos';
 import { preferences } from '@/db/schema/preferences';
 
 import { getPdfMapPath } from './pdf-maps';
@@ -70,6 +72,7 @@ export function createAccountRepository(context: RepositoryContext): AccountRepo
     erase: (accountId) =>
       runTransaction(() => {
         purgeRecords(accountId, () => true);
+        deletePhotoRows(context, eq(photos.accountId, accountId));
         const maps = orm.delete(pdfMaps).where(eq(pdfMaps.accountId, accountId)).returning().all();
         runAfterCommit(() => maps.forEach(({ id }) => context.files.deleteFile(getPdfMapPath(id))));
         for (const table of [outbox, teams]) {

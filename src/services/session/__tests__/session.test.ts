@@ -10,7 +10,7 @@ import {
   fakePassword,
   syncFully,
 } from '../../../../test/support/fake-deployment';
-import { enqueueForm } from '../../../../test/support/record-inputs';
+import { addPhoto, enqueueForm } from '../../../../test/support/record-inputs';
 import { anyRequest, dropConnection } from '../../../../test/support/request-faults';
 import { installSimulatedTime, settlePromises } from '../../../../test/support/simulated-time';
 
@@ -239,6 +239,14 @@ describe('the account', () => {
     const { database, files, secrets } = phone.storage;
     expect(database.exec('select 1 from forms union all select 1 from outbox')).toEqual([]);
     expect([getSession().user, files.size, secrets.size]).toEqual([null, 0, 0]);
+  });
+
+  it('leaves no photo of an unsaved record when it is deleted', async () => {
+    await addPhoto(phone, 'unsaved-form');
+
+    await phone.session.deleteAccount(fakePassword);
+
+    expect(phone.storage.files.size).toBe(0);
   });
 
   it('loses nothing when the password for deleting it is wrong', async () => {
