@@ -39,7 +39,7 @@ export const feedRoutes: Record<string, FakeRoute> = {
         isDeleted: record.payload === null,
         payload: describeRecord(state, team, record),
       })),
-      nextCursor: page.at(-1)?.changeSequence ?? cursor,
+      nextCursor: page.at(-1)?.changeSequence ?? team.changeSequence,
       hasMore: records.length > page.length,
       databaseEpoch: state.databaseEpoch,
     };

@@ -43,8 +43,9 @@ export async function readChanges(context: SyncContext, link: TeamLink): Promise
     hasMore = database.runTransaction(() => {
       const team = accounts.findTeam(link);
       // The first read counts too: the server may have been restored since the first upload.
-      if (page.databaseEpoch !== team?.databaseEpoch)
-        beginRecovery(context, link, page.databaseEpoch);
+      const isNewEpoch = page.databaseEpoch !== team?.databaseEpoch;
+      // The sequence only goes back after a restore that the operator has not marked.
+      if (isNewEpoch || page.nextCursor < cursor) beginRecovery(context, link, page.databaseEpoch);
       if (accounts.findTeam(link)?.changeCursor !== cursor) return true;
       feed.applyChanges(link, page.changes);
       if (page.nextCursor !== cursor) accounts.updateTeam(link, { changeCursor: page.nextCursor });

@@ -125,3 +125,16 @@ it('reads records whose sequence lies below its old cursor', async () => {
 
   expect(phone.repositories.forms.get(id)).not.toBeNull();
 });
+
+it('resends a lost record although the operator did not mark the restore', async () => {
+  const restoreBackup = deployment.api.createBackup();
+  const { id } = await enqueueForm(phone);
+  const { databaseEpoch } = deployment.api.getState();
+
+  await restoreAndSync(() => {
+    restoreBackup();
+    deployment.api.getState().databaseEpoch = databaseEpoch;
+  });
+
+  expect(deployment.team.records.has(id)).toBe(true);
+});
