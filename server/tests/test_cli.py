@@ -110,6 +110,20 @@ def test_marks_a_photo_pending_if_the_restore_lacks_its_file(
     assert member.read_record(form)["photos"][0]["remotePath"] is None
 
 
+def test_keeps_every_photo_if_a_restore_is_marked_with_a_wrong_media_directory(
+    cli: CliRunner, member: Member, tmp_path: Path
+) -> None:
+    photo = create_photo_reference()
+    form = create_form(photos=[photo])
+    member.store_records(form)
+    member.upload_photo(photo["id"], create_jpeg()).raise_for_status()
+
+    result = cli.invoke(main, ["mark-restored"], env={"MEDIA_DIRECTORY": str(tmp_path / "absent")})
+
+    assert "MEDIA_DIRECTORY" in result.stderr
+    assert member.read_record(form)["photos"][0]["remotePath"] is not None
+
+
 def test_migrates_a_current_database_without_error(cli: CliRunner) -> None:
     assert cli.invoke(main, ["migrate"]).exit_code == 0
 

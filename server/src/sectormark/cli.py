@@ -194,6 +194,12 @@ def reset_password(
 def mark_restored() -> None:
     """After restoring a backup, make phones resend what the server now lacks."""
     storage = PhotoStorage(load_settings().media_directory)
+    # With a wrong path, every photo would be detached from its file.
+    if not storage.media_directory.is_dir():
+        exit_with_error(
+            f"MEDIA_DIRECTORY {storage.media_directory.absolute()} does not exist. "
+            "Correct it, or create it if the photos are lost."
+        )
 
     async def record_restore(session: AsyncSession) -> int:
         await replace_database_epochs(session)

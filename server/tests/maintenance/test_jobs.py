@@ -38,12 +38,43 @@ def orphan_path(settings: Settings) -> Path:
     return path
 
 
-def test_deletes_an_old_file_that_no_photo_names(settings: Settings, orphan_path: Path) -> None:
+def test_deletes_a_file_that_no_photo_has_named_for_the_grace_period(
+    settings: Settings, orphan_path: Path
+) -> None:
+    run_purges(settings)
     age_files(settings.media_directory)
 
     run_purges(settings)
 
-    assert not orphan_path.exists()
+    assert list(orphan_path.parent.glob(f"{orphan_path.stem}*")) == []
+
+
+def test_keeps_an_old_file_that_a_restored_database_does_not_name(
+    settings: Settings, orphan_path: Path
+) -> None:
+    age_files(settings.media_directory)
+
+    run_purges(settings)
+    run_purges(settings)
+
+    assert orphan_path.exists()
+
+
+def test_restarts_the_grace_period_of_a_file_that_was_named_again(
+    settings: Settings, member: Member, database_url: str, orphan_path: Path
+) -> None:
+    photo = create_photo_reference()
+    member.store_records(create_form(photos=[photo]))
+    statement = "UPDATE photos SET file_id = $1 WHERE id = $2"
+    run_purges(settings)
+    run_sql(database_url, statement, orphan_path.stem, photo["id"])
+    run_purges(settings)
+    run_sql(database_url, statement, None, photo["id"])
+    age_files(settings.media_directory)
+
+    run_purges(settings)
+
+    assert orphan_path.exists()
 
 
 def test_keeps_a_new_file_whose_upload_may_yet_commit(
@@ -58,6 +89,7 @@ def test_keeps_the_old_file_of_a_listed_photo(settings: Settings, member: Member
     photo = create_photo_reference()
     member.store_records(create_form(photos=[photo]))
     member.upload_photo(photo["id"], create_jpeg())
+    run_purges(settings)
     age_files(settings.media_directory)
 
     run_purges(settings)
@@ -66,6 +98,7 @@ def test_keeps_the_old_file_of_a_listed_photo(settings: Settings, member: Member
 
 
 def test_does_nothing_while_another_worker_purges(settings: Settings, orphan_path: Path) -> None:
+    run_purges(settings)
     age_files(settings.media_directory)
 
     run_purges(settings, is_other_worker_purging=True)

@@ -22,7 +22,9 @@ from sectormark.photos.storage import PhotoStorage
 PURGE_LOCK_ID = 1
 PURGE_INTERVAL_SECONDS = 3600
 # Covers an upload that has yet to commit, and leaves time to notice a restore of the wrong dump.
-ORPHAN_MIN_AGE = timedelta(days=7)
+ORPHAN_GRACE_PERIOD = timedelta(days=7)
+# An empty file beside an orphan. Its modification time is when the orphan was first found.
+MARKER_SUFFIX = ".orphan"
 
 logger = structlog.get_logger(__name__)
 
@@ -62,28 +64,48 @@ async def purge_expired_rows(session: AsyncSession) -> None:
 
 
 async def purge_orphaned_files(session: AsyncSession, storage: PhotoStorage) -> int:
-    """Delete old files that no photo row names, and return their count."""
+    """Delete files that no photo row has named for `ORPHAN_GRACE_PERIOD`; return their count."""
     file_count = 0
     for directory in await asyncio.to_thread(storage.list_directories):
-        old_files = await asyncio.to_thread(list_old_files, directory)
+        file_ids = await asyncio.to_thread(map_file_ids, directory)
         referenced_ids = set(
             await session.scalars(
-                select(Photo.file_id).where(match_ids(Photo.file_id, old_files.values()))
+                select(Photo.file_id).where(match_ids(Photo.file_id, file_ids.values()))
             )
         )
-        for path, file_id in old_files.items():
-            if file_id not in referenced_ids:
-                await asyncio.to_thread(path.unlink, missing_ok=True)
-                file_count += 1
+        orphan_paths = [path for path, file_id in file_ids.items() if file_id not in referenced_ids]
+        file_count += await asyncio.to_thread(expire_orphans, directory, orphan_paths)
     return file_count
 
 
-def list_old_files(directory: Path) -> dict[Path, UUID]:
-    """Map each old file to the id in its name. A file that we did not name is left alone."""
-    cutoff = time.time() - ORPHAN_MIN_AGE.total_seconds()
-    old_files = {}
+def map_file_ids(directory: Path) -> dict[Path, UUID]:
+    """Map each file to the id in its name. Markers and files that we did not name are left out."""
+    file_ids = {}
     for path in directory.iterdir():
-        with suppress(FileNotFoundError, ValueError):
-            if path.stat().st_mtime < cutoff:
-                old_files[path] = UUID(path.stem)
-    return old_files
+        with suppress(ValueError):
+            file_ids[path] = UUID(path.stem)
+    return file_ids
+
+
+def expire_orphans(directory: Path, orphan_paths: list[Path]) -> int:
+    """Mark each new orphan, delete those with an old marker, and return the count deleted.
+
+    A file's own age cannot decide: after a restore of the wrong dump, every old file is an orphan.
+    """
+    orphans_by_marker = {path.with_name(path.name + MARKER_SUFFIX): path for path in orphan_paths}
+    for marker in directory.glob(f"*{MARKER_SUFFIX}"):
+        if marker not in orphans_by_marker:
+            marker.unlink()
+
+    cutoff = time.time() - ORPHAN_GRACE_PERIOD.total_seconds()
+    file_count = 0
+    for marker, path in orphans_by_marker.items():
+        if not marker.exists():
+            # A full disk must not stop the deletions that would free it.
+            with suppress(OSError):
+                marker.touch()
+        elif marker.stat().st_mtime < cutoff:
+            path.unlink(missing_ok=True)
+            marker.unlink()
+            file_count += 1
+    return file_count
