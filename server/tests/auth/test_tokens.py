@@ -1,10 +1,14 @@
+import time
 from datetime import timedelta
+from types import SimpleNamespace
 
 import jwt
+import pytest
 from fastapi.testclient import TestClient
 
 from sectormark.auth.sessions import hash_refresh_token
 from sectormark.auth.tokens import ALGORITHM
+from sectormark.middleware import request_log
 from tests.support.api import Account, Member, get_error, refresh_tokens, sign_in
 from tests.support.postgres import SECRET_KEY, run_sql
 
@@ -23,6 +27,19 @@ def test_answers_an_expired_token_with_401(member: Member) -> None:
     member.account.access_token = sign_again(member.account.access_token, SECRET_KEY, exp=1)
 
     assert get_error(member.send_request("GET", "/changes")) == (401, "not_authenticated")
+
+
+def test_accepts_a_token_that_expired_while_its_request_was_arriving(
+    member: Member, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    expired_at = int(time.time()) - 600
+    member.account.access_token = sign_again(
+        member.account.access_token, SECRET_KEY, exp=expired_at
+    )
+    earlier_clock = SimpleNamespace(perf_counter=lambda: time.perf_counter() - 1200)
+    monkeypatch.setattr(request_log, "time", earlier_clock)
+
+    assert member.send_request("POST", "/mutations", json={"mutations": []}).status_code == 200
 
 
 def test_refuses_a_token_signed_with_another_key(account: Account) -> None:

@@ -1,5 +1,6 @@
 """Identifies the caller from a bearer token or the manager's cookie."""
 
+import time
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -37,7 +38,12 @@ async def read_token_claims(
 ) -> TokenClaims:
     """Check the token's signature and expiry. The caller must check that its session exists."""
     if bearer:
-        claims = decode_access_token(settings, bearer.credentials, is_browser=False)
+        # This runs after the body has arrived. On a slow link, a photo can outlast any token, so
+        # the token need only have been valid when the request began.
+        elapsed_seconds = time.perf_counter() - request.state.started_at
+        claims = decode_access_token(
+            settings, bearer.credentials, is_browser=False, leeway_seconds=elapsed_seconds
+        )
     elif cookie:
         await require_same_origin(request)
         claims = decode_access_token(settings, cookie, is_browser=True)

@@ -40,12 +40,15 @@ def encode_access_token(settings: Settings, auth_session: AuthSession, lifetime:
     return jwt.encode(claims, load_signing_key(settings.secret_key), ALGORITHM)
 
 
-def decode_access_token(settings: Settings, token: str, *, is_browser: bool) -> TokenClaims:
+def decode_access_token(
+    settings: Settings, token: str, *, is_browser: bool, leeway_seconds: float = 0
+) -> TokenClaims:
     try:
         claims = jwt.decode(
             token,
             load_signing_key(settings.secret_key),
             algorithms=[ALGORITHM],
+            leeway=leeway_seconds,
             options={"require": ["sub", "sid", "exp"]},
         )
     except jwt.InvalidTokenError as error:

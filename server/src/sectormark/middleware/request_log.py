@@ -20,6 +20,7 @@ class RequestLogMiddleware:
             return
 
         started_at = time.perf_counter()
+        scope.setdefault("state", {})["started_at"] = started_at
         status_code: int | None = None
 
         async def send_and_record_status(message: Message) -> None:
@@ -44,5 +45,5 @@ class RequestLogMiddleware:
                 path=scope["path"],
                 status=status_code,
                 duration_ms=round((time.perf_counter() - started_at) * 1000, 1),
-                user_id=scope.get("state", {}).get("user_id"),
+                user_id=scope["state"].get("user_id"),
             )
