@@ -88,6 +88,19 @@ describe('enqueue', () => {
     expect(phone.storage.files.size).toBe(0);
   });
 
+  it('keeps a photo that an editor has added since the last save', async () => {
+    const phone = await createTestServices();
+    const { waypoints, photos } = phone.repositories;
+    const { id, updatedAt } = waypoints.save(waypointInput);
+    jest.useFakeTimers({ now: Date.parse(updatedAt) + 1000, advanceTimers: true });
+    const photo = await addPhoto(phone, id, { ownerType: 'waypoint' });
+    jest.useRealTimers();
+
+    waypoints.enqueue(id);
+
+    expect(photos.get(photo.id)).toMatchObject({ isListed: false });
+  });
+
   it('keeps a photo that only a correction in progress lists', async () => {
     const phone = await createTestServices();
     const correction = { values: {}, photos: [await addPhoto(phone, 'form-1')] };

@@ -78,7 +78,9 @@ function listPhotosForUpload(context: RepositoryContext, record: StoredRecord) {
 
   for (const photo of ownedPhotos) {
     const isListed = listedIds.includes(photo.id);
-    if (!isListed && !correctionIds.includes(photo.id)) {
+    // A photo that is newer than the last save belongs to an edit that has not been saved yet.
+    const isInUnsavedEdit = correctionIds.includes(photo.id) || photo.addedAt > record.updatedAt;
+    if (!isListed && !isInUnsavedEdit) {
       deletePhotoRows(context, matchPhoto(photo));
     } else if (!isListed || photo.state !== 'uploaded') {
       orm
