@@ -65,7 +65,7 @@ class PopulatedTeam:
 
 
 @pytest.fixture(scope="module")
-def populated(shared_client: TestClient, settings: Settings) -> PopulatedTeam:
+def populated_team(shared_client: TestClient, settings: Settings) -> PopulatedTeam:
     team = create_test_team(shared_client, settings)
     photo = records.create_photo_reference()
     mutations = [
@@ -103,12 +103,12 @@ OUTSIDERS: dict[str, Callable[[Team, Team], Account]] = {
 }
 
 
-def test_an_admin_can_use_every_route(populated: PopulatedTeam) -> None:
+def test_an_admin_can_use_every_route(populated_team: PopulatedTeam) -> None:
     """Shows that the requests below fail for access alone."""
     failed_routes = [
         route
         for route in TEAM_ROUTES
-        if not populated.call_route(populated.team.admin, *route).is_success
+        if not populated_team.call_route(populated_team.team.admin, *route).is_success
     ]
 
     assert failed_routes == []
@@ -116,50 +116,52 @@ def test_an_admin_can_use_every_route(populated: PopulatedTeam) -> None:
 
 @pytest.mark.parametrize("outsider", OUTSIDERS)
 def test_an_outsider_gets_nothing(
-    populated: PopulatedTeam, other_team: Team, outsider: str
+    populated_team: PopulatedTeam, other_team: Team, outsider: str
 ) -> None:
-    caller = replace(populated.team.admin, account=OUTSIDERS[outsider](populated.team, other_team))
+    caller = replace(
+        populated_team.team.admin, account=OUTSIDERS[outsider](populated_team.team, other_team)
+    )
 
-    errors = {route: get_error(populated.call_route(caller, *route)) for route in TEAM_ROUTES}
+    errors = {route: get_error(populated_team.call_route(caller, *route)) for route in TEAM_ROUTES}
 
     assert errors == dict.fromkeys(TEAM_ROUTES, (403, "not_approved_member"))
 
 
-def test_a_plain_member_is_refused_exactly_the_admin_routes(populated: PopulatedTeam) -> None:
-    member = populated.team.add_member()
+def test_a_plain_member_is_refused_exactly_the_admin_routes(populated_team: PopulatedTeam) -> None:
+    member = populated_team.team.add_member()
 
     refused_routes = {
         route
         for route in TEAM_ROUTES
-        if "admin_required" in populated.call_route(member, *route).text
+        if "admin_required" in populated_team.call_route(member, *route).text
     }
 
     assert refused_routes == ADMIN_ROUTES
 
 
 def test_our_ids_find_nothing_under_another_team(
-    populated: PopulatedTeam, other_team: Team
+    populated_team: PopulatedTeam, other_team: Team
 ) -> None:
     routes = [route for route in TEAM_ROUTES if "{" in route[1]]
 
     statuses = {
-        route: populated.call_route(other_team.admin, *route).status_code for route in routes
+        route: populated_team.call_route(other_team.admin, *route).status_code for route in routes
     }
 
     assert statuses == dict.fromkeys(routes, 404)
 
 
 def test_our_incident_id_selects_nothing_under_another_team(
-    populated: PopulatedTeam, other_team: Team
+    populated_team: PopulatedTeam, other_team: Team
 ) -> None:
-    parameters = {"incidentId": populated.team.incident_id, "templateId": "structure-triage"}
+    parameters = {"incidentId": populated_team.team.incident_id, "templateId": "structure-triage"}
     paths = [path for method, path in TEAM_ROUTES if method == "GET" and "{" not in path]
 
     bodies = "".join(
         other_team.admin.send_request("GET", path, params=parameters).text for path in paths
     )
 
-    assert not any(record_id in bodies for record_id in populated.record_ids.values())
+    assert not any(record_id in bodies for record_id in populated_team.record_ids.values())
 
 
 def test_every_other_route_needs_a_token_unless_it_is_public(client: TestClient) -> None:

@@ -4,7 +4,7 @@ import { type Photo, photos } from '@/db/schema/photos';
 
 import type { RepositoryContext } from './context';
 
-export const photoSizes = ['thumbnail', 'full'] as const;
+const photoSizes = ['thumbnail', 'full'] as const;
 
 export type PhotoSize = (typeof photoSizes)[number];
 

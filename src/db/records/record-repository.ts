@@ -29,8 +29,6 @@ export interface RecordRepository<Row, Input> {
   count(where?: SQL): number;
   /** The condition of `list`, for a query of the type's own. */
   matchVisible(): SQL | undefined;
-  /** Every record made on this phone by the signed-in account, in any team and incident. */
-  listOwn(): Row[];
   /** Creates a record, or updates the one with `input.id`. Nothing is sent until `enqueue`. */
   save(input: Input): Row;
   update(id: string, changes: Partial<Input>): Row;
@@ -66,13 +64,9 @@ export function createRecordRepository<
     return record;
   }
 
-  function matchOwn() {
-    return and(eq(table.accountId, getScope().accountId), eq(table.isLocal, true));
-  }
-
   function matchVisible() {
     const { accountId, incidentId } = getScope();
-    if (incidentId === null) return matchOwn();
+    if (incidentId === null) return and(eq(table.accountId, accountId), eq(table.isLocal, true));
     return and(
       eq(table.accountId, accountId),
       or(
@@ -83,12 +77,15 @@ export function createRecordRepository<
     );
   }
 
-  function selectRecords(where: SQL | undefined) {
+  function listRecords({ where, limit = Number.MAX_SAFE_INTEGER, offset = 0 }: ListOptions = {}) {
     return database.orm
       .select()
       .from(table)
-      .where(where)
-      .orderBy(...definition.listOrder);
+      .where(and(matchVisible(), where))
+      .orderBy(...definition.listOrder)
+      .limit(limit)
+      .offset(offset)
+      .all() as Row[];
   }
 
   function prepareColumns(input: Partial<Input>, record?: Row) {
@@ -152,13 +149,11 @@ export function createRecordRepository<
 
   return {
     get: getRecord,
-    list: ({ where, limit = Number.MAX_SAFE_INTEGER, offset = 0 } = {}) =>
-      selectRecords(and(matchVisible(), where)).limit(limit).offset(offset).all() as Row[],
+    list: listRecords,
     count: (where) =>
       database.orm.select({ rowCount: count() }).from(table).where(and(matchVisible(), where)).get()
         ?.rowCount ?? 0,
     matchVisible,
-    listOwn: () => selectRecords(matchOwn()).all() as Row[],
     save: saveRecord,
     update: updateRecord,
     enqueue: enqueueRecord,

@@ -109,8 +109,9 @@ export function createAccountRepository(context: RepositoryContext): AccountRepo
         );
         const name = orm.delete(teams).where(matchTeam(key)).returning().get()?.name;
         // The name stays, to tell the user which team their unsent records were made for.
-        if (name)
+        if (name) {
           orm.insert(teams).values({ accountId: key.accountId, id: key.teamId, name }).run();
+        }
       }),
   };
 }

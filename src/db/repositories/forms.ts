@@ -124,6 +124,8 @@ export function createFormRepository(context: RepositoryContext): FormRepository
     listByTemplate: (templateId) => records.list({ where: eq(forms.templateId, templateId) }),
     saveWorkingCopy,
     complete: completeForm,
-    discardCorrection: (id) => void records.update(id, { correction: null }),
+    discardCorrection(id) {
+      records.update(id, { correction: null });
+    },
   };
 }

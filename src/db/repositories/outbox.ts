@@ -7,7 +7,7 @@ import { findOutboxItem } from '@/db/records/record-rows';
 import { outbox, type OutboxItem } from '@/db/schema/outbox';
 import { type Photo, photos } from '@/db/schema/photos';
 
-export const pendingStates = ['queued', 'failed', 'accepted'] as const;
+const pendingStates = ['queued', 'failed', 'accepted'] as const;
 
 /** The types that the user can finish without uploading. */
 const holdableTypes = ['form', 'waypoint', 'marking', 'track'] as const;

@@ -1,9 +1,9 @@
-import { and, eq, inArray, lt, notExists } from 'drizzle-orm';
+import { and, eq, lt, notExists } from 'drizzle-orm';
 
 import type { PhotoReference } from '@/api/generated/schema';
 import { type RepositoryContext, requireSignedInScope } from '@/db/records/context';
 import { recordDefinitions, toPhotoReference } from '@/db/records/definitions';
-import { deletePhotoRows } from '@/db/records/photo-rows';
+import { deletePhotoRows, matchPhoto } from '@/db/records/photo-rows';
 import { type Photo, type PhotoOwnerType, photos } from '@/db/schema/photos';
 import { DAY_MS } from '@/lib/time';
 
@@ -19,8 +19,6 @@ export interface PhotoInput extends Omit<PhotoReference, 'id'> {
 
 export interface PhotoRepository {
   get(id: string): Photo | null;
-  /** The rows of the given photos, in no particular order. */
-  listByIds(ids: string[]): Photo[];
   /**
    * Registers a stored file and returns the entry for its owner's `photos`. The file is deleted
    * with its owner, or when a revision that no longer lists it is queued.
@@ -33,14 +31,6 @@ export interface PhotoRepository {
 export function createPhotoRepository(context: RepositoryContext): PhotoRepository {
   const { database, files, ids, getScope } = context;
   const { orm } = database;
-
-  function listByIds(photoIds: string[]) {
-    return orm
-      .select()
-      .from(photos)
-      .where(and(eq(photos.accountId, getScope().accountId), inArray(photos.id, photoIds)))
-      .all();
-  }
 
   function deleteOrphans(ownerType: PhotoOwnerType) {
     const { table } = recordDefinitions[ownerType];
@@ -56,8 +46,12 @@ export function createPhotoRepository(context: RepositoryContext): PhotoReposito
   }
 
   return {
-    get: (id) => listByIds([id])[0] ?? null,
-    listByIds,
+    get: (id) =>
+      orm
+        .select()
+        .from(photos)
+        .where(matchPhoto({ accountId: getScope().accountId, id }))
+        .get() ?? null,
     add(input) {
       const photo = { ...input, id: input.id ?? ids.createId() };
       orm

@@ -128,13 +128,11 @@ export function createQueueRepository(context: RepositoryContext): QueueReposito
           });
           completeAcceptedItem(context, { accountId: photo.accountId, id: photo.ownerId });
         }),
-      setUploading: (photo, isUploading) =>
-        updatePhotos(
-          and(matchPhoto(photo), eq(photos.state, isUploading ? 'local' : 'uploading')),
-          {
-            state: isUploading ? 'uploading' : 'local',
-          },
-        ),
+      setUploading(photo, isUploading) {
+        const previousState = isUploading ? 'local' : 'uploading';
+        const state = isUploading ? 'uploading' : 'local';
+        updatePhotos(and(matchPhoto(photo), eq(photos.state, previousState)), { state });
+      },
       countAttempt: (photo, errorCode) =>
         orm
           .update(photos)

@@ -13,7 +13,7 @@ const maxTransferCount = 2;
  * Two transfers that start together end together, and the link then idles for a round trip. Offset
  * by more than a satellite's round trip, each fills the other's gap.
  */
-export const staggerMs = SECOND_MS;
+const staggerMs = SECOND_MS;
 
 /** The second sender: tracks, then photos. */
 export interface BulkSender {
@@ -48,8 +48,8 @@ export function createBulkSender(
 
     const photos = queue.listQueuedPhotos(link, limit);
     if (photos.length === 0) store.setState({ isPhotoHoldLifted: false, sentPhotoCount: 0 });
-    if (arePhotosHeld(store.getState(), settings.store.getState().holdsPhotosUntilWifi))
-      return null;
+    const { holdsPhotosUntilWifi } = settings.store.getState();
+    if (arePhotosHeld(store.getState(), holdsPhotosUntilWifi)) return null;
     const photo = photos.find((candidate) => isDue(getRetryKey(candidate)));
     return photo ? { key: getRetryKey(photo), send: () => sendPhoto(context, link, photo) } : null;
   }

@@ -6,7 +6,7 @@ import { sendBatch } from './send-batch';
 import type { QueueContext, SendOutcome } from './upload-outcomes';
 
 /** Of JSON, before compression. A larger record travels alone. */
-export const maxBatchByteCount = 64_000;
+const maxBatchByteCount = 64_000;
 const maxBatchItemCount = 200;
 /** An upper bound for the JSON around a payload. */
 const envelopeByteCount = 140;

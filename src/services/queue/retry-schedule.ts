@@ -3,7 +3,7 @@ import type { Photo } from '@/db/schema/photos';
 import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import type { SyncStore } from '@/services/sync/sync-state';
 
-export const retryDelaysMs = [10 * SECOND_MS, MINUTE_MS, 5 * MINUTE_MS];
+const retryDelaysMs = [10 * SECOND_MS, MINUTE_MS, 5 * MINUTE_MS];
 
 const interruptionDelayMs = 5 * SECOND_MS;
 

@@ -21,8 +21,6 @@ export interface Session extends MembershipActions {
    * out, because its tokens must not reach another host. Its records stay on the phone.
    */
   changeServerUrl(address: string): Promise<void>;
-  /** Asks the current server, or the one at `address`, what it offers. Needs no account. */
-  fetchServerConfig(address?: string): Promise<Api.ClientConfig>;
   signUp(request: Api.SignUpRequest): Promise<void>;
   /** Also answers `needsSignIn`. The membership is known by the time `user` is set. */
   signIn(request: Api.SignInRequest): Promise<void>;
@@ -89,11 +87,6 @@ export function createSession(options: MembershipOptions & { network: NetworkAda
       if (serverUrl === store.getState().serverUrl) return;
       activeAccount.storeServerUrl(serverUrl);
       await signOut();
-    },
-    async fetchServerConfig(address) {
-      const config = await requestPublic((client) => client.GET('/api/v1/config'), address);
-      if (typeof config.isMailConfigured !== 'boolean') throw new ApiError('captive_portal');
-      return config;
     },
     signUp({ email, password, displayName }) {
       const body = { email: normalizeEmail(email), password, displayName };

@@ -5,9 +5,9 @@ import { selectApprovedTeam, type SessionState } from '@/services/session/sessio
 import type { SyncContext } from './sync-context';
 import type { TeamSync } from './team-sync';
 
-export const syncIntervalMs = 30 * SECOND_MS;
-export const probeIntervalMs = 5 * SECOND_MS;
-export const chatPollIntervalMs = 3 * SECOND_MS;
+const syncIntervalMs = 30 * SECOND_MS;
+const probeIntervalMs = 5 * SECOND_MS;
+const chatPollIntervalMs = 3 * SECOND_MS;
 const approvalPollIntervalMs = 10 * SECOND_MS;
 
 /** Decides when the queue and the sync run. */

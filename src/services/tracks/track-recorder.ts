@@ -147,7 +147,9 @@ export function createTrackRecorder(services: CoreServices): TrackRecorder {
       logger.logFailure('Recovering the recording failed', error),
     );
     services.session.store.subscribe(handleAccountChange);
-    lifecycle.subscribe((isActive) => void (isActive && handleForeground()));
+    lifecycle.subscribe((isActive) => {
+      if (isActive) void handleForeground();
+    });
     if (lifecycle.isActive()) void handleForeground();
   }
 
