@@ -96,6 +96,7 @@ it('stores the rest of a batch that holds an item which the server cannot store'
 
   await phone.uploadQueue.flush();
 
+  expect(ids.map((id) => forms.get(id)?.state)).toEqual(['uploaded', 'failed', 'uploaded']);
   expect(ids.map((id) => outbox.get(id)?.errorCode)).toEqual([null, 'invalid_payload', null]);
   expect(await countStoredRecords(ids)).toBe(2);
 });
