@@ -1,8 +1,10 @@
+import { symbolImages } from '@assets/symbols';
 import { setAccessToken, setTelemetryEnabled } from '@rnmapbox/maps';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
 import type { MapViewHandle, MapViewProps } from '@/adapters/map';
+import { symbolPixelRatio } from '@/lib/icons/map-symbols';
 import { buildMarkerData, buildOwnPositionData } from '@/lib/map/layer-data';
 import { mapLayers } from '@/lib/map/layer-styles';
 
@@ -196,5 +198,22 @@ describe('gestures', () => {
     const { onLongPress } = await renderMap();
     await emitMapEvent('longPress', { geometry: { coordinates: [181, -16] } });
     expect(onLongPress).toHaveBeenCalledWith({ lat: -16, lon: -179 });
+  });
+});
+
+describe('symbols', () => {
+  it('registers the images without a scale', async () => {
+    await renderMap();
+
+    expect(screen.getByTestId('Images').props.images).toBe(symbolImages);
+  });
+
+  it.each([
+    ['markersSymbol', 0.95],
+    ['markersCluster', 1],
+  ])('divides the icon size of %s by the pixel ratio of the images', async (layerId, size) => {
+    await renderMap();
+
+    expect(screen.getByTestId(layerId).props.style.iconSize).toBeCloseTo(size / symbolPixelRatio);
   });
 });

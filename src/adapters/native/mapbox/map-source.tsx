@@ -2,6 +2,7 @@ import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rn
 import type { FeatureCollection } from 'geojson';
 import { type ComponentProps, memo, type ReactElement, type Ref } from 'react';
 
+import { symbolPixelRatio } from '@/lib/icons/map-symbols';
 import type { MapSourceId } from '@/lib/map/layer-data';
 import { clusterOptions, type MapLayer, mapLayers } from '@/lib/map/layer-styles';
 
@@ -29,8 +30,11 @@ function renderLayer({ id, type, filter, layout, paint }: MapLayer): ReactElemen
       return <FillLayer key={id} {...props} />;
     case 'line':
       return <LineLayer key={id} {...props} />;
-    case 'symbol':
-      return <SymbolLayer key={id} {...props} />;
+    case 'symbol': {
+      // An iOS release build ignores the `scale` of a bundled image, so the layer applies it.
+      const iconSize = Number(layout?.['icon-size'] ?? 1) / symbolPixelRatio;
+      return <SymbolLayer key={id} {...props} style={{ ...style, iconSize }} />;
+    }
   }
 }
 

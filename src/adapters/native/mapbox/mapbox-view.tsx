@@ -6,7 +6,6 @@ import { View } from 'react-native';
 
 import type { MapViewProps } from '@/adapters/map';
 import { type Coordinates, wrapLongitude } from '@/lib/coordinates/coordinates';
-import { symbolPixelRatio } from '@/lib/icons/map-symbols';
 import { type Camera as MapCamera, maximumZoom } from '@/lib/map/camera';
 import { emptyFeatureCollection, mapSourceIds } from '@/lib/map/layer-data';
 import { createBlankStyle, pressableLayerIds } from '@/lib/map/layer-styles';
@@ -19,10 +18,6 @@ import { styleUrls } from './setup';
 export const styleTimeoutMs = 8000;
 const cameraAnimationMs = 400;
 const logoWidth = 96;
-
-const images = Object.fromEntries(
-  Object.entries(symbolImages).map(([name, image]) => [name, { image, scale: symbolPixelRatio }]),
-);
 
 type PressEvent = Feature<Point, { screenPointX: number; screenPointY: number }>;
 
@@ -116,7 +111,7 @@ export function MapboxView({ ref, baseMap, layerData, bottomInset, ...props }: M
         onLongPress={({ geometry }) => props.onLongPress?.(convertPosition(geometry.coordinates))}
       >
         <Camera ref={cameraRef} defaultSettings={initialStop} maxZoomLevel={maximumZoom} />
-        <Images images={images} />
+        <Images images={symbolImages} />
         {mapSourceIds.map((id) => (
           <MapSource
             key={id}
