@@ -17,7 +17,7 @@ export interface ImagesAdapter {
   pickImages(maxCount: number): Promise<SourceImage[]>;
   /**
    * Returns an upright JPEG without metadata, within the limits of `lib/photos/photo-limits`.
-   * Rejects when `uri` is not a readable image.
+   * Deletes the temporary file at `uri`. Rejects when it is not a readable image.
    */
   compressImage(uri: string): Promise<CompressedImage>;
 }

@@ -24,6 +24,17 @@ function readRange(file: File, { offset, length }: ByteRange): Uint8Array {
   }
 }
 
+// On iOS, `file.write` with `append` raises an Objective-C exception when the disk is full, which
+// ends the process. A handle throws an ordinary error.
+function appendBytes(file: File, bytes: Uint8Array): void {
+  const handle = file.open(FileMode.Append);
+  try {
+    handle.writeBytes(bytes);
+  } finally {
+    handle.close();
+  }
+}
+
 export function createNativeFilesAdapter(): FilesAdapter {
   return {
     getUri: (path) => resolveFile(path).uri,
@@ -39,7 +50,8 @@ export function createNativeFilesAdapter(): FilesAdapter {
     async writeFile(path, content, options = { append: false }) {
       const file = prepareDestination(path);
       if (!file.exists) file.create();
-      file.write(content, options);
+      if (!options.append) return file.write(content);
+      appendBytes(file, typeof content === 'string' ? new TextEncoder().encode(content) : content);
     },
     async importFile(sourceUri, path) {
       await new File(sourceUri).move(prepareDestination(path), { overwrite: true });

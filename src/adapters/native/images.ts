@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { ImageManipulator, type ImageRef, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
@@ -16,6 +17,17 @@ async function pickImages(maxCount: number): Promise<SourceImage[]> {
   return (assets ?? []).map(({ uri, exif }) => ({ uri, takenAt: readExifTime(exif) }));
 }
 
+/** The camera and the picker each leave a full-size copy, which would crowd out new records. */
+function deleteSourceFile(uri: string): void {
+  // Any other scheme names the user's own original.
+  if (!uri.startsWith('file:')) return;
+  try {
+    new File(uri).delete();
+  } catch {
+    // The file is in a temporary directory, which the OS empties.
+  }
+}
+
 async function compressImage(uri: string): Promise<CompressedImage> {
   const context = ImageManipulator.manipulate(uri);
   const renderedImages: ImageRef[] = [];
@@ -28,7 +40,9 @@ async function compressImage(uri: string): Promise<CompressedImage> {
       image = await context.resize(storedSize).renderAsync();
       renderedImages.push(image);
     }
-    return await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY });
+    const jpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY });
+    deleteSourceFile(uri);
+    return jpeg;
   } finally {
     // A decoded 12-megapixel image holds 48 MB that the JavaScript collector does not see.
     for (const image of renderedImages) image.release();

@@ -19,7 +19,11 @@ export function StartupGate({ children }: { children: ReactNode }) {
   const [isStarted, setIsStarted] = useState(false);
 
   useEffect(() => {
-    void Promise.all([services.start(), loadAsync(fontFiles)])
+    // The system font stands in for one that fails to load, so the records stay in reach.
+    const fontLoading = loadAsync(fontFiles).catch((error: unknown) =>
+      services.logger.logFailure('Loading fonts failed', error),
+    );
+    void Promise.all([services.start(), fontLoading])
       .then(() => setIsStarted(true), showBoundary)
       .then(hideAsync);
   }, [services, showBoundary]);

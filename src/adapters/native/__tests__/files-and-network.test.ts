@@ -1,16 +1,19 @@
-import { File, Paths, UploadType } from 'expo-file-system';
+import { File, FileMode, Paths, UploadType } from 'expo-file-system';
 
 import { createNativeFilesAdapter } from '@/adapters/native/files';
 import { createNativeNetworkAdapter } from '@/adapters/native/network';
 
 const mockContents = new Map<string, string>();
 const mockUpload = jest.fn();
+const mockHandle = { writeBytes: jest.fn(), close: jest.fn() };
+const mockOpen = jest.fn((_mode: string) => mockHandle);
 
 jest.mock('expo-file-system', () => {
   class MockFile {
     static downloadFileAsync = jest.fn();
     uri: string;
     parentDirectory = { create: jest.fn() };
+    open = mockOpen;
 
     constructor(...parts: string[]) {
       this.uri = parts.join('/');
@@ -34,7 +37,7 @@ jest.mock('expo-file-system', () => {
     }
   }
   const Paths = { document: '', cache: 'file:///cache' };
-  return { File: MockFile, Paths, UploadType: { MULTIPART: 1 } };
+  return { File: MockFile, FileMode: { Append: 'wa' }, Paths, UploadType: { MULTIPART: 1 } };
 });
 
 /** The part of XMLHttpRequest that the adapter uses. The test fires its events. */
@@ -87,6 +90,25 @@ describe('files', () => {
     await files.importFile('file:///cache/camera.jpg', 'photos/a.jpg');
 
     expect([...mockContents]).toEqual([['file:///documents/photos/a.jpg', 'pixels']]);
+  });
+
+  it('appends through a file handle', async () => {
+    const bytes = new Uint8Array([1, 2]);
+    mockContents.set('file:///documents/map.pdf', '%PDF-');
+
+    await files.writeFile('map.pdf', bytes, { append: true });
+
+    expect(mockOpen).toHaveBeenLastCalledWith(FileMode.Append);
+    expect(mockHandle.writeBytes).toHaveBeenLastCalledWith(bytes);
+  });
+
+  it('rejects an append when the disk is full', async () => {
+    mockContents.set('file:///documents/map.pdf', '%PDF-');
+    mockHandle.writeBytes.mockImplementationOnce(() => {
+      throw new Error('ENOSPC');
+    });
+
+    await expect(files.writeFile('map.pdf', 'text', { append: true })).rejects.toThrow('ENOSPC');
   });
 
   it('ignores the deletion of a missing file', () => {

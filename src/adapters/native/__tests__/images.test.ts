@@ -5,6 +5,11 @@ import type { ImageSize } from '@/lib/photos/photo-limits';
 
 import { createNativeImagesAdapter } from '../images';
 
+const mockDeleteFile = jest.fn();
+
+jest.mock('expo-file-system', () => ({
+  File: jest.fn((uri: string) => ({ delete: () => mockDeleteFile(uri) })),
+}));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
@@ -31,6 +36,8 @@ function mockManipulator(uprightSize: ImageSize) {
 }
 
 describe('compressImage', () => {
+  beforeEach(() => mockDeleteFile.mockReset());
+
   it('reduces the longest side of an upright 3024 x 4032 image to 2048', async () => {
     mockManipulator({ width: 3024, height: 4032 });
     expect(await images.compressImage('file:///in.jpg')).toMatchObject({
@@ -49,6 +56,26 @@ describe('compressImage', () => {
     const { saveAsync } = mockManipulator({ width: 900, height: 600 });
     await images.compressImage('file:///in.heic');
     expect(saveAsync).toHaveBeenCalledWith({ format: 'jpeg', compress: 0.8 });
+  });
+
+  it('deletes the temporary source file', async () => {
+    mockManipulator({ width: 900, height: 600 });
+    await images.compressImage('file:///in.jpg');
+    expect(mockDeleteFile).toHaveBeenCalledWith('file:///in.jpg');
+  });
+
+  it("keeps a source that is in the user's library", async () => {
+    mockManipulator({ width: 900, height: 600 });
+    await images.compressImage('content://media/1');
+    expect(mockDeleteFile).not.toHaveBeenCalled();
+  });
+
+  it('returns the JPEG when the source file cannot be deleted', async () => {
+    mockManipulator({ width: 900, height: 600 });
+    mockDeleteFile.mockImplementation(() => {
+      throw new Error('EPERM');
+    });
+    expect((await images.compressImage('file:///in.jpg')).uri).toBe('file:///cache/out.jpg');
   });
 
   it('releases both native images when saving fails', async () => {

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { loadAsync } from 'expo-font';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 
@@ -10,6 +11,8 @@ import { ServicesContext } from '@/stores/use-services';
 import { deviceStore } from '../../../../dev/device-state';
 import type { TestServicesOptions } from '../../../../test/support/create-test-services';
 import { createScreenServices } from '../../../../test/support/render-routes';
+
+jest.mock('expo-font', () => ({ loadAsync: jest.fn(async () => undefined) }));
 
 async function createServices(options?: TestServicesOptions) {
   return addFeatureServices(await createScreenServices(options));
@@ -49,6 +52,14 @@ it('offers to try again when the database cannot be opened', async () => {
 
   expect(await screen.findByText('NZL01 Heavy USAR')).toBeOnTheScreen();
   consoleError.mockRestore();
+});
+
+it('opens when the fonts cannot be loaded', async () => {
+  jest.mocked(loadAsync).mockRejectedValueOnce(new Error('ENOSPC'));
+
+  await renderApp(await createServices());
+
+  expect(await screen.findByText('New Form')).toBeOnTheScreen();
 });
 
 it('stays usable and offers sign-in when the server has ended the session', async () => {
