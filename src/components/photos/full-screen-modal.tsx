@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useWindowInsets } from '@/components/ui/window-insets';
 import { ThemeContext } from '@/hooks/use-theme';
 
 const darkThemeVariables = vars(createCssVariables('dark'));
@@ -34,7 +34,7 @@ export function FullScreenModal({
   children,
 }: FullScreenModalProps) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   return (
     <Modal
       aria-label={title}
@@ -48,6 +48,7 @@ export function FullScreenModal({
       <GestureHandlerRootView>
         <ThemeContext value="dark">
           <View
+            testID="full-screen-modal"
             className="flex-1 bg-scrim"
             style={[darkThemeVariables, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
           >

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Text } from '@/components/ui/text';
+import { WindowInsetsContext } from '@/components/ui/window-insets';
 import { useIncidentLabel } from '@/hooks/auth/use-incident-label';
 
 /** Labels an exercise or a past incident above every screen, so that nobody takes it as live. */
@@ -26,7 +27,9 @@ export function IncidentFrame({ children }: { children: ReactNode }) {
           </Text>
         </View>
       ) : null}
-      <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>
+      <WindowInsetsContext value={insets}>
+        <SafeAreaInsetsContext value={childInsets}>{children}</SafeAreaInsetsContext>
+      </WindowInsetsContext>
     </View>
   );
 }

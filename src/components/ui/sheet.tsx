@@ -9,13 +9,13 @@ import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBackButton } from '@/hooks/use-back-button';
 import { useThemeColors } from '@/hooks/use-theme';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
+import { useWindowInsets } from './window-insets';
 
 const TOP_MARGIN = 16;
 const fullHeightSnapPoints = ['100%'];
@@ -52,7 +52,7 @@ function renderBackdrop(props: BottomSheetBackdropProps) {
 function OpenSheet({ onClose, title, isFullHeight = false, children }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const colors = useThemeColors();
-  const insets = useSafeAreaInsets();
+  const insets = useWindowInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const modalRef = useRef<BottomSheetModal>(null);
 
