@@ -4,6 +4,9 @@ import { version } from './package.json';
 
 const bannerColor = '#0F172A';
 const cameraReason = 'Sectormark photographs structures and sketches for your forms and waypoints.';
+const fontPaths = ['Regular', 'Medium', 'SemiBold', 'Bold'].map(
+  (weight) => `./assets/fonts/Inter-${weight}.ttf`,
+);
 
 const config: ExpoConfig = {
   name: 'Sectormark',
@@ -14,6 +17,8 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/brand/icon.png',
+  // The reasons in iOS's permission prompts.
+  locales: { es: './assets/locales/es.json', fr: './assets/locales/fr.json' },
   ios: {
     bundleIdentifier: 'org.sectormark.app',
     supportsTablet: true,
@@ -53,6 +58,8 @@ const config: ExpoConfig = {
     'expo-background-task',
     '@react-native-community/datetimepicker',
     '@rnmapbox/maps',
+    // Android would copy each font to its cache at launch, which fails when storage is full.
+    ['expo-font', { android: { fonts: fontPaths } }],
     ['expo-localization', { supportedLocales: ['en', 'es', 'fr'] }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [

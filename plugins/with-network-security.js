@@ -15,8 +15,12 @@ function createConfigXml(isCleartextPermitted) {
 `;
 }
 
-// Metro and the development server speak http, so only the debug build permits it.
-const sourceSets = { main: createConfigXml(false), debug: createConfigXml(true) };
+// Metro and the development server speak http, so only the debug builds permit it.
+const sourceSets = {
+  main: createConfigXml(false),
+  debug: createConfigXml(true),
+  debugOptimized: createConfigXml(true),
+};
 
 /**
  * Makes Android trust a certificate authority that the user installed, for a server at the base.

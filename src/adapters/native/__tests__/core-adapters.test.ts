@@ -19,7 +19,10 @@ jest.mock('expo-background-task', () => ({
   BackgroundTaskResult: { Success: 1, Failed: 2 },
   registerTaskAsync: jest.fn(),
 }));
-jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK: 0, setItemAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
+  setItemAsync: jest.fn(),
+}));
 jest.mock('expo-sqlite', () => ({ openDatabaseSync: jest.fn() }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
@@ -63,7 +66,7 @@ describe('secure storage', () => {
     await createNativeSecureStorageAdapter().setItem('tokens.a', 'secret');
 
     expect(SecureStore.setItemAsync).toHaveBeenCalledWith('tokens.a', 'secret', {
-      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK,
+      keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
   });
 });
