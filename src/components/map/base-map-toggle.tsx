@@ -25,7 +25,7 @@ export function BaseMapToggle() {
             role="radio"
             aria-checked={isSelected}
             onPress={() => setBaseMap(baseMap)}
-            className="min-h-12 grow p-[3px]"
+            className="min-h-12 p-[3px]"
           >
             <View
               className={`grow items-center justify-center rounded-[9px] px-4 ${isSelected ? 'bg-selected' : 'bg-transparent'}`}

@@ -1,4 +1,5 @@
 import type { Ref } from 'react';
+import { View } from 'react-native';
 import Svg, { Circle, Path, Text } from 'react-native-svg';
 
 import { type Drawing, getPaintAttributes, type Shape } from '@/lib/drawing';
@@ -45,20 +46,25 @@ export function DrawingView({
   ref,
   testID,
 }: DrawingViewProps) {
-  return (
+  const picture = (
     <Svg
       ref={ref}
       width={width}
       height={height}
       viewBox={`0 0 ${drawing.width} ${drawing.height}`}
-      role="img"
-      aria-label={accessibilityLabel}
-      aria-hidden={accessibilityLabel === undefined}
+      aria-hidden
       testID={testID}
     >
       {drawing.shapes.map((shape, index) => (
         <ShapeView key={index} shape={shape} />
       ))}
     </Svg>
+  );
+  if (accessibilityLabel === undefined) return picture;
+  // `Svg` passes no `aria-label` to VoiceOver or TalkBack.
+  return (
+    <View accessible role="img" aria-label={accessibilityLabel}>
+      {picture}
+    </View>
   );
 }

@@ -12,6 +12,7 @@ export function ProgressBar({ fraction, label }: ProgressBarProps) {
   return (
     <View
       role="progressbar"
+      accessible
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}

@@ -32,12 +32,12 @@ export function ValueButton({
       aria-expanded={isExpanded}
       onPress={() => onPress()}
       className={mergeClasses(
-        'min-h-13 shrink grow flex-row items-center gap-2 rounded-card border border-outline bg-surface px-3 py-2',
+        'min-h-13 shrink grow flex-row items-center justify-between gap-2 rounded-card border border-outline bg-surface px-3 py-2',
         isExpanded && 'border-accent-text',
         isInvalid && 'border-danger bg-danger-soft/40',
       )}
     >
-      <Text isNumeric color={text ? 'foreground' : 'muted'} className="shrink grow">
+      <Text isNumeric color={text ? 'foreground' : 'muted'} className="shrink">
         {text ?? placeholder}
       </Text>
       <Icon as={icon} size={18} color="muted" />
