@@ -59,7 +59,7 @@ async function startPreview(): Promise<string> {
   const metro = startTool(
     'node_modules/expo/bin/cli',
     ['start', 'dev', '--localhost', '--port', String(metroPort)],
-    { EXPO_OFFLINE: '1' },
+    { EXPO_OFFLINE: '1', EXPO_NO_METRO_LAZY: '1' },
   );
   await waitForUrl(`${metroUrl}/status`, metro);
   const gateway = await startGateway({ port: appPort, serverUrl, app: { metroUrl } });
