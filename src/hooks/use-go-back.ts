@@ -1,8 +1,15 @@
-import { useRouter } from 'expo-router';
+import { useNavigation, useRouter } from 'expo-router';
 import { useCallback } from 'react';
 
 /** Returns a function that leaves the screen, for Home when a deep link left no history. */
 export function useGoBack(): () => void {
   const router = useRouter();
-  return useCallback(() => (router.canGoBack() ? router.back() : router.replace('/')), [router]);
+  const navigation = useNavigation();
+
+  return useCallback(() => {
+    // A second tap, or a late response, would otherwise close the screen that is now in front.
+    if (!navigation.isFocused()) return;
+    if (router.canGoBack()) router.back();
+    else router.replace('/');
+  }, [router, navigation]);
 }

@@ -27,14 +27,6 @@ export function useMarking(markingId: string): Marking | null {
   });
 }
 
-export function useMarkingCount(): number {
-  return useLocalQuery({
-    key: ['markingCount'],
-    tables: ['markings'],
-    read: ({ markings }) => markings.count(),
-  });
-}
-
 export function useFormMarkings(formId: string): Marking[] {
   return useLocalQuery({
     key: ['formMarkings', formId],
@@ -53,15 +45,6 @@ export function useWorksiteMarkings(worksite: Worksite): Marking[] {
       ),
     [markings, worksites, worksite],
   );
-}
-
-/** Null without `formId`, and for a form that was deleted or is still a teammate's draft. */
-export function useMarkingForm(formId: string | null): FormRecord | null {
-  return useLocalQuery({
-    key: ['markingForm', formId],
-    tables: ['forms'],
-    read: ({ forms }) => (formId ? forms.get(formId) : null),
-  });
 }
 
 /** The forms that a marking can be saved to: every Structure Triage, own drafts included. */

@@ -33,3 +33,8 @@ export function formatByteCount(byteCount: number): string {
   if (byteCount < 999_950_000) return `${(byteCount / 1e6).toFixed(1)} MB`;
   return `${(byteCount / 1e9).toFixed(1)} GB`;
 }
+
+/** Joins the details that are present into one line, such as `In progress · AUS01`. */
+export function joinDetails(...details: (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

@@ -134,7 +134,7 @@ test('with location denied, the screen explains and links to settings', async ({
 
   await pressButton(phone, /^Start Track/);
 
-  await expect(phone.getByRole('heading', { name: 'Location is not allowed' })).toBeVisible();
+  await expect(phone.getByRole('heading', { name: 'Location permission is off' })).toBeVisible();
   await expect(phone.getByRole('button', { name: 'Open settings' })).toBeVisible();
 });
 

@@ -4,9 +4,11 @@ import type { Page } from '@playwright/test';
 
 import { createSampleRecords } from '../../dev/sample-records';
 import { uploadMutations } from '../../dev/samples/upload-samples';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { tapMap } from '../support/map-steps';
+import { refuseMutations, storeWaypoint } from '../support/outbox-steps';
 import {
+  getVisibleText,
   openRoute,
   openTab,
   pressButton,
@@ -117,4 +119,11 @@ test('waypoint list and detail', async ({ phone, server, team }) => {
   await captureScreen(phone, 'waypoints/detail-not-uploaded');
   await openRoute(phone, `/waypoints/${randomUUID()}`);
   await captureScreen(phone, 'waypoints/detail-missing');
+});
+
+test('failed upload', async ({ phone }) => {
+  await refuseMutations(phone, 403, 'not_approved_member');
+  await openRoute(phone, `/waypoints/${await storeWaypoint(phone)}`);
+  await expect(getVisibleText(phone, 'Upload failed')).toBeVisible();
+  await captureScreen(phone, 'waypoints/detail-failed');
 });

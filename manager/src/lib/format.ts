@@ -25,7 +25,3 @@ export function formatDateTime(instant: string | number): string {
 export function formatAuthor({ authorName }: { authorName: string | null }): string {
   return authorName ?? 'Former member';
 }
-
-export function joinParts(parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

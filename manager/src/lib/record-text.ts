@@ -2,10 +2,10 @@ import type { MarkingRecord, TrackRecord, WaypointRecord } from '@/api/generated
 import { formatDistance } from '@/lib/coordinates/format-distance';
 import { getIconLabel } from '@/lib/icons/icon-text';
 import { summarizeMarking } from '@/lib/markings/summarize-marking';
+import { joinDetails } from '@/lib/text';
 import { formatDuration } from '@/lib/time';
 import markings from '@/translations/en/markings.json';
 
-import { joinParts } from './format';
 import { i18n } from './i18n';
 
 export function getWaypointTitle({ name, iconId }: WaypointRecord): string {
@@ -21,17 +21,17 @@ export function formatTrackDuration({ startedAt, endedAt }: TrackRecord): string
 }
 
 export function summarizeTrack(track: TrackRecord): string {
-  return joinParts([formatDistance(track.distanceM, 'en'), formatTrackDuration(track)]);
+  return joinDetails(formatDistance(track.distanceM, 'en'), formatTrackDuration(track));
 }
 
 export function getMarkingTitle({ kind, worksiteId }: MarkingRecord): string {
-  return joinParts([worksiteId?.trim(), markings.titles[kind]]);
+  return joinDetails(worksiteId?.trim(), markings.titles[kind]);
 }
 
 /** Says in words what a marking's drawing shows, with its hazards. */
 export function describeMarking(marking: MarkingRecord): string {
-  return joinParts([
+  return joinDetails(
     summarizeMarking(marking, i18n.getFixedT('en', 'markings')),
     'hazards' in marking && marking.hazards,
-  ]);
+  );
 }

@@ -1,8 +1,7 @@
+import { joinDetails } from '@/lib/text';
 import { formatHazardTypes } from '@/lib/worksites/describe-worksite';
 import type { Worksite, WorksiteHazards } from '@/lib/worksites/types';
 import worksiteText from '@/translations/en/worksites.json';
-
-import { joinParts } from './format';
 
 export function getWorksiteTitle({ worksiteId }: Worksite): string {
   return worksiteId || worksiteText.noId;
@@ -10,16 +9,16 @@ export function getWorksiteTitle({ worksiteId }: Worksite): string {
 
 /** Returns `In progress · AUS01`. */
 export function formatWorksiteStatus({ status, teamOnSite }: Worksite): string {
-  return joinParts([worksiteText.statuses[status], teamOnSite]);
+  return joinDetails(worksiteText.statuses[status], teamOnSite);
 }
 
 export function formatWorksiteLocation({ address, sector }: Worksite): string {
-  return joinParts([address, sector && `Sector ${sector}`]);
+  return joinDetails(address, sector && `Sector ${sector}`);
 }
 
 /** Returns the ticked hazards and the notes on them; empty when none is reported. */
 export function formatHazards(hazards: WorksiteHazards): string {
-  return joinParts([formatHazardTypes(hazards, 'en'), ...hazards.notes]);
+  return joinDetails(formatHazardTypes(hazards, 'en'), ...hazards.notes);
 }
 
 export function hasLiveCount({ live }: Worksite): boolean {

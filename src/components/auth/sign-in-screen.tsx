@@ -80,14 +80,18 @@ export function SignInScreen() {
         <Button
           variant="link"
           label={t('forgotPassword')}
-          onPress={() => router.push('/forgot-password')}
+          onPress={() => router.navigate('/forgot-password')}
           className="-ms-2 -mt-3 self-start"
         />
       </Card>
       {signedInUser ? (
         <Button variant="secondary" label={t('later')} onPress={goBack} />
       ) : (
-        <Button variant="secondary" label={t('signUp')} onPress={() => router.push('/sign-up')} />
+        <Button
+          variant="secondary"
+          label={t('signUp')}
+          onPress={() => router.navigate('/sign-up')}
+        />
       )}
       <ListGroup>
         <ServerRow />

@@ -11,6 +11,7 @@ import { StatusBadge } from '@/components/ui/status-badge';
 import type { FormRecord } from '@/db/schema/forms';
 import { useLanguage } from '@/hooks/use-language';
 import { summarizeForm } from '@/lib/forms/summarize-form';
+import { joinDetails } from '@/lib/text';
 import { formatTime } from '@/lib/time';
 
 import { FormIcon } from './form-icon';
@@ -40,7 +41,7 @@ export function FormListItem({ form, annotationStatus }: FormListItemProps) {
   const language = useLanguage();
   const { title, templateName, detail } = summarizeForm(form, language);
   const pathname = form.state === 'draft' ? '/forms/[id]/edit' : '/forms/[id]';
-  const detailLine = [detail, formatTime(form.updatedAt)].filter(Boolean).join(' · ');
+  const detailLine = joinDetails(detail, formatTime(form.updatedAt));
   const typeLine =
     form.isLocal || !form.authorName ? templateName : `${templateName} · ${form.authorName}`;
   return (

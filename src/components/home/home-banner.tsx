@@ -38,13 +38,13 @@ export function HomeBanner() {
           icon={Users}
           color="onBanner"
           label={t('team:title')}
-          onPress={() => router.push('/team')}
+          onPress={() => router.navigate('/team')}
         />
         <IconButton
           icon={Settings}
           color="onBanner"
           label={t('settings:title')}
-          onPress={() => router.push('/settings')}
+          onPress={() => router.navigate('/settings')}
         />
       </View>
       <StatusStrip />

@@ -28,7 +28,7 @@ export function HomeScreen() {
         <Notice
           tone="warning"
           message={t('auth:signInAgainMessage')}
-          action={{ label: t('auth:signInAgain'), onPress: () => router.push('/sign-in') }}
+          action={{ label: t('auth:signInAgain'), onPress: () => router.navigate('/sign-in') }}
         />
       ) : null}
       <MembershipNotice />
@@ -41,9 +41,17 @@ export function HomeScreen() {
       ) : null}
       <SectionHeading title={t('lists')} />
       <ListGroup>
-        <ListRow icon={Building} label={t('worksites')} onPress={() => router.push('/worksites')} />
-        <ListRow icon={MapPin} label={t('waypoints')} onPress={() => router.push('/waypoints')} />
-        <ListRow icon={Route} label={t('tracks')} onPress={() => router.push('/tracks')} />
+        <ListRow
+          icon={Building}
+          label={t('worksites')}
+          onPress={() => router.navigate('/worksites')}
+        />
+        <ListRow
+          icon={MapPin}
+          label={t('waypoints')}
+          onPress={() => router.navigate('/waypoints')}
+        />
+        <ListRow icon={Route} label={t('tracks')} onPress={() => router.navigate('/tracks')} />
       </ListGroup>
     </Screen>
   );

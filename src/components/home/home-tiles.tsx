@@ -30,7 +30,7 @@ function GpsTile() {
       icon={LocateFixed}
       title={t('gps')}
       summary={summary}
-      onPress={() => router.push('/gps')}
+      onPress={() => router.navigate('/gps')}
     />
   );
 }
@@ -64,14 +64,14 @@ export function HomeTiles() {
         title={t('newForm')}
         summary={t('newFormSummary')}
         backgroundClass="bg-accent"
-        onPress={() => router.push('/forms/new')}
+        onPress={() => router.navigate('/forms/new')}
       />
       <PrimaryTile
         icon={MapPinPlus}
         title={t('markWaypoint')}
         summary={t('markWaypointSummary')}
         backgroundClass="bg-slate-fill"
-        onPress={() => router.push('/waypoints/new')}
+        onPress={() => router.navigate('/waypoints/new')}
       />
       <GpsTile />
       <TrackTile />
@@ -85,7 +85,7 @@ export function HomeTiles() {
         icon={SprayCan}
         title={t('markings')}
         summary={t('markingCount', { count: markingCount })}
-        onPress={() => router.push('/markings')}
+        onPress={() => router.navigate('/markings')}
       />
       <HomeTile
         icon={MessageSquare}

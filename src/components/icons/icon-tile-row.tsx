@@ -5,6 +5,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { WaypointIcon } from '@/components/waypoints/waypoint-icon';
 import { useLanguage } from '@/hooks/use-language';
+import { findIcon } from '@/lib/icons/catalog';
 import { getIconText } from '@/lib/icons/icon-text';
 import type { IconId } from '@/lib/icons/icon-types';
 
@@ -27,6 +28,8 @@ const IconChoice = memo(function IconChoice({
   onSelect,
 }: IconChoiceProps) {
   const { label, title, meaning } = getIconText(iconId, useLanguage());
+  // A label such as "Failed" needs its heading. A humanitarian label is clear alone.
+  const needsTitle = !isUnderGroupHeading && findIcon(iconId)?.set === 'sar';
   return (
     <Pressable
       role="radio"
@@ -43,7 +46,7 @@ const IconChoice = memo(function IconChoice({
         android_hyphenationFrequency="normal"
         className="w-full text-center font-medium text-[0.75rem] leading-[1rem]"
       >
-        {isUnderGroupHeading ? label : title}
+        {needsTitle ? title : label}
       </Text>
     </Pressable>
   );

@@ -56,7 +56,7 @@ function DownloadAreaForm({ bounds, onClose }: { bounds: Bounds; onClose: () => 
   const byteCount = estimateTilePackByteCount({ baseMap, bounds });
   const isTooLarge = byteCount > maximumTilePackByteCount;
 
-  function findObstacle(): string | null {
+  function findRefusal(): string | null {
     if (isTooLarge) return t('download.outcomes.tooLarge');
     if (!hasNetworkLink) return t('download.offline');
     return isBusy ? t('download.outcomes.busy') : null;
@@ -65,11 +65,11 @@ function DownloadAreaForm({ bounds, onClose }: { bounds: Bounds; onClose: () => 
   async function startDownload() {
     const packName = name.trim() || defaultName;
     onClose();
-    router.push('/offline-maps');
+    router.navigate('/offline-maps');
     reportOutcome(packName, await tilePackLibrary.createPack(packName, { baseMap, bounds }));
   }
 
-  const obstacle = findObstacle();
+  const refusal = findRefusal();
   return (
     <>
       <Text color="muted">{t('download.explanation')}</Text>
@@ -93,11 +93,11 @@ function DownloadAreaForm({ bounds, onClose }: { bounds: Bounds; onClose: () => 
         maxLength={maximumTilePackNameLength}
         onChangeText={setName}
       />
-      {obstacle ? <Notice tone="warning" message={obstacle} /> : null}
+      {refusal ? <Notice tone="warning" message={refusal} /> : null}
       <Button
         icon={Download}
         label={t('download.start')}
-        isDisabled={obstacle !== null}
+        isDisabled={refusal !== null}
         onPress={startDownload}
       />
     </>

@@ -77,12 +77,12 @@ export function LayersSheet({
       <ListGroup>
         {counts.size > 0 ? renderAction(Scan, t('fitAll'), props.onShowAllRecords) : null}
         {renderAction(List, t('listByDistance'), props.onShowList)}
-        {renderAction(MapPin, t('waypointList'), () => router.push('/waypoints'))}
+        {renderAction(MapPin, t('waypointList'), () => router.navigate('/waypoints'))}
       </ListGroup>
       <SectionHeading title={t('offlineSection')} />
       <ListGroup>
         {renderAction(Download, t('download.title'), props.onDownloadArea)}
-        {renderAction(HardDrive, t('packs.title'), () => router.push('/offline-maps'))}
+        {renderAction(HardDrive, t('packs.title'), () => router.navigate('/offline-maps'))}
       </ListGroup>
     </Sheet>
   );

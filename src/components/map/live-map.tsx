@@ -71,7 +71,7 @@ export function LiveMap({ records, focus, onFocusShown, onShowList, onOpenPdfMap
 
   function markWaypoint(coordinates: Coordinates) {
     void impactAsync();
-    router.push({ pathname: '/waypoints/new', params: { ...roundCoordinates(coordinates) } });
+    router.navigate({ pathname: '/waypoints/new', params: { ...roundCoordinates(coordinates) } });
   }
 
   function showAllRecords() {

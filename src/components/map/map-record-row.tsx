@@ -9,18 +9,19 @@ import { CategoryBadge } from '@/components/ui/category-badge';
 import { RecordRow } from '@/components/ui/record-row';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { WaypointIcon } from '@/components/waypoints/waypoint-icon';
-import { joinDetails, useWorksiteText } from '@/components/worksites/use-worksite-text';
+import { useWorksiteText } from '@/components/worksites/use-worksite-text';
 import type { FormRecord } from '@/db/schema/forms';
 import type { Track } from '@/db/schema/tracks';
 import type { Waypoint } from '@/db/schema/waypoints';
 import type { MapRecords } from '@/hooks/map/use-map-records';
 import { useOwnPosition } from '@/hooks/position/use-position';
 import { useLanguage } from '@/hooks/use-language';
+import { useTimeLabel } from '@/hooks/use-time-label';
 import { formatDistanceAndBearing } from '@/lib/coordinates/format-distance';
 import { summarizeForm } from '@/lib/forms/summarize-form';
 import { getIconLabel } from '@/lib/icons/icon-text';
 import { getFeatureKey, type MapFeatureReference, type MapMarker } from '@/lib/map/layer-data';
-import { formatInstant } from '@/lib/time';
+import { joinDetails } from '@/lib/text';
 import type { Worksite } from '@/lib/worksites/types';
 
 interface MapRecordRowProps {
@@ -104,12 +105,12 @@ function FormRow({ marker, form }: { marker: MapMarker; form: FormRecord }) {
 
 function TrackRow({ track }: { track: Track }) {
   const { t } = useTranslation();
-  const startText = formatInstant(new Date(track.startedAt), useLanguage());
+  const getTimeLabel = useTimeLabel();
   return (
     <RecordRow
       leading={<TrackPreview line={track.simplifiedLine} />}
       title={track.name}
-      details={[joinDetails(track.authorName ?? t('formerMember'), startText)]}
+      details={[joinDetails(track.authorName ?? t('formerMember'), getTimeLabel(track.startedAt))]}
     />
   );
 }

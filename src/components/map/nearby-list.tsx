@@ -40,7 +40,7 @@ export function NearbyList({ records, onShowMap, onOpenPdfMaps }: NearbyListProp
 
   function openRecord({ kind, id }: MapMarker) {
     const isDraft = records.formsById.get(id)?.state === 'draft';
-    router.push(isDraft ? `/forms/${id}/edit` : `/${kind}s/${id}`);
+    router.navigate(isDraft ? `/forms/${id}/edit` : `/${kind}s/${id}`);
   }
 
   const header = (
@@ -90,7 +90,7 @@ export function NearbyList({ records, onShowMap, onOpenPdfMaps }: NearbyListProp
       <Fab
         icon={MapPinPlus}
         label={t('markWaypoint')}
-        onPress={() => router.push('/waypoints/new')}
+        onPress={() => router.navigate('/waypoints/new')}
       />
     </Screen>
   );

@@ -42,7 +42,7 @@ function FormSummary({ records, reference }: RecordSummaryProps) {
       {isExcluded ? <Notice tone="neutral" message={t('excludedForm')} /> : null}
       <Button
         label={t(isDraft ? 'continueDraft' : 'openForm')}
-        onPress={() => router.push(`/forms/${reference.id}${isDraft ? '/edit' : ''}`)}
+        onPress={() => router.navigate(`/forms/${reference.id}${isDraft ? '/edit' : ''}`)}
       />
     </>
   );
@@ -61,7 +61,7 @@ function TrackSummary({ records, reference }: RecordSummaryProps) {
         durationMs={computeTrackDurationMs(track)}
         pointCount={track.pointCount}
       />
-      <Button label={t('openTrack')} onPress={() => router.push(`/tracks/${track.id}`)} />
+      <Button label={t('openTrack')} onPress={() => router.navigate(`/tracks/${track.id}`)} />
     </>
   );
 }

@@ -9,7 +9,8 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
 import type { Marking } from '@/db/schema/markings';
-import { useFormMarkings, useMarkingForm } from '@/hooks/use-markings';
+import { useStoredForm } from '@/hooks/forms/use-stored-form';
+import { useFormMarkings } from '@/hooks/use-markings';
 import { summarizeMarking } from '@/lib/markings/summarize-marking';
 import { worksiteTemplateIds } from '@/lib/worksites/entries';
 
@@ -27,7 +28,7 @@ function FormMarkingCard({ marking }: { marking: Marking }) {
   const router = useRouter();
   const meaning = summarizeMarking(marking.fields, t);
   return (
-    <Card onPress={() => router.push(`/markings/${marking.id}`)} className="gap-1">
+    <Card onPress={() => router.navigate(`/markings/${marking.id}`)} className="gap-1">
       <View className="flex-row flex-wrap items-center gap-2">
         <View className="shrink grow basis-36">
           <Text variant="strong">{t(`titles.${marking.fields.kind}`)}</Text>
@@ -46,7 +47,7 @@ export function FormMarkings({ formId, isEditable = false }: FormMarkingsProps) 
   const { t } = useTranslation('markings');
   const router = useRouter();
   const markings = useFormMarkings(formId);
-  const form = useMarkingForm(formId);
+  const form = useStoredForm(formId);
   const canAdd = isEditable && form?.templateId === worksiteTemplateIds.triage;
   if (markings.length === 0 && !canAdd) return null;
 
@@ -61,7 +62,7 @@ export function FormMarkings({ formId, isEditable = false }: FormMarkingsProps) 
           variant="secondary"
           icon={SprayCan}
           label={t('add')}
-          onPress={() => router.push({ pathname: '/markings/new', params: { formId } })}
+          onPress={() => router.navigate({ pathname: '/markings/new', params: { formId } })}
         />
       ) : null}
     </View>

@@ -8,6 +8,7 @@ import type { Marking } from '@/db/schema/markings';
 import { useLanguage } from '@/hooks/use-language';
 import { getMarkingTime } from '@/lib/markings/marking-time';
 import { summarizeMarking } from '@/lib/markings/summarize-marking';
+import { joinDetails } from '@/lib/text';
 import { formatInstant } from '@/lib/time';
 
 import { MarkingThumbnail } from './marking-picture';
@@ -28,14 +29,14 @@ export function MarkingListItem({ marking, showsOrigin = true }: MarkingListItem
   const kindTitle = t(`titles.${fields.kind}`);
   const worksiteId = showsOrigin ? fields.worksiteId : null;
   const time = formatInstant(getMarkingTime(fields, marking.updatedAt), language);
-  const origin = [showsOrigin && time, !marking.isLocal && marking.authorName].filter(Boolean);
+  const origin = joinDetails(showsOrigin && time, !marking.isLocal && marking.authorName);
 
   return (
-    <Card onPress={() => router.push(`/markings/${marking.id}`)} className="gap-2">
+    <Card onPress={() => router.navigate(`/markings/${marking.id}`)} className="gap-2">
       <RecordRow
         leading={<MarkingThumbnail content={fields} />}
         title={worksiteId || kindTitle}
-        details={[worksiteId ? kindTitle : null, meaning, origin.join(' · ')]}
+        details={[worksiteId ? kindTitle : null, meaning, origin]}
         trailing={state === 'uploaded' ? null : <StatusBadge state={state} />}
       />
       <OutdatedNotice marking={marking} isCompact />

@@ -22,7 +22,7 @@ export function MarkingListScreen() {
   const [limit, setLimit] = useState(PAGE_SIZE);
   const markings = useMarkings(limit);
   const header = <ScreenHeader title={t('title')} />;
-  const startMarking = () => router.push('/markings/new');
+  const startMarking = () => router.navigate('/markings/new');
 
   if (markings.length === 0) {
     return (

@@ -2,18 +2,16 @@ import { useRouter } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Share from 'lucide-react-native/icons/share';
-import Trash from 'lucide-react-native/icons/trash';
 import User from 'lucide-react-native/icons/user';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { UploadNotice } from '@/components/outbox/upload-notice';
+import { DeleteRecordButton } from '@/components/records/delete-record-button';
+import { NotFoundScreen } from '@/components/records/not-found-screen';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { IconButton } from '@/components/ui/icon-button';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -21,11 +19,10 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
 import type { Marking } from '@/db/schema/markings';
+import { useStoredForm } from '@/hooks/forms/use-stored-form';
 import { useShareMarking } from '@/hooks/markings/use-share-marking';
-import { useGoBack } from '@/hooks/use-go-back';
 import { useLanguage } from '@/hooks/use-language';
-import { useMarking, useMarkingForm } from '@/hooks/use-markings';
-import { useSaveAction } from '@/hooks/use-save-action';
+import { useMarking } from '@/hooks/use-markings';
 import { useWorksites } from '@/hooks/use-worksites';
 import { summarizeForm } from '@/lib/forms/summarize-form';
 import { isMarkingOfWorksite } from '@/lib/markings/marking-site';
@@ -34,15 +31,14 @@ import { formatInstant } from '@/lib/time';
 import { useServices } from '@/stores/use-services';
 
 import { MarkingLegend } from './marking-legend';
-import { MarkingNotFound } from './marking-not-found';
 import { MarkingPicture } from './marking-picture';
 import { OutdatedNotice } from './outdated-notice';
 
 function MarkingLinks({ marking }: { marking: Marking }) {
-  const { t } = useTranslation('markings');
+  const { t } = useTranslation(['markings', 'common']);
   const router = useRouter();
   const language = useLanguage();
-  const form = useMarkingForm(marking.formId);
+  const form = useStoredForm(marking.formId);
   const worksites = useWorksites();
   const reference = { formId: marking.formId, worksiteId: marking.fields.worksiteId ?? '' };
   const worksite = worksites.find((site) => isMarkingOfWorksite(worksites, site, reference));
@@ -68,7 +64,7 @@ function MarkingLinks({ marking }: { marking: Marking }) {
       ) : null}
       <ListRow
         icon={User}
-        label={marking.authorName ?? t('details.formerMember')}
+        label={marking.authorName ?? t('common:formerMember')}
         value={formatInstant(marking.updatedAt, language)}
       />
     </ListGroup>
@@ -78,18 +74,11 @@ function MarkingLinks({ marking }: { marking: Marking }) {
 function MarkingDetails({ marking }: { marking: Marking }) {
   const { t } = useTranslation(['markings', 'common']);
   const router = useRouter();
-  const goBack = useGoBack();
-  const runSaveAction = useSaveAction();
   const { markings } = useServices().repositories;
   const { pictureRef, isSharing, shareMarking } = useShareMarking();
-  const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   const { id, fields, isLocal } = marking;
   const meaning = summarizeMarking(fields, t);
   const isTeamInside = fields.kind === 'search' && !fields.timeOut;
-
-  function deleteMarking() {
-    if (runSaveAction(() => markings.delete(id), t('details.deleted'))) goBack();
-  }
 
   return (
     <Screen
@@ -99,10 +88,12 @@ function MarkingDetails({ marking }: { marking: Marking }) {
           subtitle={fields.worksiteId ?? undefined}
           actions={
             isLocal ? (
-              <IconButton
-                icon={Trash}
-                label={t('details.delete')}
-                onPress={() => setIsConfirmingDelete(true)}
+              <DeleteRecordButton
+                label={t('delete.action')}
+                title={t('delete.title')}
+                successMessage={t('delete.done')}
+                revision={marking.revision}
+                onDelete={() => markings.delete(id)}
               />
             ) : null
           }
@@ -121,7 +112,7 @@ function MarkingDetails({ marking }: { marking: Marking }) {
             <Button
               label={t(isTeamInside ? 'details.recordExit' : 'common:edit')}
               onPress={() =>
-                router.push(`/markings/${id}/edit${isTeamInside ? '?stage=exit' : ''}`)
+                router.navigate(`/markings/${id}/edit${isTeamInside ? '?stage=exit' : ''}`)
               }
             />
           ) : null}
@@ -144,20 +135,11 @@ function MarkingDetails({ marking }: { marking: Marking }) {
       <Card className="px-4 py-1">
         <MarkingLegend kind={fields.kind} />
       </Card>
-      <ConfirmSheet
-        isOpen={isConfirmingDelete}
-        onClose={() => setIsConfirmingDelete(false)}
-        title={t('details.deleteTitle')}
-        message={t('details.deleteMessage')}
-        confirmLabel={t('common:delete')}
-        isDestructive
-        onConfirm={deleteMarking}
-      />
     </Screen>
   );
 }
 
 export function MarkingScreen({ markingId }: { markingId: string }) {
   const marking = useMarking(markingId);
-  return marking ? <MarkingDetails marking={marking} /> : <MarkingNotFound />;
+  return marking ? <MarkingDetails marking={marking} /> : <NotFoundScreen listName="markings" />;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/notice';
 import type { Marking } from '@/db/schema/markings';
-import { useMarkingForm } from '@/hooks/use-markings';
+import { useStoredForm } from '@/hooks/forms/use-stored-form';
 import { useWorksites } from '@/hooks/use-worksites';
 import { findMarkingSite, isClosingMarking, isMarkingOutdated } from '@/lib/markings/marking-site';
 
@@ -14,7 +14,7 @@ interface OutdatedNoticeProps {
 
 function ClosingMarkingCheck({ marking, isCompact = false }: OutdatedNoticeProps) {
   const { t } = useTranslation('markings');
-  const form = useMarkingForm(marking.formId);
+  const form = useStoredForm(marking.formId);
   const site = findMarkingSite(useWorksites(), form, marking.fields.worksiteId ?? '');
   if (!isMarkingOutdated(marking.fields, site)) return null;
   return (

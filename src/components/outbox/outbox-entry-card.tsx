@@ -7,6 +7,7 @@ import { RecordRow } from '@/components/ui/record-row';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
 import { useRetryCountdown } from '@/hooks/outbox/use-retry-countdown';
+import { joinDetails } from '@/lib/text';
 import type { OutboxEntry } from '@/services/outbox/outbox-entries';
 import { getRetryKey } from '@/services/queue/retry-schedule';
 import { useSyncStore } from '@/stores/sync-store';
@@ -26,8 +27,8 @@ function useProgressLines({ item, unsentPhotos }: OutboxEntry): (string | null)[
   const errorCode = uploads.find((upload) => upload.errorCode)?.errorCode;
   const reason =
     errorCode && t(errorCode === 'timeout' ? 'reasons.timeout' : 'reasons.serverError');
-  const nextTry = waitSeconds && t('nextTry', { wait: formatWait(waitSeconds) });
-  return [count > 0 ? photoLine : null, [reason, nextTry].filter(Boolean).join(' · ')];
+  const nextTry = waitSeconds !== null && t('nextTry', { wait: formatWait(waitSeconds) });
+  return [count > 0 ? photoLine : null, joinDetails(reason, nextTry)];
 }
 
 function useBadgeState({ recordType, item, unsentPhotos, problem }: OutboxEntry) {

@@ -74,7 +74,7 @@ export function ProblemActions({ record, problem, editHref, onDelete }: ProblemA
           variant="secondary"
           icon={Pencil}
           label={t('actions.correct')}
-          onPress={() => router.push(editHref)}
+          onPress={() => router.navigate(editHref)}
         />
       ) : null}
       <Button

@@ -74,11 +74,11 @@ function StatusAction({ status }: { status: ShownStatus }) {
   const { uploadQueue } = useServices();
   switch (status) {
     case 'signInNeeded':
-      return <Button label={t('actions.signIn')} onPress={() => router.push('/sign-in')} />;
+      return <Button label={t('actions.signIn')} onPress={() => router.navigate('/sign-in')} />;
     case 'noTeam':
     case 'declined':
     case 'removed':
-      return <Button label={t('actions.joinTeam')} onPress={() => router.push('/join-team')} />;
+      return <Button label={t('actions.joinTeam')} onPress={() => router.navigate('/join-team')} />;
     case 'photosHeld':
       return (
         <Button

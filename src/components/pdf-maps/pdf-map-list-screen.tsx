@@ -36,7 +36,7 @@ export function PdfMapListScreen() {
             <Card key={pdfMap.id} className="flex-row items-center p-0 pe-1">
               <Pressable
                 className="flex-1 py-3 ps-3"
-                onPress={() => router.push(`/pdf-maps/${pdfMap.id}`)}
+                onPress={() => router.navigate(`/pdf-maps/${pdfMap.id}`)}
               >
                 <PdfMapRow pdfMap={pdfMap} />
               </Pressable>

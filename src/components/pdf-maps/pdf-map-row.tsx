@@ -4,24 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '@/components/ui/icon-tile';
 import { RecordRow } from '@/components/ui/record-row';
 import type { PdfMap } from '@/db/schema/pdf-maps';
-import { useDayLabel } from '@/hooks/use-day-label';
-import { formatByteCount } from '@/lib/text';
-import { formatTime } from '@/lib/time';
+import { useTimeLabel } from '@/hooks/use-time-label';
+import { formatByteCount, joinDetails } from '@/lib/text';
 
 export function PdfMapRow({ pdfMap }: { pdfMap: PdfMap }) {
   const { t } = useTranslation('pdfMaps');
-  const getDayLabel = useDayLabel();
+  const getTimeLabel = useTimeLabel();
   const { title, pageCount, byteCount, addedAt } = pdfMap;
-  const facts = [
+  const facts = joinDetails(
     pageCount === null ? null : t('list.pageCount', { count: pageCount }),
     formatByteCount(byteCount),
-    `${getDayLabel(addedAt)} ${formatTime(addedAt)}`,
-  ];
-  return (
-    <RecordRow
-      leading={<IconTile icon={FileText} />}
-      title={title}
-      details={[facts.filter(Boolean).join(' · ')]}
-    />
+    getTimeLabel(addedAt),
   );
+  return <RecordRow leading={<IconTile icon={FileText} />} title={title} details={[facts]} />;
 }

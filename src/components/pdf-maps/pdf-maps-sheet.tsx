@@ -26,12 +26,12 @@ export function PdfMapsSheet({ isOpen, onClose, showsSavedMaps = true }: PdfMaps
 
   function openMap(pdfMapId: string) {
     onClose();
-    router.push(`/pdf-maps/${pdfMapId}`);
+    router.navigate(`/pdf-maps/${pdfMapId}`);
   }
 
   function openList() {
     onClose();
-    router.push('/pdf-maps');
+    router.navigate('/pdf-maps');
   }
 
   return (

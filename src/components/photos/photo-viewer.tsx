@@ -42,7 +42,7 @@ export function PhotoViewer({ photos, initialIndex, onRemove, onClose }: PhotoVi
 
   const title = t('photoNumber', { number: index + 1, total: photos.length });
 
-  function turnPage(step: number) {
+  function stepPhoto(step: number) {
     setRequestedIndex(Math.max(0, index + step));
     setIsZoomed(false);
     setIsConfirming(false);
@@ -51,7 +51,7 @@ export function PhotoViewer({ photos, initialIndex, onRemove, onClose }: PhotoVi
   function removePhoto(photoId: string) {
     onRemove?.(photoId);
     if (photos.length === 1) onClose();
-    else turnPage(0);
+    else stepPhoto(0);
   }
 
   const confirmation = (
@@ -77,7 +77,7 @@ export function PhotoViewer({ photos, initialIndex, onRemove, onClose }: PhotoVi
         color="onBanner"
         label={t('viewer.previous')}
         isDisabled={index === 0}
-        onPress={() => turnPage(-1)}
+        onPress={() => stepPhoto(-1)}
         className={controlClass}
       />
       <IconButton
@@ -92,7 +92,7 @@ export function PhotoViewer({ photos, initialIndex, onRemove, onClose }: PhotoVi
         color="onBanner"
         label={t('viewer.next')}
         isDisabled={index === photos.length - 1}
-        onPress={() => turnPage(1)}
+        onPress={() => stepPhoto(1)}
         className={controlClass}
       />
     </View>
@@ -121,7 +121,7 @@ export function PhotoViewer({ photos, initialIndex, onRemove, onClose }: PhotoVi
         label={title}
         isZoomed={isZoomed}
         onZoomChange={setIsZoomed}
-        onSwipe={turnPage}
+        onSwipe={stepPhoto}
       />
     </FullScreenModal>
   );

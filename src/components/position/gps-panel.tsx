@@ -38,7 +38,7 @@ export function GpsPanel() {
             variant={status === 'fix' ? 'primary' : 'secondary'}
             icon={MapPinPlus}
             label={t('panel.markWaypoint')}
-            onPress={() => router.push('/waypoints/new')}
+            onPress={() => router.navigate('/waypoints/new')}
           />
         </ButtonRow>
       }

@@ -8,7 +8,7 @@ import { View } from 'react-native';
 import type { LocationFix } from '@/adapters/location';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
-import { Field } from '@/components/ui/field';
+import { Field, type FieldProps } from '@/components/ui/field';
 import { Notice } from '@/components/ui/notice';
 import { useFixCapture } from '@/hooks/position/use-fix-capture';
 import { useReceiver } from '@/hooks/position/use-position';
@@ -22,13 +22,7 @@ import { CoordinateEntrySheet } from './coordinate-entry-sheet';
 import { PositionPickerSheet } from './position-picker-sheet';
 import { PositionValue } from './position-value';
 
-interface PositionFieldProps {
-  label: string;
-  isRequired?: boolean;
-  /** The paper form's code. */
-  code?: string;
-  helpText?: string;
-  error?: string;
+interface PositionFieldProps extends FieldProps {
   value: Position | undefined;
   onChange: (value: Position | undefined) => void;
   /** Fills a field that is empty on mount with the first fix, without a tap. */
@@ -37,7 +31,6 @@ interface PositionFieldProps {
 
 /** Takes a position from the receiver, from typed or pasted text, or from the map. */
 export function PositionField({
-  code,
   value,
   onChange,
   takesFirstFix = false,
@@ -80,7 +73,7 @@ export function PositionField({
   const isTakenFixShown = takenFix && value && computeDistanceM(takenFix, value) < 1;
   const hasPoorAccuracy = (value?.accuracyM ?? 0) > poorAccuracyM;
   return (
-    <Field annotation={code} {...fieldProps}>
+    <Field {...fieldProps}>
       <PositionValue
         position={value}
         measuredAtMs={isTakenFixShown ? takenFix.timestampMs : undefined}

@@ -12,6 +12,7 @@ import { useLanguage } from '@/hooks/use-language';
 import type { Coordinates } from '@/lib/coordinates/coordinates';
 import { formatCoordinates } from '@/lib/coordinates/format-coordinates';
 import { formatAccuracy, formatDistanceAndBearing } from '@/lib/coordinates/format-distance';
+import { joinDetails } from '@/lib/text';
 import { useSettingsStore } from '@/stores/settings-store';
 import { useServices } from '@/stores/use-services';
 
@@ -31,12 +32,12 @@ export function PositionText({ position }: PositionTextProps) {
 
   const { lat, lon, accuracyM } = position;
   const text = formatCoordinates(position, coordinateFormat);
-  const details = [
+  const details = joinDetails(
     accuracyM ? t('gpsAccuracy', { accuracy: formatAccuracy(accuracyM, language) }) : null,
     ownPosition
       ? t('fromYou', { distance: formatDistanceAndBearing(ownPosition, position, language) })
       : null,
-  ].filter(Boolean);
+  );
 
   return (
     <View className="flex-row items-center">
@@ -44,7 +45,7 @@ export function PositionText({ position }: PositionTextProps) {
         <Text variant="strong" isNumeric selectable>
           {text}
         </Text>
-        {details.length > 0 ? <Text variant="caption">{details.join(' · ')}</Text> : null}
+        {details ? <Text variant="caption">{details}</Text> : null}
       </View>
       <IconButton
         icon={Copy}

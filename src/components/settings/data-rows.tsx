@@ -15,7 +15,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import { useUpdateSettings } from '@/hooks/use-update-settings';
 import { useViewedIncident } from '@/hooks/use-viewed-incident';
-import { formatByteCount } from '@/lib/text';
+import { formatByteCount, joinDetails } from '@/lib/text';
 import { formatDay } from '@/lib/time';
 import { useSessionStore } from '@/stores/session-store';
 import { useSettingsStore } from '@/stores/settings-store';
@@ -34,13 +34,11 @@ export function IncidentRow() {
   const options = incidents.map(({ id, name, isExercise, startedAt }) => ({
     value: id,
     label: name,
-    description: [
+    description: joinDetails(
       id === currentIncidentId && t('incidentCurrent'),
       isExercise && t('team:exercise'),
       t('incidentStarted', { day: formatDay(startedAt, language) }),
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ),
   }));
 
   return (

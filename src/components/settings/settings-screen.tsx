@@ -11,6 +11,7 @@ import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionHeading } from '@/components/ui/section-heading';
+import { joinDetails } from '@/lib/text';
 import { useSessionStore } from '@/stores/session-store';
 import { useSettingsStore } from '@/stores/settings-store';
 
@@ -33,8 +34,8 @@ export function SettingsScreen() {
         <ListRow
           icon={UserRound}
           label={t('profile.title')}
-          description={[user?.displayName, title].filter(Boolean).join(' · ')}
-          onPress={() => router.push('/settings/profile')}
+          description={joinDetails(user?.displayName, title)}
+          onPress={() => router.navigate('/settings/profile')}
         />
         <TeamIdRow />
         {hasIncidents ? <IncidentRow /> : null}
@@ -54,7 +55,7 @@ export function SettingsScreen() {
         <ListRow
           icon={MapIcon}
           label={t('offlineMaps')}
-          onPress={() => router.push('/offline-maps')}
+          onPress={() => router.navigate('/offline-maps')}
         />
         <ExportRow />
       </ListGroup>
@@ -65,14 +66,14 @@ export function SettingsScreen() {
         <ListRow
           icon={KeyRound}
           label={t('password.title')}
-          onPress={() => router.push('/settings/password')}
+          onPress={() => router.navigate('/settings/password')}
         />
         <SignOutRow />
         <ListRow
           isDestructive
           icon={Trash}
           label={t('deleteAccount.title')}
-          onPress={() => router.push('/settings/delete-account')}
+          onPress={() => router.navigate('/settings/delete-account')}
         />
       </ListGroup>
 
@@ -80,7 +81,7 @@ export function SettingsScreen() {
         <ListRow
           icon={Info}
           label={t('about.title')}
-          onPress={() => router.push('/settings/about')}
+          onPress={() => router.navigate('/settings/about')}
         />
       </ListGroup>
     </Screen>

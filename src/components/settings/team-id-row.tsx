@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { TeamIdPrompt } from '@/components/forms/team-id-prompt';
 import { ListRow } from '@/components/ui/list-row';
+import { joinDetails } from '@/lib/text';
 import { useSettingsStore } from '@/stores/settings-store';
 
 export function TeamIdRow() {
@@ -11,9 +12,10 @@ export function TeamIdRow() {
   const teamIdLabel = useSettingsStore((settings) => settings.teamIdLabel);
   const numberRange = useSettingsStore((settings) => settings.worksiteNumberRange);
   const [isOpen, setIsOpen] = useState(false);
-  const summary = [teamIdLabel, numberRange && `${numberRange.first}–${numberRange.last}`]
-    .filter(Boolean)
-    .join(' · ');
+  const summary = joinDetails(
+    teamIdLabel,
+    numberRange && `${numberRange.first}–${numberRange.last}`,
+  );
   return (
     <>
       <ListRow

@@ -18,7 +18,7 @@ export function MembershipNotice({ hasAction = true }: { hasAction?: boolean }) 
   const reason = state === 'declined' ? membership?.declineReason : null;
   const action = {
     label: state === 'none' ? t('join.title') : t('join.anotherCode'),
-    onPress: () => router.push('/join-team'),
+    onPress: () => router.navigate('/join-team'),
   };
   return (
     <Notice

@@ -47,7 +47,7 @@ export function TeamScreen() {
           <ListRow
             icon={ArrowLeftRight}
             label={t('joinAnother')}
-            onPress={() => router.push('/join-team')}
+            onPress={() => router.navigate('/join-team')}
           />
         </ListGroup>
       ) : null}

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
-import { useLocalQuery } from '@/hooks/use-local-query';
+import { useRecordCount } from '@/hooks/use-record-count';
 import type { ExportDocument } from '@/lib/export/export-document';
 import { createExportWaypoint } from '@/lib/export/export-waypoint';
 import { formatInstant } from '@/lib/time';
@@ -19,11 +19,7 @@ function ExportWaypointsContent() {
   const { t } = useTranslation('tracks');
   const language = useLanguage();
   const { repositories } = useServices();
-  const waypointCount = useLocalQuery({
-    key: ['waypoints', 'exportCount'],
-    tables: ['waypoints'],
-    read: ({ waypoints }) => waypoints.count(),
-  });
+  const waypointCount = useRecordCount('waypoints');
 
   function createDocument(): ExportDocument {
     return {

@@ -66,7 +66,7 @@ function LiveRecording({ recording }: { recording: ActiveRecording }) {
             variant="secondary"
             icon={MapPinPlus}
             label={t('record.markWaypoint')}
-            onPress={() => router.push('/waypoints/new')}
+            onPress={() => router.navigate('/waypoints/new')}
           />
           <Button icon={CircleStop} label={t('record.stop')} onPress={stopRecording} />
         </ButtonRow>

@@ -1,13 +1,12 @@
 import { Redirect } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import RouteOff from 'lucide-react-native/icons/route-off';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UploadNotice } from '@/components/outbox/upload-notice';
+import { NotFoundScreen } from '@/components/records/not-found-screen';
 import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
@@ -82,6 +81,7 @@ function TrackDetail({ track }: { track: Track }) {
         durationMs={computeTrackDurationMs(track)}
         pointCount={track.pointCount}
       />
+      {track.state === 'saved' ? <Notice tone="warning" message={t('detail.notSent')} /> : null}
       <UploadNotice recordId={track.id} />
       {hasFailed ? (
         <Notice
@@ -123,7 +123,6 @@ function TrackDetail({ track }: { track: Track }) {
 }
 
 export function TrackDetailScreen({ trackId }: { trackId: string }) {
-  const { t } = useTranslation('tracks');
   const track = useLocalQuery({
     key: ['tracks', 'detail', trackId],
     tables: ['tracks'],
@@ -131,14 +130,5 @@ export function TrackDetailScreen({ trackId }: { trackId: string }) {
   });
 
   if (track?.state === 'recording') return <Redirect href="/tracks/record" />;
-  if (track) return <TrackDetail track={track} />;
-  return (
-    <Screen header={<ScreenHeader title={t('track')} />}>
-      <EmptyState
-        icon={RouteOff}
-        title={t('detail.missingTitle')}
-        message={t('detail.missingMessage')}
-      />
-    </Screen>
-  );
+  return track ? <TrackDetail track={track} /> : <NotFoundScreen listName="tracks" />;
 }

@@ -5,9 +5,8 @@ import { Card } from '@/components/ui/card';
 import { RecordRow } from '@/components/ui/record-row';
 import { StatusBadge } from '@/components/ui/status-badge';
 import type { Track } from '@/db/schema/tracks';
-import { useDayLabel } from '@/hooks/use-day-label';
 import { useLanguage } from '@/hooks/use-language';
-import { formatTime } from '@/lib/time';
+import { useTimeLabel } from '@/hooks/use-time-label';
 import { computeTrackDurationMs, summarizeTrack } from '@/lib/tracks/summarize-track';
 
 import { TrackPreview } from './track-preview';
@@ -21,11 +20,11 @@ export function TrackListItem({ track, showsAuthor }: TrackListItemProps) {
   const { t } = useTranslation(['tracks', 'common']);
   const router = useRouter();
   const language = useLanguage();
-  const getDayLabel = useDayLabel();
-  const startText = `${getDayLabel(track.startedAt)} ${formatTime(track.startedAt)}`;
+  const getTimeLabel = useTimeLabel();
+  const startText = getTimeLabel(track.startedAt);
 
   return (
-    <Card onPress={() => router.push(`/tracks/${track.id}`)}>
+    <Card onPress={() => router.navigate(`/tracks/${track.id}`)}>
       <RecordRow
         leading={<TrackPreview line={track.simplifiedLine} />}
         title={track.name}

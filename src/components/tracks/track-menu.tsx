@@ -28,7 +28,7 @@ export function TrackMenu({ track }: { track: Track }) {
       maxNameLength={maxTrackNameLength}
       renameTitle={t('rename.title')}
       deleteTitle={t('delete.title')}
-      deleteMessage={track.revision > 0 ? t('delete.uploadedMessage') : t('delete.localMessage')}
+      deleteMessage={t(track.revision > 0 ? 'common:deletion.forTeam' : 'common:deletion.onlyCopy')}
       onRename={track.isLocal ? (name) => tracks.rename(track.id, name) : undefined}
       onDelete={deleteTrack}
     />

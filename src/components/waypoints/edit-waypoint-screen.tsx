@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { NotFoundScreen } from '@/components/records/not-found-screen';
 import { convertToEntry, createEmptyEntry } from '@/lib/waypoints/waypoint-entry';
 import { findUnsavedEntry } from '@/services/waypoints/unsaved-entries';
 import { useServices } from '@/stores/use-services';
 
-import { MissingWaypointScreen } from './missing-waypoint';
 import { WaypointDetailScreen } from './waypoint-detail-screen';
 import { WaypointEditor } from './waypoint-editor';
 
@@ -17,7 +17,7 @@ export function EditWaypointScreen({ waypointId }: { waypointId: string }) {
   const [waypoint] = useState(() => repositories.waypoints.get(waypointId));
   const [unsavedEntry] = useState(() => findUnsavedEntry(repositories, waypointId));
 
-  if (!waypoint && !unsavedEntry) return <MissingWaypointScreen />;
+  if (!waypoint && !unsavedEntry) return <NotFoundScreen listName="waypoints" />;
   if (waypoint && !waypoint.isLocal) return <WaypointDetailScreen waypointId={waypointId} />;
   return (
     <WaypointEditor

@@ -12,7 +12,7 @@ import { TextField } from '@/components/ui/text-field';
 import type { AnnotatedWaypoint } from '@/db/repositories/waypoints';
 import type { Annotation } from '@/db/schema/annotations';
 import { useSaveAction } from '@/hooks/use-save-action';
-import { useDescribeRecord } from '@/hooks/waypoints/use-describe-record';
+import { useAuthorshipLabel } from '@/hooks/waypoints/use-authorship-label';
 import { isLiveVictimIcon } from '@/lib/icons/icon-ids';
 import { maxNoteLength } from '@/lib/waypoints/waypoint-entry';
 import { setWaypointStatus } from '@/services/waypoints/waypoint-actions';
@@ -20,12 +20,12 @@ import { useServices } from '@/stores/use-services';
 
 export function ResolutionNotice({ resolution }: { resolution: Annotation }) {
   const { t } = useTranslation('waypoints');
-  const describeRecord = useDescribeRecord();
+  const getAuthorshipLabel = useAuthorshipLabel();
   const unsentText = resolution.state === 'uploaded' ? '' : t('resolution.unsent');
   return (
     <Notice
       tone="success"
-      title={t('resolution.resolvedBy', { authorAndTime: describeRecord(resolution) })}
+      title={t('resolution.resolvedBy', { authorAndTime: getAuthorshipLabel(resolution) })}
       message={[resolution.note, unsentText].filter(Boolean).join('\n')}
     />
   );

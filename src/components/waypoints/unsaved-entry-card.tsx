@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { RecordRow } from '@/components/ui/record-row';
 import { useLanguage } from '@/hooks/use-language';
-import { useTimeLabel } from '@/hooks/waypoints/use-time-label';
+import { useTimeLabel } from '@/hooks/use-time-label';
 import { getIconLabel } from '@/lib/icons/icon-text';
 import type { UnsavedEntry } from '@/services/waypoints/unsaved-entries';
 

@@ -2,13 +2,12 @@ import { useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
 
-import { UploadNotice } from '@/components/outbox/upload-notice';
 import { Notice } from '@/components/ui/notice';
 import type { Waypoint } from '@/db/schema/waypoints';
 import { useUploadWaypoints } from '@/hooks/waypoints/use-upload-waypoints';
 import { useUnsavedEntry } from '@/hooks/waypoints/use-waypoints';
 
-/** Says what stands between a waypoint and the team, and offers the next step. */
+/** Warns of an edit that is not saved or not queued, and offers the next step. */
 export function UnsentNotice({ waypoint }: { waypoint: Waypoint }) {
   const { t } = useTranslation(['waypoints', 'common']);
   const router = useRouter();
@@ -16,7 +15,7 @@ export function UnsentNotice({ waypoint }: { waypoint: Waypoint }) {
   const unsavedEntry = useUnsavedEntry(waypoint.id);
 
   if (unsavedEntry) {
-    const openEditor = () => router.push(`/waypoints/${waypoint.id}/edit`);
+    const openEditor = () => router.navigate(`/waypoints/${waypoint.id}/edit`);
     return (
       <Notice
         tone="warning"
@@ -30,10 +29,10 @@ export function UnsentNotice({ waypoint }: { waypoint: Waypoint }) {
     return (
       <Notice
         tone="warning"
-        title={t(waypoint.revision > 0 ? 'detail.editNotUploaded' : 'detail.notUploaded')}
+        message={t(waypoint.revision > 0 ? 'detail.editNotUploaded' : 'detail.notUploaded')}
         action={{ label: t('common:upload'), onPress: () => uploadWaypoints([waypoint.id]) }}
       />
     );
   }
-  return <UploadNotice recordId={waypoint.id} />;
+  return null;
 }

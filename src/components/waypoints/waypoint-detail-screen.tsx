@@ -1,27 +1,24 @@
 import { useRouter } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { UploadNotice } from '@/components/outbox/upload-notice';
 import { PhotoStrip } from '@/components/photos/photo-strip';
 import { PositionText } from '@/components/position/position-text';
+import { DeleteRecordButton } from '@/components/records/delete-record-button';
+import { NotFoundScreen } from '@/components/records/not-found-screen';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Field } from '@/components/ui/field';
-import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
 import type { Waypoint } from '@/db/schema/waypoints';
 import { useOwnPosition } from '@/hooks/position/use-position';
-import { useGoBack } from '@/hooks/use-go-back';
 import { useLanguage } from '@/hooks/use-language';
-import { useSaveAction } from '@/hooks/use-save-action';
 import { useWaypoint } from '@/hooks/waypoints/use-waypoints';
 import type { Coordinates } from '@/lib/coordinates/coordinates';
 import { formatCompassPoint, formatDistance } from '@/lib/coordinates/format-distance';
@@ -30,7 +27,6 @@ import { getIconText } from '@/lib/icons/icon-text';
 import { deleteWaypoint } from '@/services/waypoints/waypoint-actions';
 import { useServices } from '@/stores/use-services';
 
-import { MissingWaypointScreen } from './missing-waypoint';
 import { ResolutionButton, ResolutionNotice } from './resolution';
 import { UnsentNotice } from './unsent-notice';
 import { WaypointMap } from './waypoint-map';
@@ -59,30 +55,18 @@ function DistanceTiles({ destination }: { destination: Coordinates }) {
   );
 }
 
-function DeleteButton({ waypoint }: { waypoint: Waypoint }) {
-  const { t } = useTranslation(['waypoints', 'common']);
+function DeleteWaypointButton({ waypoint }: { waypoint: Waypoint }) {
+  const { t } = useTranslation('waypoints');
   const { repositories } = useServices();
-  const goBack = useGoBack();
-  const runSave = useSaveAction();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function confirmDeletion() {
-    if (runSave(() => deleteWaypoint(repositories, waypoint.id), t('toasts.deleted'))) goBack();
-  }
-
   return (
-    <>
-      <IconButton icon={Trash} label={t('delete.action')} onPress={() => setIsSheetOpen(true)} />
-      <ConfirmSheet
-        isOpen={isSheetOpen}
-        onClose={() => setIsSheetOpen(false)}
-        title={t('delete.title')}
-        message={t(waypoint.revision > 0 ? 'delete.uploadedMessage' : 'delete.localMessage')}
-        confirmLabel={t('common:delete')}
-        isDestructive
-        onConfirm={confirmDeletion}
-      />
-    </>
+    <DeleteRecordButton
+      label={t('delete.action')}
+      title={t('delete.title')}
+      teamNote={t('delete.teamNote')}
+      successMessage={t('delete.done')}
+      revision={waypoint.revision}
+      onDelete={() => deleteWaypoint(repositories, waypoint.id)}
+    />
   );
 }
 
@@ -91,14 +75,14 @@ export function WaypointDetailScreen({ waypointId }: { waypointId: string }) {
   const router = useRouter();
   const language = useLanguage();
   const waypoint = useWaypoint(waypointId);
-  if (!waypoint) return <MissingWaypointScreen />;
+  if (!waypoint) return <NotFoundScreen listName="waypoints" />;
 
   const { isLocal, resolution, note, photos } = waypoint;
   const isAuthor = waypoint.authorId === waypoint.accountId;
   const header = (
     <ScreenHeader
       title={t('waypoint')}
-      actions={isAuthor ? <DeleteButton waypoint={waypoint} /> : null}
+      actions={isAuthor ? <DeleteWaypointButton waypoint={waypoint} /> : null}
     />
   );
   const footer = (
@@ -108,7 +92,7 @@ export function WaypointDetailScreen({ waypointId }: { waypointId: string }) {
           variant="secondary"
           icon={Pencil}
           label={t('common:edit')}
-          onPress={() => router.push(`/waypoints/${waypointId}/edit`)}
+          onPress={() => router.navigate(`/waypoints/${waypointId}/edit`)}
         />
       ) : null}
       <ResolutionButton waypoint={waypoint} />
@@ -124,6 +108,7 @@ export function WaypointDetailScreen({ waypointId }: { waypointId: string }) {
         </Text>
       </Card>
       {resolution ? <ResolutionNotice resolution={resolution} /> : null}
+      <UploadNotice recordId={waypointId} />
       <UnsentNotice waypoint={waypoint} />
       {note ? (
         <Card>

@@ -18,7 +18,7 @@ import { TextField } from '@/components/ui/text-field';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useLanguage } from '@/hooks/use-language';
 import { useSaveAction } from '@/hooks/use-save-action';
-import { useTimeLabel } from '@/hooks/waypoints/use-time-label';
+import { useTimeLabel } from '@/hooks/use-time-label';
 import { useUploadWaypoints } from '@/hooks/waypoints/use-upload-waypoints';
 import { useWaypointEntry } from '@/hooks/waypoints/use-waypoint-entry';
 import { getIconLabel } from '@/lib/icons/icon-text';

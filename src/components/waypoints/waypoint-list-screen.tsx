@@ -52,7 +52,7 @@ function PendingWork() {
         <UnsavedEntryCard
           key={unsavedEntry.waypointId}
           unsavedEntry={unsavedEntry}
-          onPress={() => router.push(`/waypoints/${unsavedEntry.waypointId}/edit`)}
+          onPress={() => router.navigate(`/waypoints/${unsavedEntry.waypointId}/edit`)}
         />
       ))}
     </>
@@ -71,7 +71,7 @@ export function WaypointListScreen() {
   function renderWaypoint({ item: waypoint }: { item: AnnotatedWaypoint }) {
     return (
       <Card
-        onPress={() => router.push(`/waypoints/${waypoint.id}`)}
+        onPress={() => router.navigate(`/waypoints/${waypoint.id}`)}
         className={`mt-2 ${waypoint.resolution ? 'bg-background' : 'bg-surface'}`}
       >
         <WaypointRow waypoint={waypoint} origin={ownPosition} showsResolver />
@@ -81,7 +81,7 @@ export function WaypointListScreen() {
 
   const header = (
     <ScreenHeader
-      title={t('list.title')}
+      title={t('title')}
       subtitle={isEmpty ? undefined : t(`list.orders.${options.order}`)}
       actions={
         isEmpty ? null : (
@@ -140,7 +140,7 @@ export function WaypointListScreen() {
               <Notice
                 tone="info"
                 message={t('list.noPosition')}
-                action={{ label: t('list.openGps'), onPress: () => router.push('/gps') }}
+                action={{ label: t('list.openGps'), onPress: () => router.navigate('/gps') }}
               />
             ) : null}
             {isFiltered ? null : <PendingWork />}
@@ -151,7 +151,7 @@ export function WaypointListScreen() {
         keyboardDismissMode="on-drag"
         contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16, paddingBottom: FAB_CLEARANCE }}
       />
-      <Fab label={t('editor.newTitle')} onPress={() => router.push('/waypoints/new')} />
+      <Fab label={t('editor.newTitle')} onPress={() => router.navigate('/waypoints/new')} />
       <ChoiceSheet
         isOpen={isOrderSheetOpen}
         onClose={() => setIsOrderSheetOpen(false)}

@@ -7,10 +7,11 @@ import { RecordRow } from '@/components/ui/record-row';
 import { StatusBadge } from '@/components/ui/status-badge';
 import type { AnnotatedWaypoint } from '@/db/repositories/waypoints';
 import { useLanguage } from '@/hooks/use-language';
-import { useDescribeRecord } from '@/hooks/waypoints/use-describe-record';
+import { useAuthorshipLabel } from '@/hooks/waypoints/use-authorship-label';
 import type { Coordinates } from '@/lib/coordinates/coordinates';
 import { formatDistanceAndBearing } from '@/lib/coordinates/format-distance';
 import { getIconLabel } from '@/lib/icons/icon-text';
+import { joinDetails } from '@/lib/text';
 
 import { WaypointIcon } from './waypoint-icon';
 
@@ -34,17 +35,17 @@ interface WaypointRowProps {
 export function WaypointRow({ waypoint, origin, showsResolver = false }: WaypointRowProps) {
   const { t } = useTranslation('waypoints');
   const language = useLanguage();
-  const describeRecord = useDescribeRecord();
+  const getAuthorshipLabel = useAuthorshipLabel();
   const { iconId, name, resolution } = waypoint;
   const iconLabel = getIconLabel(iconId, language);
-  const facts = [
+  const facts = joinDetails(
     origin ? formatDistanceAndBearing(origin, waypoint, language) : null,
     iconLabel === name ? null : iconLabel,
-  ];
+  );
   const authorship =
     resolution && showsResolver
-      ? t('resolution.resolvedBy', { authorAndTime: describeRecord(resolution) })
-      : describeRecord(waypoint);
+      ? t('resolution.resolvedBy', { authorAndTime: getAuthorshipLabel(resolution) })
+      : getAuthorshipLabel(waypoint);
 
   return (
     <RecordRow
@@ -54,7 +55,7 @@ export function WaypointRow({ waypoint, origin, showsResolver = false }: Waypoin
         </View>
       }
       title={name}
-      details={[facts.filter(Boolean).join(' · '), authorship]}
+      details={[facts, authorship]}
       trailing={<WaypointBadge waypoint={waypoint} />}
     />
   );

@@ -8,7 +8,6 @@ import { Text } from '@/components/ui/text';
 import { useOwnPosition } from '@/hooks/position/use-position';
 import { useWaypoint } from '@/hooks/waypoints/use-waypoints';
 
-import { MissingWaypoint } from './missing-waypoint';
 import { ResolutionButton, ResolutionNotice } from './resolution';
 import { WaypointRow } from './waypoint-row';
 
@@ -19,7 +18,7 @@ export function WaypointSummary({ waypointId }: { waypointId: string }) {
   const waypoint = useWaypoint(waypointId);
   const ownPosition = useOwnPosition();
 
-  if (!waypoint) return <MissingWaypoint />;
+  if (!waypoint) return null;
   return (
     <View className="gap-3">
       <WaypointRow waypoint={waypoint} origin={ownPosition} />
@@ -33,7 +32,7 @@ export function WaypointSummary({ waypointId }: { waypointId: string }) {
         <Button
           variant="secondary"
           label={t('openDetail')}
-          onPress={() => router.push(`/waypoints/${waypointId}`)}
+          onPress={() => router.navigate(`/waypoints/${waypointId}`)}
         />
         <ResolutionButton waypoint={waypoint} />
       </ButtonRow>

@@ -16,11 +16,10 @@ import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
 import type { AnnotatedForm } from '@/hooks/use-worksites';
 import { summarizeForm } from '@/lib/forms/summarize-form';
+import { joinDetails } from '@/lib/text';
 import { formatInstant } from '@/lib/time';
 import { readCount, readText } from '@/lib/worksites/answers';
 import type { WorksiteEntry } from '@/lib/worksites/types';
-
-import { joinDetails } from './use-worksite-text';
 
 interface TimelineItemProps {
   time: string;
@@ -48,12 +47,12 @@ export function TimelineItem({ time, isLast, children }: TimelineItemProps) {
 }
 
 function EntryBadges({ entry }: { entry: WorksiteEntry<AnnotatedForm> }) {
-  const { t } = useTranslation('worksites');
+  const { t } = useTranslation(['worksites', 'common']);
   const language = useLanguage();
   const { annotation } = entry.form;
 
   if (annotation && entry.isExcluded) {
-    const author = annotation.authorName ?? t('timeline.formerMember');
+    const author = annotation.authorName ?? t('common:formerMember');
     return (
       <View className="items-start gap-1">
         <Badge
@@ -89,7 +88,7 @@ export function TimelineFormCard({ entry }: { entry: WorksiteEntry<AnnotatedForm
 
   return (
     <Card className={`gap-2.5 ${isExcluded ? 'bg-background' : 'bg-surface'}`}>
-      <Pressable onPress={() => router.push(`/forms/${form.id}`)} className="min-h-12">
+      <Pressable onPress={() => router.navigate(`/forms/${form.id}`)} className="min-h-12">
         <RecordRow
           leading={
             <View style={{ opacity: isExcluded ? 0.6 : 1 }}>

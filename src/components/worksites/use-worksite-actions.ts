@@ -13,12 +13,12 @@ export interface WorksiteActions {
 export function useWorksiteActions(worksiteKey: string): WorksiteActions {
   const router = useRouter();
   return {
-    openWorksite: () => router.push(`/worksites/${worksiteKey}`),
+    openWorksite: () => router.navigate(`/worksites/${worksiteKey}`),
     startForm: (kind) =>
-      router.push({
+      router.navigate({
         pathname: '/forms/new',
         params: { templateId: worksiteTemplateIds[kind], worksiteKey },
       }),
-    startMarking: () => router.push({ pathname: '/markings/new', params: { worksiteKey } }),
+    startMarking: () => router.navigate({ pathname: '/markings/new', params: { worksiteKey } }),
   };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOwnPosition } from '@/hooks/position/use-position';
 import { useLanguage } from '@/hooks/use-language';
 import { formatDistanceAndBearing } from '@/lib/coordinates/format-distance';
+import { joinDetails } from '@/lib/text';
 import { getTriageOptionLabel } from '@/lib/worksites/describe-worksite';
 import type { ReportedCount, Worksite } from '@/lib/worksites/types';
 
@@ -13,10 +14,6 @@ export interface WorksiteText {
   building: string | null;
   /** `140 m NE`; null without a fix. */
   distance: string | null;
-}
-
-export function joinDetails(...details: (string | null | false)[]): string {
-  return details.filter(Boolean).join(' · ');
 }
 
 export function formatCount(count: ReportedCount | null): string {

@@ -7,10 +7,11 @@ import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
+import { joinDetails } from '@/lib/text';
 import { formatAge, formatInstant, MINUTE_MS } from '@/lib/time';
 import type { ReportedCount, Worksite } from '@/lib/worksites/types';
 
-import { formatCount, joinDetails, useWorksiteText } from './use-worksite-text';
+import { formatCount, useWorksiteText } from './use-worksite-text';
 
 interface CountRowProps {
   name: 'live' | 'missing' | 'deceased';

@@ -5,12 +5,13 @@ import { Card } from '@/components/ui/card';
 import { CategoryBadge } from '@/components/ui/category-badge';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
+import { joinDetails } from '@/lib/text';
 import { formatAge } from '@/lib/time';
 import type { Worksite } from '@/lib/worksites/types';
 
 import { HazardNotice } from './hazard-notice';
 import { useWorksiteActions } from './use-worksite-actions';
-import { formatCount, joinDetails, useWorksiteText } from './use-worksite-text';
+import { formatCount, useWorksiteText } from './use-worksite-text';
 import { FlagBadges } from './worksite-flags';
 
 interface WorksiteListItemProps {

@@ -54,7 +54,7 @@ export function WorksiteListScreen() {
   const header = <ScreenHeader title={t('title')} />;
 
   function startTriage() {
-    router.push({ pathname: '/forms/new', params: { templateId: worksiteTemplateIds.triage } });
+    router.navigate({ pathname: '/forms/new', params: { templateId: worksiteTemplateIds.triage } });
   }
 
   if (worksites.length === 0) {

@@ -10,11 +10,12 @@ import { Card } from '@/components/ui/card';
 import { Notice } from '@/components/ui/notice';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Text } from '@/components/ui/text';
+import { joinDetails } from '@/lib/text';
 import type { Worksite } from '@/lib/worksites/types';
 
 import { HazardNotice } from './hazard-notice';
 import { useWorksiteActions } from './use-worksite-actions';
-import { joinDetails, useWorksiteText } from './use-worksite-text';
+import { useWorksiteText } from './use-worksite-text';
 import { WorksiteCounts } from './worksite-counts';
 import { FlagNotices } from './worksite-flags';
 

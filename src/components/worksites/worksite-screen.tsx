@@ -1,13 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import { useRouter } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MarkingListItem } from '@/components/markings/marking-list-item';
+import { NotFoundScreen } from '@/components/records/not-found-screen';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
-import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import type { Marking } from '@/db/schema/markings';
@@ -89,16 +87,6 @@ function WorksitePage({ worksite }: { worksite: PhoneWorksite }) {
 }
 
 export function WorksiteScreen({ worksiteKey }: { worksiteKey: string }) {
-  const { t } = useTranslation('worksites');
-  const router = useRouter();
   const worksite = useWorksite(worksiteKey);
-  if (worksite) return <WorksitePage worksite={worksite} />;
-
-  return (
-    <Screen header={<ScreenHeader title={t('title')} />}>
-      <EmptyState icon={SearchX} title={t('notFound.title')} message={t('notFound.message')}>
-        <Button label={t('notFound.action')} onPress={() => router.dismissTo('/worksites')} />
-      </EmptyState>
-    </Screen>
-  );
+  return worksite ? <WorksitePage worksite={worksite} /> : <NotFoundScreen listName="worksites" />;
 }

@@ -9,12 +9,13 @@ import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
 import { useWorksite } from '@/hooks/use-worksites';
+import { joinDetails } from '@/lib/text';
 import { formatAge, MINUTE_MS } from '@/lib/time';
 import type { Worksite } from '@/lib/worksites/types';
 
 import { HazardNotice } from './hazard-notice';
 import { useWorksiteActions } from './use-worksite-actions';
-import { formatCount, joinDetails, useWorksiteText } from './use-worksite-text';
+import { formatCount, useWorksiteText } from './use-worksite-text';
 import { FlagBadges } from './worksite-flags';
 
 function SummaryBody({ worksite }: { worksite: Worksite }) {

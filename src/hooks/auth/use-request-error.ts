@@ -5,17 +5,17 @@ import { ApiError } from '@/api/api-error';
 import { showToast } from '@/stores/toast-store';
 import { en } from '@/translations/en';
 
-function isWordedCode(code: string): code is keyof typeof en.auth.errors {
+function isTranslatedCode(code: string): code is keyof typeof en.auth.errors {
   return code in en.auth.errors;
 }
 
-/** Returns a function that words a failed account or team request for the user. */
+/** Returns a function that describes a failed account or team request for the user. */
 export function useDescribeRequestError(): (error: unknown) => string {
   const { t } = useTranslation('auth');
   return useCallback(
     (error) => {
       const code = error instanceof ApiError ? error.code : '';
-      return t(`errors.${isWordedCode(code) ? code : 'unexpected'}`);
+      return t(`errors.${isTranslatedCode(code) ? code : 'unexpected'}`);
     },
     [t],
   );

@@ -14,9 +14,9 @@ export function useBaseMap(): [BaseMap, (baseMap: BaseMap) => void] {
     tables: ['preferences'],
     read: ({ preferences }) => preferences.get<BaseMap>(preferenceKey) ?? 'street',
   });
-  const runSaveAction = useSaveAction();
+  const runSave = useSaveAction();
   const setBaseMap = (baseMap: BaseMap) =>
-    runSaveAction(() => repositories.preferences.set(preferenceKey, baseMap));
+    runSave(() => repositories.preferences.set(preferenceKey, baseMap));
   return [storedBaseMap, setBaseMap];
 }
 

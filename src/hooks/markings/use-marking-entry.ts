@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import type { FormRecord } from '@/db/schema/forms';
 import type { Marking } from '@/db/schema/markings';
-import { useMarkingForm } from '@/hooks/use-markings';
+import { useStoredForm } from '@/hooks/forms/use-stored-form';
 import { readWorksites, useWorksites } from '@/hooks/use-worksites';
 import {
   createBlankEntry,
@@ -78,6 +78,8 @@ export function useMarkingEntry(origin: MarkingOrigin): MarkingEntryState {
   const services = useServices();
   const { preferences, markings } = services.repositories;
   const entryKey = getEntryKey(origin);
+  // Fixed for the visit, so that a second tap on Save creates no second marking.
+  const [markingId] = useState(() => origin.marking?.id ?? services.adapters.ids.createId());
   const [{ entry, isRestored, isChanged }, setState] = useState(() => {
     const storedEntry = markingEntrySchema.safeParse(preferences.get(entryKey)).data;
     return {
@@ -87,7 +89,7 @@ export function useMarkingEntry(origin: MarkingOrigin): MarkingEntryState {
     };
   });
   const worksites = useWorksites();
-  const form = useMarkingForm(entry.formId);
+  const form = useStoredForm(entry.formId);
   const site = useMemo(
     () => findMarkingSite(worksites, form, entry.worksiteId),
     [worksites, form, entry.worksiteId],
@@ -135,13 +137,9 @@ export function useMarkingEntry(origin: MarkingOrigin): MarkingEntryState {
       if ('teamIdLabel' in content && !services.settings.store.getState().teamIdLabel) {
         services.settings.update({ teamIdLabel: content.teamIdLabel });
       }
-      const { id } = markings.saveAndEnqueue({
-        id: origin.marking?.id,
-        formId: entry.formId,
-        fields: content,
-      });
+      markings.saveAndEnqueue({ id: markingId, formId: entry.formId, fields: content });
       storePreference(entryKey, null);
-      return id;
+      return markingId;
     },
   };
 }

@@ -1,4 +1,4 @@
-import { usePathname, useRouter } from 'expo-router';
+import { useNavigation, usePathname, useRouter } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { useLanguage } from '@/hooks/use-language';
@@ -30,6 +30,7 @@ export function useTrackRecording(): TrackRecording {
   const { t } = useTranslation('tracks');
   const language = useLanguage();
   const router = useRouter();
+  const navigation = useNavigation();
   const isOnRecordScreen = usePathname() === recordPath;
   const runSave = useSaveAction();
   const { trackRecorder } = useServices();
@@ -76,14 +77,23 @@ export function useTrackRecording(): TrackRecording {
     }
     showToast({ tone: 'success', message: t('record.saved') });
     if (isOnRecordScreen) router.replace(`/tracks/${trackId}`);
-    else router.push(`/tracks/${trackId}`);
+    else router.navigate(`/tracks/${trackId}`);
+  }
+
+  // Home's tile changes between Start and Stop, so a second tap would reverse the first.
+  function startRecording(): void {
+    if (navigation.isFocused()) startIfAllowed().catch(reportStartFailure);
+  }
+
+  function stopRecording(): void {
+    if (navigation.isFocused() && recording) runSave(stopAndOpenTrack);
   }
 
   return {
     isRecording: recording !== null,
     summary: recording && summarizeRecording(recording),
-    startRecording: () => void startIfAllowed().catch(reportStartFailure),
+    startRecording,
     requestAccessAndStart: () => void startAfterPrompts().catch(reportStartFailure),
-    stopRecording: () => void (recording && runSave(stopAndOpenTrack)),
+    stopRecording,
   };
 }

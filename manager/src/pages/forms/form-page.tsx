@@ -13,7 +13,6 @@ import { Card } from '@manager/components/ui/card';
 import { Notice } from '@manager/components/ui/notice';
 import { HazardNotice } from '@manager/components/worksites/hazards';
 import { useTeam } from '@manager/hooks/use-team';
-import { joinParts } from '@manager/lib/format';
 import { Building2, Lock, Printer } from 'lucide-react';
 import { useParams } from 'react-router';
 
@@ -21,6 +20,7 @@ import type { FormDetail } from '@/api/generated/schema';
 import { describeForm } from '@/lib/forms/describe-form';
 import { summarizeForm } from '@/lib/forms/summarize-form';
 import { formSymbolName, getTriageSymbolName } from '@/lib/icons/map-symbols';
+import { joinDetails } from '@/lib/text';
 import { formatInstant } from '@/lib/time';
 
 import { FormAnswers } from './form-answers';
@@ -59,11 +59,11 @@ function FormView({ detail }: { detail: FormDetail }) {
   return (
     <Page
       title={summary.title}
-      subtitle={joinParts([
+      subtitle={joinDetails(
         summary.templateName,
         summary.detail,
         summary.time && formatInstant(summary.time, 'en'),
-      ])}
+      )}
       symbol={<FormSymbol form={detail.record} size="large" />}
       parent={formsParent}
       actions={

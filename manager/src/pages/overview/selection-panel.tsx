@@ -8,7 +8,7 @@ import { IconButton } from '@manager/components/ui/button';
 import { TitleCell } from '@manager/components/ui/title-cell';
 import { WorksiteTitle } from '@manager/components/worksites/worksite-columns';
 import { useTeam } from '@manager/hooks/use-team';
-import { formatAuthor, joinParts } from '@manager/lib/format';
+import { formatAuthor } from '@manager/lib/format';
 import type { IncidentSnapshot } from '@manager/lib/incident-snapshot';
 import { getTrackTitle, getWaypointTitle, summarizeTrack } from '@manager/lib/record-text';
 import { formatWorksiteStatus } from '@manager/lib/worksite-text';
@@ -17,6 +17,7 @@ import { X } from 'lucide-react';
 import { summarizeForm } from '@/lib/forms/summarize-form';
 import { getIconLabel } from '@/lib/icons/icon-text';
 import { getFeatureKey, type MapFeatureReference } from '@/lib/map/layer-data';
+import { joinDetails } from '@/lib/text';
 import { findWorksiteByKey } from '@/lib/worksites/find-worksite';
 
 const maxListedCount = 20;
@@ -30,21 +31,21 @@ function describeRecord(snapshot: IncidentSnapshot, recordId: string) {
     return {
       symbol: <FormSymbol form={payload} />,
       title,
-      subtitle: joinParts([templateName, detail]),
+      subtitle: joinDetails(templateName, detail),
     };
   }
   if (recordType === 'waypoint') {
     return {
       symbol: <WaypointSymbol iconId={payload.iconId} />,
       title: getWaypointTitle(payload),
-      subtitle: joinParts([getIconLabel(payload.iconId, 'en'), payload.note]),
+      subtitle: joinDetails(getIconLabel(payload.iconId, 'en'), payload.note),
     };
   }
   if (recordType !== 'track') return null;
   return {
     symbol: <TrackSymbol track={payload} />,
     title: getTrackTitle(payload),
-    subtitle: joinParts([summarizeTrack(payload), formatAuthor(payload)]),
+    subtitle: joinDetails(summarizeTrack(payload), formatAuthor(payload)),
   };
 }
 
@@ -57,11 +58,11 @@ function SelectedFeature({ snapshot, reference: { kind, id } }: SelectedFeatureP
   const { buildPath } = useTeam();
   const worksite = kind === 'worksite' ? findWorksiteByKey(snapshot.worksites, id) : undefined;
   if (worksite) {
-    const subtitle = joinParts([
+    const subtitle = joinDetails(
       `${worksite.live?.value ?? 'Unknown'} live`,
       `${worksite.missing?.value ?? 'unknown'} missing`,
       formatWorksiteStatus(worksite),
-    ]);
+    );
     return <WorksiteTitle worksite={worksite} subtitle={subtitle} />;
   }
   const description = describeRecord(snapshot, id);

@@ -14,13 +14,13 @@ import { PhotoGrid } from '@manager/components/photos/photo-grid';
 import { useCommonListQuery } from '@manager/hooks/use-list-parameters';
 import { useTeam } from '@manager/hooks/use-team';
 import { useUrlParameters } from '@manager/hooks/use-url-parameters';
-import { joinParts } from '@manager/lib/format';
 import { getWaypointTitle } from '@manager/lib/record-text';
 import { Clock, Image } from 'lucide-react';
 import { Link } from 'react-router';
 
 import type { PhotoItem } from '@/api/generated/schema';
 import { summarizeForm } from '@/lib/forms/summarize-form';
+import { joinDetails } from '@/lib/text';
 import { formatInstant } from '@/lib/time';
 
 const pageSize = 60;
@@ -52,7 +52,7 @@ function CaptionedGrid({ items }: { items: PhotoItem[] }) {
         <Link to={ownerPath} className="group mt-2 block rounded">
           <span className="block truncate font-semibold group-hover:underline">{ownerTitle}</span>
           <span className="block truncate text-caption text-muted">
-            {joinParts([ownerKind, formatInstant(takenAt, 'en')])}
+            {joinDetails(ownerKind, formatInstant(takenAt, 'en'))}
           </span>
         </Link>
       )}

@@ -2,11 +2,12 @@ import { useSnapshotPolling } from '@manager/api/snapshot';
 import { ConnectionBanner } from '@manager/components/layout/status-banners';
 import { Button, ButtonLink } from '@manager/components/ui/button';
 import { useTeam } from '@manager/hooks/use-team';
-import { formatDateTime, joinParts } from '@manager/lib/format';
+import { formatDateTime } from '@manager/lib/format';
 import { ChevronLeft, Printer } from 'lucide-react';
 import { type ReactNode, useState } from 'react';
 import { Outlet } from 'react-router';
 
+import { joinDetails } from '@/lib/text';
 import { toOffsetIsoString } from '@/lib/time';
 
 export function PrintLayout() {
@@ -42,7 +43,7 @@ export function PrintSheet(props: PrintSheetProps) {
   return (
     <>
       {/* The browser suggests the title as the name of the PDF file. */}
-      <title>{joinParts([incident.isExercise && 'EXERCISE', title, documentType])}</title>
+      <title>{joinDetails(incident.isExercise && 'EXERCISE', title, documentType)}</title>
       <div className="flex flex-wrap items-center justify-between gap-3 print:hidden">
         <ButtonLink icon={ChevronLeft} to={buildPath(backPath)}>
           Back

@@ -3,7 +3,7 @@ import { WarningNotices } from '@manager/components/records/record-status';
 import { Description, DescriptionList } from '@manager/components/ui/description-list';
 import { HazardNotice } from '@manager/components/worksites/hazards';
 import { useTeam } from '@manager/hooks/use-team';
-import { formatQuantity, joinParts } from '@manager/lib/format';
+import { formatQuantity } from '@manager/lib/format';
 import { listWorksiteWarnings } from '@manager/lib/record-warnings';
 import { formatWorksiteLocation, getWorksiteTitle } from '@manager/lib/worksite-text';
 import {
@@ -14,6 +14,7 @@ import {
 
 import { formatCoordinates } from '@/lib/coordinates/format-coordinates';
 import { summarizeForm } from '@/lib/forms/summarize-form';
+import { joinDetails } from '@/lib/text';
 import { formatInstant } from '@/lib/time';
 import worksiteText from '@/translations/en/worksites.json';
 
@@ -44,10 +45,10 @@ function WorksiteSheet({ worksite, markings }: WorksiteViewProps) {
           {formatWorksiteLocation(worksite) || 'Unknown'}
         </Description>
         <Description term="Triage category" code="F8">
-          {joinParts([
+          {joinDetails(
             category !== 'none' && category,
             worksiteText.categories[category ?? 'unknown'],
-          ])}
+          )}
         </Description>
         <Description term="Team on site" code="G4">
           {teamOnSite ?? 'None reported'}
@@ -66,12 +67,12 @@ function WorksiteSheet({ worksite, markings }: WorksiteViewProps) {
       {countedEntries.map(({ form, time }) => (
         <section key={form.id} className="break-before-page space-y-3 pt-4 print:pt-0">
           <h2 className="user-text font-bold text-heading">
-            {joinParts([
+            {joinDetails(
               incident.isExercise && 'EXERCISE',
               summarizeForm(form, 'en').title,
               summarizeForm(form, 'en').templateName,
               formatInstant(time, 'en'),
-            ])}
+            )}
           </h2>
           <PrintedForm form={form} includesSensitive={false} />
         </section>

@@ -15,7 +15,7 @@ import { InstantText } from '@manager/components/ui/time-text';
 import { TitleCell } from '@manager/components/ui/title-cell';
 import { HazardNotice } from '@manager/components/worksites/hazards';
 import { useTeam } from '@manager/hooks/use-team';
-import { formatAuthor, joinParts } from '@manager/lib/format';
+import { formatAuthor } from '@manager/lib/format';
 import type { IncidentWorksite, WorksiteMembership } from '@manager/lib/incident-snapshot';
 import { listEntryWarnings, listWorksiteWarnings } from '@manager/lib/record-warnings';
 import { formatWorksiteStatus, getWorksiteTitle } from '@manager/lib/worksite-text';
@@ -23,6 +23,7 @@ import { Printer } from 'lucide-react';
 
 import { summarizeForm } from '@/lib/forms/summarize-form';
 import { getTriageSymbolName } from '@/lib/icons/map-symbols';
+import { joinDetails } from '@/lib/text';
 import { readText } from '@/lib/worksites/answers';
 import { getTriageOptionLabel } from '@/lib/worksites/describe-worksite';
 import worksiteText from '@/translations/en/worksites.json';
@@ -44,7 +45,7 @@ function EntryTitle({ membership }: { membership: WorksiteMembership }) {
       symbol={<FormSymbol form={form} />}
       title={kind === 'extrication' ? title : templateName}
       to={buildPath(`/forms/${form.id}`)}
-      subtitle={joinParts([kind === 'extrication' && templateName, detail])}
+      subtitle={joinDetails(kind === 'extrication' && templateName, detail)}
     >
       <StatusBadges annotation={annotation} warnings={listEntryWarnings(membership)} />
     </TitleCell>
@@ -97,7 +98,7 @@ function WorksiteView({ worksite, markings }: WorksiteViewProps) {
     .filter(({ isExcluded }) => !isExcluded)
     .flatMap(({ form }) => {
       const { title, templateName } = summarizeForm(form, 'en');
-      const ownerTitle = joinParts([title, templateName]);
+      const ownerTitle = joinDetails(title, templateName);
       const ownerPath = buildPath(`/forms/${form.id}`);
       return form.photos.map((photo) => ({ ...photo, ownerTitle, ownerPath }));
     });
@@ -113,10 +114,10 @@ function WorksiteView({ worksite, markings }: WorksiteViewProps) {
   return (
     <Page
       title={getWorksiteTitle(worksite)}
-      subtitle={joinParts([
+      subtitle={joinDetails(
         worksiteText.categories[category ?? 'unknown'],
         formatWorksiteStatus(worksite),
-      ])}
+      )}
       symbol={<CategoryBadge category={category} size="large" />}
       parent={worksitesParent}
       actions={

@@ -3,7 +3,6 @@ import { Page } from '@manager/components/layout/page';
 import { EmptyState } from '@manager/components/ui/empty-state';
 import { QueryContent } from '@manager/components/ui/error-state';
 import { StatTile, StatTiles } from '@manager/components/ui/stat-tile';
-import { joinParts } from '@manager/lib/format';
 import type { IncidentSnapshot, IncidentWorksite } from '@manager/lib/incident-snapshot';
 import { hasLiveCount } from '@manager/lib/worksite-text';
 import { Building2 } from 'lucide-react';
@@ -11,6 +10,7 @@ import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 
 import { isMarkingOfWorksite } from '@/lib/markings/marking-site';
+import { joinDetails } from '@/lib/text';
 import { formatInstant } from '@/lib/time';
 import { findWorksiteByKey } from '@/lib/worksites/find-worksite';
 import type { ReportedCount } from '@/lib/worksites/types';
@@ -57,10 +57,10 @@ export function WorksiteLoader({
 
 function describeCount(count: ReportedCount | null) {
   if (count === null) return { value: '?', footnote: worksiteText.counts.notReported };
-  const origin = joinParts([
+  const origin = joinDetails(
     worksiteText.formKinds[count.formKind],
     worksiteText.sources[count.source].toLowerCase(),
-  ]);
+  );
   return { value: String(count.value), footnote: `${formatInstant(count.time, 'en')}\n${origin}` };
 }
 

@@ -1,1 +1,5 @@
-export { PdfMapListScreen as default } from '@/components/pdf-maps/pdf-map-list-screen';
+import { PdfMapListScreen } from '@/components/pdf-maps/pdf-map-list-screen';
+
+export default function PdfMapsRoute() {
+  return <PdfMapListScreen />;
+}

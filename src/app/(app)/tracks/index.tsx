@@ -1,1 +1,5 @@
-export { TrackListScreen as default } from '@/components/tracks/track-list-screen';
+import { TrackListScreen } from '@/components/tracks/track-list-screen';
+
+export default function TracksRoute() {
+  return <TrackListScreen />;
+}

@@ -1,1 +1,5 @@
-export { RecordTrackScreen as default } from '@/components/tracks/record-track-screen';
+import { RecordTrackScreen } from '@/components/tracks/record-track-screen';
+
+export default function RecordTrackRoute() {
+  return <RecordTrackScreen />;
+}

@@ -125,7 +125,7 @@ describe('the read view', () => {
   it('says that a form is gone', () => {
     renderFormScreens(services, '/forms/deleted');
 
-    expect(screen.getByText('This form is not on this phone')).toBeOnTheScreen();
+    expect(screen.getByText('Form not found')).toBeOnTheScreen();
   });
 });
 

@@ -38,9 +38,8 @@ function DateTimeControl({ fieldProps, value, onChange }: ControlProps) {
 }
 
 function PositionControl({ fieldProps, value, onChange }: ControlProps) {
-  const { annotation, ...otherProps } = fieldProps;
   const position = isPosition(value) ? value : undefined;
-  return <PositionField {...otherProps} code={annotation} value={position} onChange={onChange} />;
+  return <PositionField {...fieldProps} value={position} onChange={onChange} />;
 }
 
 const controlsByType: Record<FieldType, ComponentType<ControlProps>> = {

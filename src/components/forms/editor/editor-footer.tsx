@@ -52,7 +52,10 @@ export function EditorFooter({ mode, onShowField }: EditorFooterProps) {
 
   function completeForm() {
     if (!runSave(editor.complete)) return;
-    router.dismissTo({ pathname: '/forms/[id]', params: { id: editor.formId } });
+    const href = { pathname: '/forms/[id]', params: { id: editor.formId } } as const;
+    // `dismissTo` matches any form's screen, and would close the worksite that a draft came from.
+    if (mode === 'draft') router.replace(href);
+    else router.dismissTo(href);
   }
 
   function requestCompletion() {

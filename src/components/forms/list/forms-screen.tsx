@@ -98,7 +98,7 @@ export function FormsScreen() {
   const header = (
     <ScreenHeader
       isTab
-      title={t('list.title')}
+      title={t('title')}
       actions={
         <>
           <Button

@@ -1,25 +1,20 @@
 import { useRouter } from 'expo-router';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import FileX from 'lucide-react-native/icons/file-x';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FormMarkings } from '@/components/markings/form-markings';
 import { PhotoStrip } from '@/components/photos/photo-strip';
+import { DeleteRecordButton } from '@/components/records/delete-record-button';
+import { NotFoundScreen } from '@/components/records/not-found-screen';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { EmptyState } from '@/components/ui/empty-state';
-import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import type { FormRecord } from '@/db/schema/forms';
-import { useGoBack } from '@/hooks/use-go-back';
+import { useStoredForm } from '@/hooks/forms/use-stored-form';
 import { useLanguage } from '@/hooks/use-language';
-import { useLocalQuery } from '@/hooks/use-local-query';
 import { useSaveAction } from '@/hooks/use-save-action';
 import { summarizeForm } from '@/lib/forms/summarize-form';
 import { getTemplate } from '@/lib/forms/template-registry';
@@ -30,29 +25,17 @@ import { FormNotices } from './form-notices';
 import { FormSummaryCard } from './form-summary-card';
 
 function DeleteFormButton({ form }: { form: FormRecord }) {
-  const { t } = useTranslation(['forms', 'common']);
+  const { t } = useTranslation('forms');
   const { forms } = useServices().repositories;
-  const goBack = useGoBack();
-  const runSave = useSaveAction();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function deleteForm() {
-    if (runSave(() => forms.delete(form.id), t('delete.done'))) goBack();
-  }
-
   return (
-    <>
-      <IconButton icon={Trash} label={t('delete.action')} onPress={() => setIsConfirming(true)} />
-      <ConfirmSheet
-        isDestructive
-        isOpen={isConfirming}
-        onClose={() => setIsConfirming(false)}
-        title={t('delete.title')}
-        message={t(form.revision > 0 ? 'delete.everywhere' : 'delete.onPhone')}
-        confirmLabel={t('common:delete')}
-        onConfirm={deleteForm}
-      />
-    </>
+    <DeleteRecordButton
+      label={t('delete.action')}
+      title={t('delete.title')}
+      teamNote={t('delete.teamNote')}
+      successMessage={t('delete.done')}
+      revision={form.revision}
+      onDelete={() => forms.delete(form.id)}
+    />
   );
 }
 
@@ -113,17 +96,6 @@ function FormDetails({ form }: { form: FormRecord }) {
 }
 
 export function FormDetailsScreen({ formId }: { formId: string }) {
-  const { t } = useTranslation('forms');
-  const form = useLocalQuery({
-    key: ['forms', 'one', formId],
-    tables: ['forms'],
-    read: ({ forms }) => forms.get(formId),
-  });
-  return form ? (
-    <FormDetails form={form} />
-  ) : (
-    <Screen header={<ScreenHeader title={t('read.title')} />}>
-      <EmptyState icon={FileX} title={t('read.missingTitle')} message={t('read.missingMessage')} />
-    </Screen>
-  );
+  const form = useStoredForm(formId);
+  return form ? <FormDetails form={form} /> : <NotFoundScreen listName="forms" />;
 }

@@ -51,9 +51,9 @@ export function FormNotices({ form }: { form: FormRecord }) {
       {form.correction ? (
         <Notice tone="warning" icon={Pencil} message={t('correction.unfinished')} />
       ) : null}
-      {form.state === 'complete' ? <Notice tone="info" message={t('read.notSent')} /> : null}
+      {form.state === 'complete' ? <Notice tone="warning" message={t('read.notSent')} /> : null}
       {form.state === 'queued' ? (
-        <Notice tone="warning" icon={Clock} message={t('read.queued')} />
+        <Notice tone="info" icon={Clock} message={t('read.queued')} />
       ) : null}
       <UploadNotice recordId={form.id} />
       {getTemplate(form.templateId, form.templateVersion) ? null : (

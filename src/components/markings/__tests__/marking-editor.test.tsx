@@ -65,6 +65,18 @@ it('opens the next marking on the last kind, with no count carried over', () => 
   ]);
 });
 
+it('saves one marking when Save is pressed twice', () => {
+  renderRoutes(services, routes, '/markings/new');
+  const saveButton = screen.getByRole('button', { name: 'Save marking' });
+
+  act(() => {
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+  });
+
+  expect(listSavedFields()).toHaveLength(1);
+});
+
 it('completes on exit the marking that was painted on entry', () => {
   const { id } = services.repositories.markings.save({ fields: entryMarking });
   renderRoutes(services, routes, `/markings/${id}`);

@@ -52,7 +52,7 @@ export function MarkingEditor(origin: MarkingOrigin) {
   const { t } = useTranslation(['markings', 'common']);
   const router = useRouter();
   const goBack = useGoBack();
-  const runSaveAction = useSaveAction();
+  const runSave = useSaveAction();
   const entryState = useMarkingEntry(origin);
   const { entry, site, updateEntry } = entryState;
   const { pictureRef, isSharing, shareMarking } = useShareMarking();
@@ -84,7 +84,7 @@ export function MarkingEditor(origin: MarkingOrigin) {
   }
 
   function saveMarking(validContent: MarkingContent) {
-    runSaveAction(
+    runSave(
       () => {
         const markingId = entryState.saveMarking(validContent);
         if (origin.marking ?? origin.formId ?? origin.worksiteKey) goBack();

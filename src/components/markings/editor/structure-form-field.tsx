@@ -17,8 +17,9 @@ import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import { StatusBadge } from '@/components/ui/status-badge';
 import type { FormRecord } from '@/db/schema/forms';
+import { useStoredForm } from '@/hooks/forms/use-stored-form';
 import { useLanguage } from '@/hooks/use-language';
-import { useMarkingForm, useStructureForms } from '@/hooks/use-markings';
+import { useStructureForms } from '@/hooks/use-markings';
 import { summarizeForm } from '@/lib/forms/summarize-form';
 import { foldText } from '@/lib/text';
 import { formatInstant } from '@/lib/time';
@@ -82,7 +83,7 @@ interface StructureFormFieldProps {
 export function StructureFormField({ formId, onChange }: StructureFormFieldProps) {
   const { t } = useTranslation('markings');
   const language = useLanguage();
-  const form = useMarkingForm(formId);
+  const form = useStoredForm(formId);
   const [isOpen, setIsOpen] = useState(false);
 
   function selectForm(selectedForm: FormRecord) {

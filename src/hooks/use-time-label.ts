@@ -1,5 +1,6 @@
-import { useDayLabel } from '@/hooks/use-day-label';
 import { formatTime, type Instant } from '@/lib/time';
+
+import { useDayLabel } from './use-day-label';
 
 /** Returns a function that names an instant: "Today 14:32" or "13 APR 14:32". */
 export function useTimeLabel(): (instant: Instant) => string {

@@ -7,13 +7,19 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 
-export function MarkingNotFound() {
-  const { t } = useTranslation('markings');
+interface NotFoundScreenProps {
+  /** Names both the translation namespace and the route of the list. */
+  listName: 'forms' | 'waypoints' | 'tracks' | 'markings' | 'worksites';
+}
+
+/** Replaces the screen of a record that is not on this phone, and leads to its list. */
+export function NotFoundScreen({ listName }: NotFoundScreenProps) {
+  const { t } = useTranslation(listName);
   const router = useRouter();
   return (
     <Screen header={<ScreenHeader title={t('title')} />}>
       <EmptyState icon={SearchX} title={t('notFound.title')} message={t('notFound.message')}>
-        <Button label={t('notFound.action')} onPress={() => router.dismissTo('/markings')} />
+        <Button label={t('notFound.action')} onPress={() => router.dismissTo(`/${listName}`)} />
       </EmptyState>
     </Screen>
   );

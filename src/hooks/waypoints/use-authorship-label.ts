@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useTimeLabel } from './use-time-label';
+import { useTimeLabel } from '@/hooks/use-time-label';
 
 interface AuthoredRecord {
   authorName: string | null;
@@ -8,7 +8,7 @@ interface AuthoredRecord {
 }
 
 /** Returns a function that says who made a record and when: "Ana Ruiz · Today 14:32". */
-export function useDescribeRecord(): (record: AuthoredRecord) => string {
+export function useAuthorshipLabel(): (record: AuthoredRecord) => string {
   const { t } = useTranslation();
   const getTimeLabel = useTimeLabel();
   return ({ authorName, createdAt }) =>
