@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 
+import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
 import { postMessages, readChatTexts } from '../support/chat-steps';
@@ -78,7 +79,7 @@ test('a changed password signs in', async ({ phone, member, openPhone, team }) =
 });
 
 test.describe('deleting the account', () => {
-  async function submitDeletion(phone, password) {
+  async function submitDeletion(phone: Page, password: string) {
     await pressButton(phone, 'Settings');
     await pressButton(phone, 'Delete account');
     await phone.getByRole('textbox', { name: 'Password' }).fill(password);

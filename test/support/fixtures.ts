@@ -27,6 +27,13 @@ interface TestFixtures {
   openManager: (account?: Account, path?: string) => Promise<Page>;
 }
 
+/** Serves the app's browser preview in front of the server at `serverUrl`. */
+export function startPreviewGateway(serverUrl: string) {
+  const metroUrl = process.env.METRO_URL;
+  const app = metroUrl ? { metroUrl } : { exportDirectory: 'dev/dist' };
+  return startGateway({ port: 0, serverUrl, app });
+}
+
 export const test = base.extend<TestFixtures, { server: TestServer; gateway: Gateway }>({
   server: [
     async ({}, use) => {
@@ -39,9 +46,7 @@ export const test = base.extend<TestFixtures, { server: TestServer; gateway: Gat
 
   gateway: [
     async ({ server }, use) => {
-      const metroUrl = process.env.METRO_URL;
-      const app = metroUrl ? { metroUrl } : { exportDirectory: 'dev/dist' };
-      const gateway = await startGateway({ port: 0, serverUrl: server.url, app });
+      const gateway = await startPreviewGateway(server.url);
       await use(gateway);
       gateway.stop();
     },
