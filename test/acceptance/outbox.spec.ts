@@ -79,6 +79,17 @@ test('Upload all sends the completed forms', async ({ phone }) => {
   await expectEmptyOutbox(phone);
 });
 
+test('Send now says that a completed form awaits Upload all', async ({ phone }) => {
+  await storeForm(phone, { isQueued: false });
+  await openTab(phone, 'Outbox');
+
+  await pressButton(phone, 'Send now');
+
+  await expect(phone.getByRole('alert')).toHaveText(
+    '1 record is not sent until you tap Upload all.',
+  );
+});
+
 test('Retry sends a failed record', async ({ phone }) => {
   await refuseMutations(phone, 413, 'request_too_large');
   const waypointId = await storeWaypoint(phone);

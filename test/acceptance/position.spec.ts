@@ -49,7 +49,7 @@ test('a position picked on the map is the one under the crosshair', async ({ pho
   await expect(getVisibleText(phone, '36.20411, 36.16222')).toBeVisible();
   await pressButton(phone, 'Use this position');
 
-  await expect(getVisibleText(phone, 'Typed or picked on the map')).toBeVisible();
+  await expect(getVisibleText(phone, 'Typed, picked or copied')).toBeVisible();
   await expect(phone.getByRole('dialog')).toBeHidden();
   await expect(getVisibleText(phone, '36.20411, 36.16222')).toBeVisible();
 });

@@ -8,7 +8,13 @@ import { chooseOption, openSection, typeAnswers } from '../support/form-steps';
 import { test } from '../support/manager-fixtures';
 import { waitForPageContent } from '../support/manager-pages';
 import { moveMap, tapMap, waitForMap } from '../support/map-steps';
-import { openRoute, openTab, PHONE_VIEWPORT, pressButton } from '../support/phone-steps';
+import {
+  openRoute,
+  openTab,
+  PHONE_VIEWPORT,
+  pressButton,
+  setDeviceState,
+} from '../support/phone-steps';
 import { getIconPicker, openWaypointEditor } from '../support/waypoint-steps';
 
 // The README's pictures. Copy them from this directory to docs/images.
@@ -62,6 +68,10 @@ test('phone', async ({ openPhone, sampleTeam }) => {
   await pressButton(phone, 'Close');
   await pressButton(phone, 'Back');
 
+  // Away from the draft, whose marker would lie under the position dot.
+  await setDeviceState(phone, {
+    gpsPosition: { ...device.gpsPosition, ...getStreetPosition(-40, -100) },
+  });
   await openTab(phone, 'Map');
   await moveMap(phone, sampleOrigin, 15.8);
   await tapMap(phone, sampleOrigin);

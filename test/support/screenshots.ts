@@ -26,6 +26,8 @@ const variants = [
 
 async function applyVariant(page: Page, variant: (typeof variants)[number]) {
   await page.emulateMedia({ colorScheme: variant.scheme });
+  // The media query reports its change in the next frame, and a render before that can lose it.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.evaluate(({ language, textScale }) => {
     window.sectormarkDev.setDeviceState({ textScale });
     window.sectormarkDev.services.settings.update({ language });

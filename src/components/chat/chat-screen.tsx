@@ -52,7 +52,8 @@ export function ChatScreen() {
           <Notice tone="warning" message={t('offline')} className="rounded-none px-4 py-2" />
         ) : null}
         {team && rows.length > 0 ? (
-          <View className="flex-1">
+          // A list shorter than the screen ignores its own bottom padding.
+          <View className="flex-1 pb-2">
             <FlashList
               ref={listRef}
               data={rows}
@@ -63,7 +64,7 @@ export function ChatScreen() {
               ListHeaderComponent={olderHeaders[olderStatus]}
               keyboardDismissMode="on-drag"
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 12 }}
+              contentContainerStyle={{ paddingHorizontal: 16 }}
             />
           </View>
         ) : (

@@ -1,5 +1,5 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,6 +14,7 @@ import { showToast } from '@/stores/toast-store';
 import { useServices } from '@/stores/use-services';
 
 const DRAFT_KEY = 'chat.draft';
+const DOUBLE_TAP_MS = 1000;
 const COUNTER_THRESHOLD = 0.8 * MAX_MESSAGE_LENGTH;
 
 export function MessageComposer({ onSent }: { onSent: () => void }) {
@@ -22,6 +23,7 @@ export function MessageComposer({ onSent }: { onSent: () => void }) {
   const team = useApprovedTeam();
   const runSave = useSaveAction();
   const [draft, setDraft] = useState(() => preferences.get<string>(DRAFT_KEY) ?? '');
+  const lastSentAtMsRef = useRef(-Infinity);
   const text = draft.trim();
   // The input has no maxLength, which would cut a pasted text without a word.
   const isTooLong = text.length > MAX_MESSAGE_LENGTH;
@@ -42,12 +44,15 @@ export function MessageComposer({ onSent }: { onSent: () => void }) {
   }
 
   function sendMessage() {
+    // A refusal of the emptied box would read as if the message just sent had failed.
+    if (!text && performance.now() - lastSentAtMsRef.current < DOUBLE_TAP_MS) return;
     const refusal = findRefusal();
     if (refusal) {
       showToast({ tone: 'error', message: refusal });
       return;
     }
     if (runSave(() => messages.saveAndEnqueue({ text, sentAt: toOffsetIsoString(new Date()) }))) {
+      lastSentAtMsRef.current = performance.now();
       changeDraft('');
       onSent();
     }

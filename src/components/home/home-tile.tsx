@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -8,6 +8,8 @@ import { Text } from '@/components/ui/text';
 import { useTextScale } from '@/hooks/use-text-scale';
 
 const MIN_TILE_WIDTH = 136;
+/** Below this window width a full-size icon box leaves no room for a word such as "Marquages". */
+const NARROW_WINDOW_WIDTH = 375;
 
 /** Two tiles a row, or one when the text is large. */
 function useTileStyle() {
@@ -57,6 +59,8 @@ export function HomeTile({
   isActive = false,
 }: TileProps & { isActive?: boolean }) {
   const tileStyle = useTileStyle();
+  const iconBoxClass =
+    useWindowDimensions().width < NARROW_WINDOW_WIDTH ? '-mx-1 size-8' : 'size-11';
   return (
     <Card
       onPress={onPress}
@@ -64,7 +68,7 @@ export function HomeTile({
       className={`min-h-20 flex-row items-center gap-2.5 p-2.5 pe-1 ${isActive ? 'border-accent-text' : ''}`}
     >
       <View
-        className={`size-11 items-center justify-center rounded-card ${isActive ? 'bg-accent' : 'bg-inset'}`}
+        className={`${iconBoxClass} items-center justify-center rounded-card ${isActive ? 'bg-accent' : 'bg-inset'}`}
       >
         <Icon as={icon} color={isActive ? 'onAccent' : 'foreground'} />
       </View>

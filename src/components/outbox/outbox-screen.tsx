@@ -24,7 +24,8 @@ import { OutboxList } from './outbox-list';
 import { StatusCard } from './status-card';
 import { StrandedGroupCard } from './stranded-group-card';
 
-function SendNowButton() {
+/** `unqueuedCount` counts the records that await Upload, which Send now leaves on the phone. */
+function SendNowButton({ unqueuedCount }: { unqueuedCount: number }) {
   const { t } = useTranslation('outbox');
   const { teamSync } = useServices();
   const [isSending, setIsSending] = useState(false);
@@ -35,6 +36,8 @@ function SendNowButton() {
     setIsSending(false);
     if (['unreachable', 'captivePortal'].includes(teamSync.store.getState().serverStatus)) {
       showToast({ tone: 'info', message: t('stillUnreachable') });
+    } else if (unqueuedCount > 0) {
+      showToast({ tone: 'info', message: t('stillUnqueued', { count: unqueuedCount }) });
     }
   }
 
@@ -114,7 +117,13 @@ export function OutboxScreen() {
 
   return (
     <Screen
-      header={<ScreenHeader isTab title={t('title')} actions={<SendNowButton />} />}
+      header={
+        <ScreenHeader
+          isTab
+          title={t('title')}
+          actions={<SendNowButton unqueuedCount={ready.length} />}
+        />
+      }
       footer={ready.length > 0 ? <UploadAllButton entries={ready} /> : null}
       isScrollable={!hasEntries}
     >

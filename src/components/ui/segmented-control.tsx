@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Pressable } from './pressable';
 import { Text } from './text';
@@ -9,46 +9,38 @@ interface SegmentedControlProps<Value extends string> {
   onChange: (value: Value) => void;
 }
 
-/** Switches between views of a screen. It scrolls sideways when the labels do not fit. */
+/** Switches between views of a screen. Labels that do not fit wrap, so that none is hidden. */
 export function SegmentedControl<Value extends string>({
   options,
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
   return (
-    <View className="overflow-hidden rounded-card bg-border">
-      <ScrollView
-        horizontal
-        role="tablist"
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow"
-      >
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Pressable
-              key={option.value}
-              role="tab"
-              aria-selected={isSelected}
-              onPress={() => onChange(option.value)}
-              className="min-h-12 grow p-[3px]"
+    <View role="tablist" className="flex-row flex-wrap rounded-card bg-border">
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={option.value}
+            role="tab"
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            className="min-h-12 max-w-full grow p-[3px]"
+          >
+            <View
+              className={`grow items-center justify-center rounded-[9px] px-1.5 py-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
             >
-              <View
-                className={`grow items-center justify-center rounded-[9px] px-1.5 py-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
+              <Text
+                variant="label"
+                color={isSelected ? 'foreground' : 'muted'}
+                className="text-[0.875rem]"
               >
-                <Text
-                  variant="label"
-                  color={isSelected ? 'foreground' : 'muted'}
-                  className="text-[0.875rem]"
-                >
-                  {option.label}
-                </Text>
-              </View>
-            </Pressable>
-          );
-        })}
-      </ScrollView>
+                {option.label}
+              </Text>
+            </View>
+          </Pressable>
+        );
+      })}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
 import { joinDetails } from '@/lib/text';
-import { formatAge, formatInstant, MINUTE_MS } from '@/lib/time';
+import { formatAge, formatInstant, SECOND_MS } from '@/lib/time';
 import type { ReportedCount, Worksite } from '@/lib/worksites/types';
 
 import { formatCount, useWorksiteText } from './use-worksite-text';
@@ -21,7 +21,7 @@ interface CountRowProps {
 function CountRow({ name, count }: CountRowProps) {
   const { t } = useTranslation(['worksites', 'common']);
   const language = useLanguage();
-  const now = useNow(MINUTE_MS);
+  const now = useNow(SECOND_MS);
   const age = count && formatAge(now - Date.parse(count.time), language);
   const origin = count
     ? joinDetails(

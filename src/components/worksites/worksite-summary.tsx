@@ -10,7 +10,7 @@ import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
 import { useWorksite } from '@/hooks/use-worksites';
 import { joinDetails } from '@/lib/text';
-import { formatAge, MINUTE_MS } from '@/lib/time';
+import { formatAge, SECOND_MS } from '@/lib/time';
 import type { Worksite } from '@/lib/worksites/types';
 
 import { HazardNotice } from './hazard-notice';
@@ -21,7 +21,7 @@ import { FlagBadges } from './worksite-flags';
 function SummaryBody({ worksite }: { worksite: Worksite }) {
   const { t } = useTranslation(['worksites', 'common']);
   const language = useLanguage();
-  const now = useNow(MINUTE_MS);
+  const now = useNow(SECOND_MS);
   const { title, status, building, distance } = useWorksiteText(worksite);
   const actions = useWorksiteActions(worksite.key);
 

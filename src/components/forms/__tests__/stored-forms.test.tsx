@@ -151,3 +151,18 @@ it('shows the newer answers after the draft was edited on a screen above the edi
 
   expect(screen.getByLabelText('Sector')).toHaveDisplayValue('B');
 });
+
+it("returns from a completed draft to the other form's screen that was under it", () => {
+  storeTriage({
+    ...createFormContent('structure-triage', { address: 'Earlier building' }),
+    id: 'earlier',
+  });
+  storeTriage({ state: 'draft' });
+  renderFormScreens(services, '/forms/earlier');
+  act(() => router.navigate('/forms/form/edit'));
+
+  pressByLabel('Mark complete');
+  pressByLabel('Back');
+
+  expect(screen.getByText('Earlier building')).toBeOnTheScreen();
+});
