@@ -9,7 +9,7 @@ export interface LocationFix extends Coordinates {
 }
 
 export interface LocationAccess {
-  /** `undetermined` until the user has been asked. */
+  /** `undetermined` for as long as the system would show its prompt. */
   permission: 'granted' | 'denied' | 'undetermined';
   /** False when the user allowed only an approximate location. */
   isPrecise: boolean;

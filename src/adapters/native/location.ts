@@ -6,8 +6,10 @@ import type { LocationAccess, LocationAdapter, LocationFix } from '@/adapters/lo
 async function describeAccess(
   response: Location.LocationPermissionResponse,
 ): Promise<LocationAccess> {
+  // Android reports an expired "Only this time" as denied, although it would prompt again.
+  const canPromptAgain = response.status === 'denied' && response.canAskAgain;
   return {
-    permission: response.status,
+    permission: canPromptAgain ? 'undetermined' : response.status,
     isPrecise: response.ios?.accuracy !== 'reduced' && response.android?.accuracy !== 'coarse',
     areServicesEnabled: await Location.hasServicesEnabledAsync(),
   };

@@ -40,6 +40,14 @@ describe('getAccess', () => {
     expect(await adapter.getAccess()).toMatchObject({ permission: 'granted', isPrecise });
   });
 
+  it.each([
+    [true, 'undetermined'],
+    [false, 'denied'],
+  ])('reads a denial with canAskAgain %s as %s', async (canAskAgain, permission) => {
+    mockPermission({ status: 'denied', canAskAgain });
+    expect(await adapter.getAccess()).toMatchObject({ permission });
+  });
+
   it('shows no prompt', async () => {
     mockPermission({ status: 'undetermined' });
     await adapter.getAccess();
