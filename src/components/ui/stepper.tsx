@@ -2,7 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { normalizeDigits } from '@/lib/text';
 
@@ -60,11 +60,15 @@ export function Stepper({
         onChangeText={onChangeText}
         placeholder={placeholder ?? t('unknown')}
         inputMode="numeric"
+        // On Android, a centered single-line input captures a drag that should scroll the form.
+        multiline={Platform.OS === 'android'}
+        submitBehavior="blurAndSubmit"
+        textAlignVertical="center"
         selectTextOnFocus
         maxLength={12}
         isInvalid={isInvalid}
         containerClassName="flex-1"
-        className={text ? 'px-1 font-bold text-[1.25rem]' : 'px-1'}
+        className={text ? 'min-h-0 px-1 font-bold text-[1.25rem]' : 'min-h-0 px-1'}
         style={{ textAlign: 'center' }}
       />
       <IconButton
