@@ -8,6 +8,9 @@ export function createFakeSystemAdapter(): SystemAdapter {
   return {
     openSettings: async () => devPanelStore.setState({ isOpen: true }),
     getTextScale: () => deviceStore.getState().textScale,
+    // A browser follows a change of time zone by itself.
+    hasTimeZoneChanged: () => false,
+    restartApp: async () => location.reload(),
     interceptBackButton(listener) {
       const handleKeyDown = (event: KeyboardEvent) => event.key === 'Escape' && listener();
       // Jest has no document.

@@ -5,4 +5,8 @@ export interface SystemAdapter {
   getTextScale(): number;
   /** Calls `listener` in place of Android's back navigation. Returns a function that stops it. */
   interceptBackButton(listener: () => void): () => void;
+  /** Whether the phone has left the launch's time zone, which Hermes uses until `restartApp`. */
+  hasTimeZoneChanged(): boolean;
+  /** Loads the bundle again in a new JavaScript runtime. */
+  restartApp(): Promise<void>;
 }

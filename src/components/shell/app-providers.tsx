@@ -10,6 +10,7 @@ import { CrashScreen } from './crash-screen';
 import { LanguageProvider } from './language-provider';
 import { StartupGate } from './startup-gate';
 import { ThemeProvider } from './theme-provider';
+import { TimeZonePrompt } from './time-zone-prompt';
 
 export function AppProviders({ children }: { children: ReactNode }) {
   return (
@@ -20,6 +21,7 @@ export function AppProviders({ children }: { children: ReactNode }) {
             <ErrorBoundary FallbackComponent={CrashScreen}>
               <StartupGate>
                 <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+                <TimeZonePrompt />
               </StartupGate>
             </ErrorBoundary>
             <ToastHost />

@@ -62,6 +62,18 @@ it('opens when the fonts cannot be loaded', async () => {
   expect(await screen.findByText('New Form')).toBeOnTheScreen();
 });
 
+it('offers a restart when the time zone has changed since the launch', async () => {
+  const services = await createServices();
+  const { system } = services.adapters;
+  jest.spyOn(system, 'hasTimeZoneChanged').mockReturnValue(true);
+  const restartApp = jest.spyOn(system, 'restartApp').mockResolvedValue();
+  await renderApp(services);
+
+  fireEvent.press(await screen.findByText('Restart'));
+
+  expect(restartApp).toHaveBeenCalledTimes(1);
+});
+
 it('stays usable and offers sign-in when the server has ended the session', async () => {
   const services = await createServices();
   services.session.store.setState({ needsSignIn: true });
