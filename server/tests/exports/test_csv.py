@@ -81,6 +81,14 @@ def test_keeps_the_utc_offset_of_the_site(member: Member) -> None:
     assert SITE_TIME in export_triage(member).values()
 
 
+def test_writes_the_arrival_time_as_the_api_does(member: Member) -> None:
+    line = export_triage(member)
+
+    detail = member.get_json(f"/forms/{line['Record ID']}")
+
+    assert line["Received (UTC)"] == detail["record"]["receivedAt"]
+
+
 def test_writes_french_with_semicolons_and_decimal_commas(member: Member) -> None:
     member.store_records(create_form())
 

@@ -4,15 +4,16 @@ from collections.abc import AsyncIterator, Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import Row
+from pydantic_core import from_json
+from sqlalchemy import Row, Text, cast
 
 from sectormark.errors import ApiError, ErrorCode
-from sectormark.exports.csv_format import BYTE_ORDER_MARK, CellFormatter, CsvFormat, escape_formula
-from sectormark.exports.source import ExportSource
+from sectormark.exports.csv_format import BYTE_ORDER_MARK, CellFormatter, CsvFormat
+from sectormark.exports.prefetch import prefetch_items
+from sectormark.exports.source import ExportSource, Page
 from sectormark.records.models import Form
 from sectormark.records.payloads import AnnotationStatus
 from sectormark.records.schemas import RecordFlag
-from sectormark.schemas import format_instant
 from sectormark.templates.registry import list_templates
 from sectormark.templates.schemas import LocalizedText, TemplateField
 
@@ -130,17 +131,26 @@ class LineBuilder:
             self.answer_columns[field.key] = (len(self.headings), formatter)
             self.headings.append(f"{heading} ({field.unit})" if field.unit else heading)
 
-    def format_row_count(self, rows: object) -> object:
-        return len(rows) if isinstance(rows, list) else self.csv_format.format_value(rows)
+    def format_row_count(self, rows: object) -> str:
+        return str(len(rows)) if isinstance(rows, list) else self.csv_format.format_value(rows)
 
-    def build_lines(self, form: Row[*tuple[Any, ...]]) -> list[list[object]]:
-        record_id, received_at, flags, author_name, status, answers = form
-        record_cells: list[object] = [
-            record_id,
+    def format_flags(self, flags: list[str]) -> str:
+        return self.csv_format.format_value("; ".join(self.state_labels[flag] for flag in flags))
+
+    def encode_page(self, page: Page) -> bytes:
+        lines = (line for form in page for line in self.build_lines(form))
+        return b"".join(map(self.csv_format.encode_line, lines))
+
+    def build_lines(self, form: Row[*tuple[Any, ...]]) -> list[list[str]]:
+        record_id, _, received_at_text, flags, author_name, status, answers_json = form
+        # Parsed one form at a time: a page of parsed answers keeps the garbage collector busy.
+        answers = from_json(answers_json, cache_strings="keys")
+        record_cells = [
+            str(record_id),
             self.state_labels[status],
-            "; ".join([self.state_labels[flag] for flag in flags]),
-            escape_formula(author_name or ""),
-            format_instant(received_at),
+            self.format_flags(flags) if flags else "",
+            self.csv_format.format_value(author_name),
+            received_at_text,
         ]
         if self.table.section_key is None:
             return [self.build_line(record_cells, answers)]
@@ -149,9 +159,9 @@ class LineBuilder:
             return []
         return [self.build_line(record_cells, row) for row in rows if isinstance(row, dict)]
 
-    def build_line(self, record_cells: list[object], answers: Mapping[str, Any]) -> list[object]:
+    def build_line(self, record_cells: list[str], answers: Mapping[str, Any]) -> list[str]:
         """An unanswered field stays an empty cell: unknown is not 0."""
-        cells = record_cells + [None] * (len(self.headings) - len(record_cells))
+        cells = record_cells + [""] * (len(self.headings) - len(record_cells))
         other_answers = {}
         for key, answer in answers.items():
             if column := self.answer_columns.get(key):
@@ -171,7 +181,10 @@ async def stream_form_csv(
     source: ExportSource, table: FormTable, csv_format: CsvFormat
 ) -> AsyncIterator[bytes]:
     builder = LineBuilder(table, csv_format, includes_sensitive=source.includes_sensitive)
-    yield BYTE_ORDER_MARK.encode() + csv_format.encode_rows([builder.headings])
-    pages = source.read_pages(Form, [source.form_answers], Form.template_id == table.template_id)
-    async for page in pages:
-        yield csv_format.encode_rows(line for form in page for line in builder.build_lines(form))
+    headings = map(csv_format.format_value, builder.headings)
+    yield BYTE_ORDER_MARK.encode() + csv_format.encode_line(headings)
+    answers_json = cast(source.form_answers, Text)
+    pages = source.read_pages(Form, [answers_json], Form.template_id == table.template_id)
+    # The next page is formatted while a thread of the gzip middleware compresses this one.
+    async for chunk in prefetch_items(builder.encode_page(page) async for page in pages):
+        yield chunk

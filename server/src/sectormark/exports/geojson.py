@@ -52,7 +52,7 @@ def build_feature(
             "recordStatus": row.status,
             "recordFlags": row.flags,
             "uploadedBy": row.author_name,
-            "receivedAt": format_instant(row.received_at),
+            "receivedAt": row.received_at_text,
         },
     }
 

@@ -15,7 +15,9 @@ from sqlalchemy import (
     func,
     select,
     tuple_,
+    type_coerce,
 )
+from sqlalchemy.types import NullType
 
 from sectormark.database import AUTOCOMMIT, SessionFactory
 from sectormark.photos.models import Photo
@@ -25,6 +27,8 @@ from sectormark.teams.models import Incident
 from sectormark.users.models import User
 
 PAGE_SIZE = 500
+# The output of `format_instant`. PostgreSQL writes it while the worker formats the previous page.
+INSTANT_PATTERN = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'
 
 Page = Sequence[Row[*tuple[Any, ...]]]
 
@@ -49,7 +53,7 @@ class ExportSource:
         *conditions: ColumnElement[bool],
         page_size: int = PAGE_SIZE,
     ) -> AsyncIterator[Page]:
-        """Yield `columns` with the id, author, status and flags of each record, oldest first.
+        """Yield `columns` with each record's id, arrival, flags, author and status, oldest first.
 
         Each page uses a connection only briefly, so a slow download holds none.
         """
@@ -61,11 +65,14 @@ class ExportSource:
             .scalar_subquery()
         )
         author_name = select(User.display_name).where(User.id == model.author_id).scalar_subquery()
+        received_at_text = func.to_char(func.timezone("UTC", model.received_at), INSTANT_PATTERN)
         first_query = (
             select(
                 model.id,
                 model.received_at,
-                model.flags,
+                received_at_text.label("received_at_text"),
+                # asyncpg already returns a list, which the ARRAY type would copy for each row.
+                type_coerce(model.flags, NullType).label("flags"),
                 author_name.label("author_name"),
                 func.coalesce(latest_status, AnnotationStatus.ACTIVE.value).label("status"),
                 *columns,
