@@ -80,6 +80,8 @@ def create_engine(settings: Settings) -> AsyncEngine:
         async_creator=open_connection,
         pool_size=settings.database_pool_size,
         max_overflow=0,
+        # Under light load one connection serves every request, so its caches stay warm.
+        pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         json_serializer=lambda value: to_json(value).decode(),
@@ -110,3 +112,8 @@ async def open_session(request: Request) -> AsyncIterator[AsyncSession]:
 
 # The function scope frees the connection before the response is sent to a slow client.
 DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function")]
+
+
+async def enable_autocommit(session: DatabaseSession) -> None:
+    """A route dependency that saves BEGIN and ROLLBACK, until the session is first closed."""
+    await session.connection(execution_options=AUTOCOMMIT)

@@ -2,6 +2,7 @@
 
 import io
 from pathlib import Path
+from typing import BinaryIO
 
 from PIL import Image, ImageOps
 
@@ -15,11 +16,14 @@ THUMBNAIL_QUALITY = 75
 Image.MAX_IMAGE_PIXELS = None
 
 
-def check_jpeg_header(content: bytes) -> None:
+def check_jpeg_header(content: BinaryIO) -> None:
     """Read only the header, so a small file that claims a huge image costs no memory."""
     try:
-        width, height = Image.open(io.BytesIO(content), formats=["JPEG"]).size
+        width, height = Image.open(content, formats=["JPEG"]).size
     except (OSError, SyntaxError, ValueError) as error:
+        # Pillow's own errors have no errno. A failing disk is not the client's mistake.
+        if isinstance(error, OSError) and error.errno is not None:
+            raise
         raise ApiError(ErrorCode.INVALID_PHOTO, "file is not a JPEG image.") from error
     if width * height > MAX_PIXEL_COUNT:
         raise ApiError(ErrorCode.PHOTO_TOO_LARGE, f"file exceeds {MAX_PIXEL_COUNT} pixels.")

@@ -1,41 +1,46 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Response, UploadFile
+from fastapi import APIRouter, Depends, Path, Response
 from fastapi.responses import FileResponse
-from starlette.formparsers import MultiPartParser
 
 from sectormark.concurrency import ConcurrencyLimit
-from sectormark.database import DatabaseSession
+from sectormark.database import DatabaseSession, enable_autocommit
 from sectormark.errors import ApiError, ErrorCode
+from sectormark.photos.multipart import REQUEST_BODY_OPENAPI
 from sectormark.photos.schemas import PhotoSize, PhotoUploadResult, build_remote_path
 from sectormark.photos.service import get_listed_photo, store_photo
 from sectormark.photos.storage import MediaStorage
+from sectormark.photos.uploads import PhotoUpload, receive_photo
 from sectormark.teams.access import TEAM_PREFIX, MemberAccess
 
 JPEG_MEDIA_TYPE = "image/jpeg"
 CACHE_HEADERS = {"Cache-Control": "private, max-age=3600", "Vary": "Authorization, Cookie"}
 
-# An upload waits in a temporary file. By default each would hold up to 1 MB of memory.
-MultiPartParser.spool_max_size = 64 * 1024
-
 router = APIRouter(prefix=f"{TEAM_PREFIX}/photos", tags=["photos"])
+
+RECEIVE_PHOTO = Depends(receive_photo, scope="function")
 
 
 @router.put(
     "/{photoId}",
-    form_limits={"max_files": 1, "max_fields": 10},
-    dependencies=[Depends(ConcurrencyLimit(5), scope="function")],
+    openapi_extra={"requestBody": REQUEST_BODY_OPENAPI},
+    # In this order, so that a slow link holds neither a slot nor a connection.
+    dependencies=[
+        RECEIVE_PHOTO,
+        Depends(ConcurrencyLimit(5), scope="function"),
+        Depends(enable_autocommit),
+    ],
 )
 async def upload_photo(
     photo_id: Annotated[UUID, Path(alias="photoId")],
-    file: UploadFile,
+    upload: Annotated[PhotoUpload, RECEIVE_PHOTO],
     access: MemberAccess,
     session: DatabaseSession,
     storage: MediaStorage,
 ) -> PhotoUploadResult:
     """Upload a photo that one of the caller's accepted records lists. Safe to repeat."""
-    await store_photo(session, storage, access, photo_id, await file.read())
+    await store_photo(session, storage, access, photo_id, upload)
     return PhotoUploadResult(remote_path=build_remote_path(access.team_id, photo_id))
 
 

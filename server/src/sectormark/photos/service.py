@@ -5,9 +5,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sectormark.database import AUTOCOMMIT
 from sectormark.errors import ApiError, ErrorCode
-from sectormark.photos.images import check_jpeg_header
 from sectormark.photos.models import Photo
-from sectormark.photos.storage import MAX_PHOTO_BYTES, PhotoStorage
+from sectormark.photos.storage import PhotoStorage
+from sectormark.photos.uploads import PhotoUpload
 from sectormark.records.models import RecordVersion
 from sectormark.records.sequence import RESERVE_STATEMENT
 from sectormark.teams.access import TeamAccess
@@ -66,23 +66,24 @@ async def attach_file(session: AsyncSession, photo: Photo, file_id: UUID) -> boo
 
 
 async def store_photo(
-    session: AsyncSession, storage: PhotoStorage, access: TeamAccess, photo_id: UUID, content: bytes
+    session: AsyncSession,
+    storage: PhotoStorage,
+    access: TeamAccess,
+    photo_id: UUID,
+    upload: PhotoUpload,
 ) -> None:
     """Store the file of a listed photo and commit. A repeated upload keeps the first file."""
     photo = await get_listed_photo(session, access.team_id, photo_id)
-    # Frees the connection while the file is written.
+    # Frees the connection while the file is flushed.
     await session.close()
     if photo.author_id != access.user_id:
         raise ApiError(ErrorCode.NOT_RECORD_AUTHOR, "The photo's record has another author.")
-    if len(content) > MAX_PHOTO_BYTES:
-        raise ApiError(ErrorCode.PHOTO_TOO_LARGE, f"file exceeds {MAX_PHOTO_BYTES} bytes.")
-    check_jpeg_header(content)
     if await storage.has_file(photo.file_id):
         return
 
     # The file is on disk before any row names it. If the commit fails, the purge job removes it.
-    file_id = await storage.save_file(content)
-    if not await attach_file(session, photo, file_id):
+    await upload.publish_jpeg()
+    if not await attach_file(session, photo, upload.file_id):
         # In the meantime a retry of this upload has succeeded, or the record has dropped the photo.
-        await storage.delete_files([file_id])
+        await storage.delete_files([upload.file_id])
         await get_listed_photo(session, access.team_id, photo_id)
