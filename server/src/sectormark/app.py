@@ -23,6 +23,8 @@ from sectormark.settings import Settings
 MANAGER_DIRECTORY = Path(__file__).parent / "static"
 # Higher levels cost more CPU than they save in bytes.
 GZIP_LEVEL = 4
+# At the default of 700, the collector scans a batch of mutations many times while it is in use.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 logger = structlog.get_logger(__name__)
 
@@ -61,4 +63,5 @@ def create_app_from_environment() -> FastAPI:
     app = create_app(settings)
     # What exists by now lives as long as the process, so the collector need not scan it again.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app

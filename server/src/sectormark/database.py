@@ -115,5 +115,5 @@ DatabaseSession = Annotated[AsyncSession, Depends(open_session, scope="function"
 
 
 async def enable_autocommit(session: DatabaseSession) -> None:
-    """A route dependency that saves BEGIN and ROLLBACK, until the session is first closed."""
+    """A route dependency that saves BEGIN and ROLLBACK, until the first commit or close."""
     await session.connection(execution_options=AUTOCOMMIT)

@@ -1,7 +1,7 @@
 """Maps a payload to the columns of its table, with the flags that it earns."""
 
 import json
-from collections.abc import Iterator, Mapping
+from collections.abc import Mapping
 from functools import cache
 from importlib.resources import files
 from typing import Any
@@ -104,13 +104,15 @@ def build_answer_columns(values: Mapping[str, Any], address: str | None) -> dict
 
 
 def build_search_text(values: Mapping[str, Any], address: str | None) -> str:
-    return fold_text("\n".join([*iterate_answer_texts(values), address or ""]))
+    return fold_text("\n".join([*list_answer_texts(values), address or ""]))
 
 
-def iterate_answer_texts(values: Mapping[str, Any]) -> Iterator[str]:
+def list_answer_texts(values: Mapping[str, Any]) -> list[str]:
+    texts = []
     for answer in values.values():
         if isinstance(answer, str):
-            yield answer
+            texts.append(answer)
         elif isinstance(answer, list):
             for item in answer:
-                yield from iterate_answer_texts(item) if isinstance(item, dict) else (item,)
+                texts += list_answer_texts(item) if isinstance(item, dict) else [item]
+    return texts

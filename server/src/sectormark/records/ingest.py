@@ -6,12 +6,13 @@ from uuid import UUID
 from sqlalchemy import bindparam, delete, or_, select
 from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
-from sectormark.bulk import match_id_parameter, match_ids
+from sectormark.bulk import look_up_rows, match_id_parameter, match_ids
 from sectormark.photos.models import Photo
 from sectormark.photos.storage import PhotoStorage
+from sectormark.records.inserting import insert_new_records, is_independent_upsert
 from sectormark.records.models import RecordVersion
 from sectormark.records.mutation_schemas import MutationResult
-from sectormark.records.parsing import Content, ParsedMutation, parse_mutation
+from sectormark.records.parsing import ParsedMutation, list_contents, list_photo_ids, parse_mutation
 from sectormark.records.payloads import AnnotationPayload
 from sectormark.records.planning import BatchPlan, RecordState
 from sectormark.records.sequence import reserve_sequences
@@ -19,18 +20,16 @@ from sectormark.records.writing import BatchWriter
 from sectormark.teams.access import TeamAccess
 
 # Built once: they run under the team's lock, and building one costs more than running it.
+VERSIONS = look_up_rows(RecordVersion, "record_ids")
 STATES_QUERY = select(
-    RecordVersion.id,
-    RecordVersion.record_type,
-    RecordVersion.author_id,
-    RecordVersion.incident_id,
-    RecordVersion.revision,
-    RecordVersion.is_deleted,
-    RecordVersion.content_hash,
-).where(
-    RecordVersion.team_id == bindparam("team_id"),
-    match_id_parameter(RecordVersion.id, "record_ids"),
-)
+    VERSIONS.c.id,
+    VERSIONS.c.record_type,
+    VERSIONS.c.author_id,
+    VERSIONS.c.incident_id,
+    VERSIONS.c.revision,
+    VERSIONS.c.is_deleted,
+    VERSIONS.c.content_hash,
+).where(VERSIONS.c.team_id == bindparam("team_id"))
 PHOTO_OWNERS_QUERY = select(Photo.id, Photo.owner_id).where(
     Photo.team_id == bindparam("team_id"),
     or_(match_id_parameter(Photo.id, "photo_ids"), match_id_parameter(Photo.owner_id, "owner_ids")),
@@ -49,14 +48,20 @@ async def apply_mutations(
     items = [parse_mutation(raw_mutation) for raw_mutation in raw_mutations]
     mutations = [item for item in items if isinstance(item, ParsedMutation)]
 
+    if all(map(is_independent_upsert, mutations)):
+        plan = BatchPlan(access, access.current_incident_id, states={}, photo_owner_ids={})
+        results = plan.apply_mutations(items)
+        if plan.writes and await insert_new_records(session, plan, mutations, clock_offset_seconds):
+            return results
+
+    # The rest needs a transaction, and the session may hold a connection in autocommit mode.
+    await session.close()
     reservation = await reserve_sequences(session, access.team_id, len(mutations))
     connection = await session.connection()
     states = await load_states(connection, access.team_id, mutations)
     stored_owner_ids = await load_photo_owners(connection, access.team_id, mutations, states)
     plan = BatchPlan(access, reservation.current_incident_id, states, dict(stored_owner_ids))
-    results = [
-        plan.apply_mutation(item) if isinstance(item, ParsedMutation) else item for item in items
-    ]
+    results = plan.apply_mutations(items)
     if not plan.writes:
         await session.rollback()
         return results
@@ -71,10 +76,6 @@ async def apply_mutations(
     await session.commit()
     await storage.delete_files(file_ids)
     return results
-
-
-def list_contents(mutations: Sequence[ParsedMutation]) -> list[Content]:
-    return [mutation.content for mutation in mutations if isinstance(mutation.content, Content)]
 
 
 async def load_states(
@@ -97,7 +98,7 @@ async def load_photo_owners(
     stored_record_ids: Collection[UUID],
 ) -> dict[UUID, UUID]:
     """Map the photos that the mutations list, or that their records listed, to their owners."""
-    photo_ids = [photo.id for content in list_contents(mutations) for photo in content.photos]
+    photo_ids = list_photo_ids(mutations)
     if not photo_ids and not stored_record_ids:
         return {}
     rows = await connection.execute(

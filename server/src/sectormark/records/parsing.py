@@ -1,6 +1,7 @@
 """Validates one mutation of a batch, without the database."""
 
 import hashlib
+from collections.abc import Iterable
 from dataclasses import dataclass, field
 from typing import Any, Literal
 from uuid import UUID
@@ -83,6 +84,14 @@ def parse_content(record_type: RecordType, raw_payload: object) -> Content | Err
     elif isinstance(payload, payloads.TrackPayload):
         content.byte_count = len(to_json(payload, exclude={"points"}))
     return content
+
+
+def list_contents(mutations: Iterable[ParsedMutation]) -> list[Content]:
+    return [mutation.content for mutation in mutations if isinstance(mutation.content, Content)]
+
+
+def list_photo_ids(mutations: Iterable[ParsedMutation]) -> list[UUID]:
+    return [photo.id for content in list_contents(mutations) for photo in content.photos]
 
 
 def sort_answers(values: dict[str, Any]) -> dict[str, Any]:

@@ -4,6 +4,7 @@ The checks run in the order access, tombstone, revision, validation. A mutation 
 of those before it, and only the last state of each record is written.
 """
 
+from collections.abc import Iterable
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -39,6 +40,15 @@ class BatchPlan:
     photo_owner_ids: dict[UUID, UUID]
     # The content to write for each changed record, or None to delete it.
     writes: dict[UUID, Content | None] = field(default_factory=dict)
+
+    def apply_mutations(
+        self, items: Iterable[ParsedMutation | MutationResult]
+    ) -> list[MutationResult]:
+        """An item that is already a result was rejected when it was parsed."""
+        return [
+            self.apply_mutation(item) if isinstance(item, ParsedMutation) else item
+            for item in items
+        ]
 
     def apply_mutation(self, mutation: ParsedMutation) -> MutationResult:
         error = None

@@ -7,7 +7,7 @@ from pydantic import BeforeValidator
 from sqlalchemy import Text, cast, select
 
 from sectormark.concurrency import ConcurrencyLimit
-from sectormark.database import DatabaseSession
+from sectormark.database import DatabaseSession, enable_autocommit
 from sectormark.errors import ApiError, ErrorCode
 from sectormark.photos.storage import MediaStorage
 from sectormark.records.feed import list_changes
@@ -33,7 +33,7 @@ def compute_clock_offset_seconds(device_time: str | None) -> int | None:
         return None
 
 
-@router.post("/mutations")
+@router.post("/mutations", dependencies=[Depends(enable_autocommit)])
 async def submit_mutations(
     body: MutationBatch,
     access: MemberAccess,

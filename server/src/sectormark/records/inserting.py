@@ -1,0 +1,97 @@
+"""Stores a batch of new records in one statement that locks the team, writes and commits.
+
+Most batches hold only new records. They need nothing read first, so the team's lock is held for
+no round trip to this process, which may be busy validating another batch.
+"""
+
+from collections.abc import Sequence
+from datetime import UTC, datetime
+from functools import cache
+
+from sqlalchemy import CTE, ColumnElement, Executable, bindparam, exists, insert, select, true
+from sqlalchemy.exc import IntegrityError
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sectormark.bulk import (
+    CACHE_FOREIGN_KEY_PLANS,
+    encode_row_parameters,
+    expand_row_parameter,
+    look_up_rows,
+)
+from sectormark.database import Base
+from sectormark.photos.models import Photo
+from sectormark.records.models import RecordVersion
+from sectormark.records.parsing import ParsedMutation, list_photo_ids
+from sectormark.records.planning import BatchPlan
+from sectormark.records.rows import RowBuilder
+from sectormark.records.schemas import RecordType
+from sectormark.records.sequence import RESERVE_STATEMENT
+from sectormark.teams.models import Team
+
+# A message depends on the time of the one before it, and an annotation on its target.
+DEPENDENT_RECORD_TYPES = (RecordType.MESSAGE, RecordType.ANNOTATION)
+
+
+def match_unused_ids(model: type[RecordVersion | Photo], name: str) -> ColumnElement[bool]:
+    """True if the team has no row of `model` with one of the ids in parameter `name`."""
+    rows = look_up_rows(model, name)
+    return ~exists().where(rows.c.team_id == bindparam("reserved_team_id"))
+
+
+# Has no row unless the database is as the plan assumed. Every insert is joined to it.
+RESERVATION = RESERVE_STATEMENT.where(
+    Team.current_incident_id == bindparam("expected_incident_id"),
+    match_unused_ids(RecordVersion, "record_ids"),
+    match_unused_ids(Photo, "photo_ids"),
+).cte("reservation")
+
+
+def build_insert(model: type[Base]) -> CTE:
+    rows = expand_row_parameter(model)
+    values: dict[str, ColumnElement[object]] = dict(rows.c.items())
+    if model is RecordVersion:
+        values["change_sequence"] = rows.c.change_sequence + RESERVATION.c.change_sequence
+    reserved_rows = select(*values.values()).join_from(RESERVATION, rows, true())
+    return insert(model).from_select(list(values), reserved_rows).cte()
+
+
+@cache
+def combine_inserts(models: frozenset[type[Base]]) -> Executable:
+    return select(RESERVATION.c.id, CACHE_FOREIGN_KEY_PLANS).add_cte(*map(build_insert, models))
+
+
+def is_independent_upsert(mutation: ParsedMutation) -> bool:
+    return mutation.content is not None and mutation.record_type not in DEPENDENT_RECORD_TYPES
+
+
+async def insert_new_records(
+    session: AsyncSession,
+    plan: BatchPlan,
+    mutations: Sequence[ParsedMutation],
+    clock_offset_seconds: int | None,
+) -> bool:
+    """Commit a plan that assumes no stored state. If that is wrong, write nothing and return False.
+
+    `mutations` are those that `plan` has applied, the rejected ones included.
+    """
+    change_count = len(plan.writes)
+    # Relative to the last reserved number, which only the statement knows.
+    sequence_offsets = range(1 - change_count, 1)
+    rows = RowBuilder(plan, clock_offset_seconds, datetime.now(UTC)).build_rows(sequence_offsets)
+    parameters = {
+        **encode_row_parameters(rows),
+        "reserved_team_id": plan.access.team_id,
+        "change_count": change_count,
+        "expected_incident_id": plan.current_incident_id,
+        "record_ids": [mutation.record_id for mutation in mutations],
+        "photo_ids": list_photo_ids(mutations),
+    }
+    connection = await session.connection()
+    try:
+        result = await connection.execute(combine_inserts(frozenset(rows)), parameters)
+    except IntegrityError:
+        # Another request committed one of the ids while this statement waited for the lock.
+        await session.rollback()
+        return False
+    await session.commit()
+    return result.first() is not None
