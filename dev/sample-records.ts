@@ -35,7 +35,7 @@ interface SampleOptions {
   trackCount?: number;
 }
 
-const firstRandomWorksiteNumber = 100;
+const FIRST_RANDOM_WORKSITE_NUMBER = 100;
 
 /**
  * Generates an earthquake response in Antakya as API mutations, oldest first within each type. The
@@ -58,7 +58,7 @@ export function createSampleRecords({
     forms.push(...worksiteForms);
     markings.push(createMarking(source, worksite, worksiteForms[0].recordId));
   }
-  for (let number = firstRandomWorksiteNumber; forms.length < minFormCount; number += 1) {
+  for (let number = FIRST_RANDOM_WORKSITE_NUMBER; forms.length < minFormCount; number += 1) {
     const worksite = createRandomWorksite(source, number, radiusM);
     forms.push(...createWorksiteForms(source, worksite, false));
   }

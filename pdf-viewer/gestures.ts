@@ -1,10 +1,10 @@
 import type { PageGesture, Point } from '@/lib/pdf/page-transform';
 
-const doubleTapIntervalMs = 300;
-const doubleTapZoomFactor = 2.5;
+const DOUBLE_TAP_INTERVAL_MS = 300;
+const DOUBLE_TAP_ZOOM_FACTOR = 2.5;
 /** Wide, because a gloved finger is imprecise. */
-const tapRadius = 30;
-const wheelPixelsPerDoubling = 300;
+const TAP_RADIUS = 30;
+const WHEEL_PIXELS_PER_DOUBLING = 300;
 
 function computeDistance(first: Point, second: Point): number {
   return Math.hypot(first.x - second.x, first.y - second.y);
@@ -50,13 +50,13 @@ function listenToDoubleTap(onDoubleTap: (position: Point) => void): void {
     const isSecondTap =
       event.isPrimary &&
       firstTouch !== null &&
-      event.timeStamp - firstTouch.timeStamp < doubleTapIntervalMs &&
-      computeDistance(getPosition(event), getPosition(firstTouch)) < tapRadius;
+      event.timeStamp - firstTouch.timeStamp < DOUBLE_TAP_INTERVAL_MS &&
+      computeDistance(getPosition(event), getPosition(firstTouch)) < TAP_RADIUS;
     firstTouch = event.isPrimary && !isSecondTap ? event : null;
     if (isSecondTap) onDoubleTap(getPosition(event));
   });
   addEventListener('pointermove', (event) => {
-    if (firstTouch && computeDistance(getPosition(event), getPosition(firstTouch)) >= tapRadius) {
+    if (firstTouch && computeDistance(getPosition(event), getPosition(firstTouch)) >= TAP_RADIUS) {
       firstTouch = null;
     }
   });
@@ -69,8 +69,8 @@ export function listenToGestures(onGesture: (gesture: PageGesture) => void): voi
   }
 
   listenToDragAndPinch(onGesture);
-  listenToDoubleTap((position) => zoomAt(position, doubleTapZoomFactor));
+  listenToDoubleTap((position) => zoomAt(position, DOUBLE_TAP_ZOOM_FACTOR));
   addEventListener('wheel', (event) =>
-    zoomAt(getPosition(event), 2 ** (-event.deltaY / wheelPixelsPerDoubling)),
+    zoomAt(getPosition(event), 2 ** (-event.deltaY / WHEEL_PIXELS_PER_DOUBLING)),
   );
 }

@@ -12,7 +12,7 @@ import { createPageView, type PageView } from './page-view';
 
 declare const ReactNativeWebView: { postMessage(message: string): void };
 
-const chunkByteCount = 512 * 1024;
+const CHUNK_BYTE_COUNT = 512 * 1024;
 
 /** pdf.js wraps every parse error from its worker in one of these. */
 const failuresByErrorName: Record<string, PdfViewerFailure> = {
@@ -47,7 +47,7 @@ async function receiveFile(byteCount: number): Promise<Uint8Array> {
   const bytes = new Uint8Array(byteCount);
   let offset = 0;
   while (offset < byteCount) {
-    const length = Math.min(chunkByteCount, byteCount - offset);
+    const length = Math.min(CHUNK_BYTE_COUNT, byteCount - offset);
     const chunk = decodeBase64(await requestChunk(offset, length));
     if (chunk.length === 0) throw new Error(`The file ends at offset=${offset} of ${byteCount}`);
     bytes.set(chunk, offset);

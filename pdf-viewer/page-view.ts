@@ -10,9 +10,9 @@ import {
 
 import { createPageLayer, type PageLayer } from './page-layer';
 
-const overviewLongSidePixels = 2048;
+const OVERVIEW_LONG_SIDE_PIXELS = 2048;
 /** How long the page must rest before its visible part is drawn again. */
-const detailDelayMs = 120;
+const DETAIL_DELAY_MS = 120;
 
 export interface PageView {
   /** Resolves when the whole page has been drawn. */
@@ -29,7 +29,7 @@ export interface PageView {
  */
 export function createPageView(page: PDFPageProxy, onError: (error: unknown) => void): PageView {
   const pageSize = page.getViewport({ scale: 1 });
-  const overviewScale = overviewLongSidePixels / Math.max(pageSize.width, pageSize.height);
+  const overviewScale = OVERVIEW_LONG_SIDE_PIXELS / Math.max(pageSize.width, pageSize.height);
   const overview = createPageLayer(
     page,
     { scale: overviewScale, x: 0, y: 0 },
@@ -86,7 +86,7 @@ export function createPageView(page: PDFPageProxy, onError: (error: unknown) => 
     detail?.align(transform);
     cancelDetail();
     document.body.setAttribute('aria-busy', 'true');
-    detailTimer = setTimeout(drawDetail, detailDelayMs);
+    detailTimer = setTimeout(drawDetail, DETAIL_DELAY_MS);
   }
 
   return {

@@ -6,7 +6,7 @@ import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync
 import { parseArgs } from 'node:util';
 
 import { icons } from '@/lib/icons/catalog';
-import { symbolPixelRatio, symbolSizePt } from '@/lib/icons/map-symbols';
+import { SYMBOL_PIXEL_RATIO, SYMBOL_SIZE_PT } from '@/lib/icons/map-symbols';
 
 import { areImagesAlike } from './symbols/compare-images';
 import { mapDrawings } from './symbols/map-drawings';
@@ -30,7 +30,7 @@ function serializeIndex(symbolNames: string[]): string {
 async function createExpectedFiles(): Promise<Map<string, Buffer>> {
   const files = new Map<string, Buffer>();
   for (const [name, drawing] of Object.entries(mapDrawings)) {
-    const png = await rasterizeDrawing(drawing, symbolSizePt * symbolPixelRatio);
+    const png = await rasterizeDrawing(drawing, SYMBOL_SIZE_PT * SYMBOL_PIXEL_RATIO);
     files.set(`${outputDirectory}/${name}.png`, png);
   }
   const iconIds = icons.map((icon) => icon.id).sort();

@@ -2,8 +2,8 @@ import type { LocationAccess, LocationAdapter, LocationFix } from '@/adapters/lo
 
 import { deviceStore } from '../device-state';
 
-const fixIntervalMs = 1000;
-const approximateAccuracyM = 2000;
+const FIX_INTERVAL_MS = 1000;
+const APPROXIMATE_ACCURACY_M = 2000;
 
 async function getAccess(): Promise<LocationAccess> {
   const { gpsMode, locationPermission } = deviceStore.getState();
@@ -25,7 +25,7 @@ function readFix(): LocationFix | null {
     ...fix,
     lat: Number(fix.lat.toFixed(2)),
     lon: Number(fix.lon.toFixed(2)),
-    accuracyM: approximateAccuracyM,
+    accuracyM: APPROXIMATE_ACCURACY_M,
     altitudeM: null,
   };
 }
@@ -41,7 +41,7 @@ export function createFakeLocationAdapter(): LocationAdapter {
         const fix = readFix();
         if (fix) onFix(fix);
       }
-      const interval = setInterval(emitFix, fixIntervalMs);
+      const interval = setInterval(emitFix, FIX_INTERVAL_MS);
       const unsubscribe = deviceStore.subscribe(emitFix);
       emitFix();
       return () => {

@@ -4,7 +4,7 @@ import { estimateTilePackByteCount } from '@/lib/map/tile-packs';
 import { deviceStore } from '../device-state';
 import { readStoredTilePacks, writeStoredTilePack } from '../map/stored-tile-packs';
 
-const stepCount = 10;
+const STEP_COUNT = 10;
 const stepDurationMs = { wifi: 200, cellular: 10_000 };
 
 /** Records which areas the dev map may draw in airplane mode. It is slow on `cellular`. */
@@ -14,10 +14,10 @@ export function createFakeTilePacksAdapter(): TilePacksAdapter {
     deletePack: async (id) => writeStoredTilePack(id, null),
 
     async downloadPack(definition, { onProgress, signal }) {
-      for (let step = 1; step <= stepCount; step++) {
+      for (let step = 1; step <= STEP_COUNT; step++) {
         const { isAirplaneMode, isStorageFull, networkType } = deviceStore.getState();
         if (isAirplaneMode || isStorageFull) throw new Error('Simulated tile download failure');
-        const fraction = step / stepCount;
+        const fraction = step / STEP_COUNT;
         const byteCount = Math.round(estimateTilePackByteCount(definition) * fraction);
         writeStoredTilePack(definition.id, {
           ...definition,

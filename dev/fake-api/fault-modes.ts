@@ -4,7 +4,7 @@ import { createErrorResponse } from './state';
 
 export type FaultMode = Exclude<DeviceState['apiMode'], 'real' | 'fake'>;
 
-export const slowResponseDelayMs = 4000;
+export const SLOW_RESPONSE_DELAY_MS = 4000;
 
 /** Answers `request` as a server with the given fault does. `next` is the server without it. */
 export async function applyFault(
@@ -14,7 +14,7 @@ export async function applyFault(
 ): Promise<Response> {
   switch (mode) {
     case 'slow':
-      await new Promise((resolve) => setTimeout(resolve, slowResponseDelayMs));
+      await new Promise((resolve) => setTimeout(resolve, SLOW_RESPONSE_DELAY_MS));
       return next(request);
     case 'timeout':
       return new Promise<never>(() => undefined);

@@ -2,7 +2,7 @@ import { getRemotePath } from './mutation-routes';
 import { type FakeRecord, type FakeRoute, type FakeState, type FakeTeam, Refusal } from './state';
 import { requireApprovedMember } from './team-routes';
 
-const defaultPageSize = 100;
+const DEFAULT_PAGE_SIZE = 100;
 
 function describeRecord(state: FakeState, team: FakeTeam, record: FakeRecord) {
   if (!record.payload) return null;
@@ -30,7 +30,7 @@ export const feedRoutes: Record<string, FakeRoute> = {
     const records = [...team.records.values()]
       .filter((record) => record.changeSequence > cursor && !isLiveMessage(record))
       .sort((first, second) => first.changeSequence - second.changeSequence);
-    const page = records.slice(0, Number(query.get('limit') ?? defaultPageSize));
+    const page = records.slice(0, Number(query.get('limit') ?? DEFAULT_PAGE_SIZE));
     return {
       changes: page.map((record) => ({
         recordType: record.recordType,
@@ -48,7 +48,7 @@ export const feedRoutes: Record<string, FakeRoute> = {
     const { state, query } = fakeRequest;
     const { team } = requireApprovedMember(fakeRequest);
     const [after, before] = [query.get('receivedAfter'), query.get('receivedBefore')];
-    const limit = Number(query.get('limit') ?? defaultPageSize);
+    const limit = Number(query.get('limit') ?? DEFAULT_PAGE_SIZE);
     // A map iterates in insertion order, which is the order of arrival.
     const messages = [...team.records.values()]
       .filter(isLiveMessage)

@@ -3,7 +3,7 @@ import type { ThemeName } from '@theme/tokens';
 import type { BaseMap } from '@/lib/map/base-maps';
 import { projectLatitude } from '@/lib/map/camera';
 
-import { sampleOrigin, streetBearing } from '../samples/sample-source';
+import { sampleOrigin, STREET_BEARING } from '../samples/sample-source';
 import { createSeededRandom } from '../seeded-random';
 
 export const tileSize = 512;
@@ -94,7 +94,7 @@ export function drawGeneratedTile(
   const sideM = worldSizeM / 2 ** Math.max(tile.zoom, minimumDetailZoom);
   const eastM = (tile.x + 0.5 - ((sampleOrigin.lon + 180) / 360) * tileCount) * sideM;
   const southM = (tile.y + 0.5 - projectLatitude(sampleOrigin.lat) * tileCount) * sideM;
-  const angle = (streetBearing * Math.PI) / 180;
+  const angle = (STREET_BEARING * Math.PI) / 180;
   const centerX = eastM * Math.cos(angle) + southM * Math.sin(angle);
   const centerY = southM * Math.cos(angle) - eastM * Math.sin(angle);
 

@@ -2,9 +2,9 @@ import type { GeoJSONSource, Map as MapLibreMap, MapMouseEvent, MapTouchEvent } 
 
 import type { MapViewProps } from '@/adapters/map';
 import { pressableLayerIds } from '@/lib/map/layer-styles';
-import { pressRadius, resolvePress } from '@/lib/map/resolve-press';
+import { PRESS_RADIUS, resolvePress } from '@/lib/map/resolve-press';
 
-const longPressMs = 500;
+const LONG_PRESS_MS = 500;
 
 type PressListeners = Pick<MapViewProps, 'onPress' | 'onLongPress' | 'onInteraction'>;
 
@@ -24,15 +24,15 @@ export function listenForPresses(map: MapLibreMap, listeners: PressListeners): v
     longPressTimer = setTimeout(() => {
       wasLongPress = true;
       listeners.onLongPress?.({ lat: lngLat.lat, lon: lngLat.wrap().lng });
-    }, longPressMs);
+    }, LONG_PRESS_MS);
   }
 
   async function handleClick({ point, lngLat }: MapMouseEvent): Promise<void> {
     if (wasLongPress) return;
     const features = map.queryRenderedFeatures(
       [
-        [point.x - pressRadius, point.y - pressRadius],
-        [point.x + pressRadius, point.y + pressRadius],
+        [point.x - PRESS_RADIUS, point.y - PRESS_RADIUS],
+        [point.x + PRESS_RADIUS, point.y + PRESS_RADIUS],
       ],
       { layers: pressableLayerIds },
     );

@@ -3,7 +3,7 @@ import { Asset } from 'expo-asset';
 import type { FeatureCollection } from 'geojson';
 import type { Map as MapLibreMap } from 'maplibre-gl';
 
-import { symbolPixelRatio } from '@/lib/icons/map-symbols';
+import { SYMBOL_PIXEL_RATIO } from '@/lib/icons/map-symbols';
 import { clusterSymbols } from '@/lib/map/cluster-symbols';
 
 async function loadSymbol(name: string): Promise<HTMLImageElement> {
@@ -27,7 +27,7 @@ export async function loadSymbols(map: MapLibreMap, data: FeatureCollection): Pr
       const image = await loadSymbol(name);
       // The map has no style once it is removed.
       if (map.style && !map.hasImage(name))
-        map.addImage(name, image, { pixelRatio: symbolPixelRatio });
+        map.addImage(name, image, { pixelRatio: SYMBOL_PIXEL_RATIO });
     }),
   );
 }

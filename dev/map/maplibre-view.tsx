@@ -3,7 +3,7 @@ import { type GeoJSONSource, Map as MapLibreMap } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 
 import type { MapViewProps } from '@/adapters/map';
-import { type Camera, maximumZoom } from '@/lib/map/camera';
+import { type Camera, MAXIMUM_ZOOM } from '@/lib/map/camera';
 import { emptyFeatureCollection, type MapSourceId, mapSourceIds } from '@/lib/map/layer-data';
 
 import { createStyle, isBaseMapReachable } from './create-style';
@@ -37,7 +37,7 @@ export function MapLibreView({ ref, ...props }: MapViewProps) {
       container: element,
       style: createStyle(baseMap, themeName),
       ...convertCamera(initialCamera),
-      maxZoom: maximumZoom,
+      maxZoom: MAXIMUM_ZOOM,
       maxPitch: 0,
       dragRotate: false,
       interactive: isInteractive,

@@ -31,9 +31,9 @@ const messageTexts = [
   'New A at 0056: two live, strong smell of gas. No cutting until it is shut off.',
 ];
 
-const blockLengthM = 100;
-const trackPointSpacingM = 10;
-const trackPointIntervalMinutes = 0.25;
+const BLOCK_LENGTH_M = 100;
+const TRACK_POINT_SPACING_M = 10;
+const TRACK_POINT_INTERVAL_MINUTES = 0.25;
 
 export function createWaypoint(
   source: SampleSource,
@@ -68,19 +68,19 @@ export function createTrack(
   trackIndex: number,
   radiusM: number,
 ): TrackUpsert {
-  const pointsPerBlock = blockLengthM / trackPointSpacingM;
+  const pointsPerBlock = BLOCK_LENGTH_M / TRACK_POINT_SPACING_M;
   const pointCount = 6 * pointsPerBlock + 1;
   const startAgeMinutes = source.pickInteger(60, 1800);
-  const getAgeMinutes = (seq: number) => startAgeMinutes - seq * trackPointIntervalMinutes;
-  let eastM = source.pickInteger(-radiusM, radiusM - 3 * blockLengthM);
-  let northM = source.pickInteger(-radiusM, radiusM - 3 * blockLengthM);
+  const getAgeMinutes = (seq: number) => startAgeMinutes - seq * TRACK_POINT_INTERVAL_MINUTES;
+  let eastM = source.pickInteger(-radiusM, radiusM - 3 * BLOCK_LENGTH_M);
+  let northM = source.pickInteger(-radiusM, radiusM - 3 * BLOCK_LENGTH_M);
   let isHeadingNorth = true;
 
   const points = Array.from({ length: pointCount }, (_, seq) => {
     const position = getStreetPosition(eastM, northM);
     if (seq % pointsPerBlock === 0 && source.pickChance(0.8)) isHeadingNorth = !isHeadingNorth;
-    if (isHeadingNorth) northM += trackPointSpacingM;
-    else eastM += trackPointSpacingM;
+    if (isHeadingNorth) northM += TRACK_POINT_SPACING_M;
+    else eastM += TRACK_POINT_SPACING_M;
     return {
       seq,
       segmentIndex: 0,
@@ -97,7 +97,7 @@ export function createTrack(
       name: `Sector ${trackIndex % 2 === 0 ? 'B' : 'A'} sweep ${Math.floor(trackIndex / 2) + 1}`,
       startedAt: source.getInstant(startAgeMinutes),
       endedAt: source.getInstant(getAgeMinutes(pointCount - 1)),
-      distanceM: (pointCount - 1) * trackPointSpacingM,
+      distanceM: (pointCount - 1) * TRACK_POINT_SPACING_M,
       simplifiedLine: simplifyLine(createTrackLine(points)),
       points,
     },

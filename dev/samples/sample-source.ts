@@ -8,9 +8,9 @@ import { createSeededRandom } from '../seeded-random';
 export const sampleOrigin: Coordinates = { lat: 36.2025, lon: 36.1606 };
 export const samplePhotoSize = { width: 1024, height: 768 };
 
-const siteUtcOffsetHours = 3;
+const SITE_UTC_OFFSET_HOURS = 3;
 /** The streets of Antakya run about this far clockwise from north. */
-export const streetBearing = 14;
+export const STREET_BEARING = 14;
 
 /** Repeatable choices, ids and times for one set of sample records. */
 export interface SampleSource {
@@ -40,8 +40,8 @@ export function createSampleSource(seed: number, nowMs: number): SampleSource {
     createId,
     getInstant,
     getSiteInstant(ageMinutes) {
-      const siteClock = new Date(nowMs - ageMinutes * MINUTE_MS + siteUtcOffsetHours * HOUR_MS);
-      return `${siteClock.toISOString().slice(0, 19)}+0${siteUtcOffsetHours}:00`;
+      const siteClock = new Date(nowMs - ageMinutes * MINUTE_MS + SITE_UTC_OFFSET_HOURS * HOUR_MS);
+      return `${siteClock.toISOString().slice(0, 19)}+0${SITE_UTC_OFFSET_HOURS}:00`;
     },
     createPhotos: (photoCount, ageMinutes) =>
       Array.from({ length: photoCount }, () => ({
@@ -54,7 +54,7 @@ export function createSampleSource(seed: number, nowMs: number): SampleSource {
 
 /** Returns the position `eastM` and `northM` from `sampleOrigin`, measured along the streets. */
 export function getStreetPosition(eastM: number, northM: number): Coordinates {
-  const bearing = streetBearing + (Math.atan2(eastM, northM) * 180) / Math.PI;
+  const bearing = STREET_BEARING + (Math.atan2(eastM, northM) * 180) / Math.PI;
   const { lat, lon } = computeDestination(sampleOrigin, bearing, Math.hypot(eastM, northM));
   return { lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6)) };
 }

@@ -2,9 +2,9 @@ import type { TrackFix } from '@/lib/tracks/track-progress';
 
 import { createSeededRandom } from '../seeded-random';
 
-const degreesPerMeter = 1 / 111_000;
-const stepLengthM = 6;
-const stepIntervalMs = 5000;
+const DEGREES_PER_METER = 1 / 111_000;
+const STEP_LENGTH_M = 6;
+const STEP_INTERVAL_MS = 5000;
 
 interface WalkOptions {
   seed: number;
@@ -21,9 +21,10 @@ export function createWalkFixes({ seed, fixCount, startedAtMs }: WalkOptions): T
   return Array.from({ length: fixCount }, (_, index) => {
     if (index % 20 === 0) heading += (Math.floor(getRandom() * 3) - 1) * (Math.PI / 2);
     const direction = heading + (getRandom() - 0.5) / 2;
-    lat += Math.cos(direction) * stepLengthM * degreesPerMeter;
-    lon += (Math.sin(direction) * stepLengthM * degreesPerMeter) / Math.cos((lat * Math.PI) / 180);
-    const timestampMs = startedAtMs + index * stepIntervalMs;
+    lat += Math.cos(direction) * STEP_LENGTH_M * DEGREES_PER_METER;
+    lon +=
+      (Math.sin(direction) * STEP_LENGTH_M * DEGREES_PER_METER) / Math.cos((lat * Math.PI) / 180);
+    const timestampMs = startedAtMs + index * STEP_INTERVAL_MS;
     return {
       lat,
       lon,

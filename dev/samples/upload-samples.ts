@@ -3,7 +3,7 @@ import type { MutationBatch, MutationResults } from '@/api/generated/schema';
 import type { SampleRecords } from '../sample-records';
 import { drawSamplePhoto } from './sample-photo';
 
-const batchSize = 500;
+const BATCH_SIZE = 500;
 
 /** An approved member of `teamId`, signed in to the server at `serverUrl`. */
 export interface UploadTarget {
@@ -28,11 +28,11 @@ export async function uploadMutations(
   target: UploadTarget,
   mutations: MutationBatch['mutations'],
 ): Promise<void> {
-  for (let startIndex = 0; startIndex < mutations.length; startIndex += batchSize) {
+  for (let startIndex = 0; startIndex < mutations.length; startIndex += BATCH_SIZE) {
     const { results }: MutationResults = await sendTeamRequest(target, '/mutations', {
       method: 'POST',
       headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ mutations: mutations.slice(startIndex, startIndex + batchSize) }),
+      body: JSON.stringify({ mutations: mutations.slice(startIndex, startIndex + BATCH_SIZE) }),
     });
     const rejection = results.find(({ status }) => status === 'rejected');
     if (rejection) throw new Error(`A mutation was rejected: ${JSON.stringify(rejection)}`);

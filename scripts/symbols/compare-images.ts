@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 
 /** Of 255. Versions of the renderer differ by less than this in how they anti-alias an edge. */
-const channelTolerance = 48;
+const CHANNEL_TOLERANCE = 48;
 
 function decodePixels(png: Buffer): Promise<Buffer> {
   // Mid-grey makes a change in opacity visible, and hides the color of transparent pixels.
@@ -13,6 +13,6 @@ export async function areImagesAlike(firstPng: Buffer, secondPng: Buffer): Promi
   const [first, second] = await Promise.all([decodePixels(firstPng), decodePixels(secondPng)]);
   return (
     first.length === second.length &&
-    first.every((value, index) => Math.abs(value - second.readUInt8(index)) <= channelTolerance)
+    first.every((value, index) => Math.abs(value - second.readUInt8(index)) <= CHANNEL_TOLERANCE)
   );
 }

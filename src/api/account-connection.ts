@@ -29,7 +29,7 @@ export interface AccountConnection {
 }
 
 /** A renewed token can itself expire before it is used, as when the app is suspended in between. */
-const maxRenewalCount = 2;
+const MAX_RENEWAL_COUNT = 2;
 
 function isUnauthorized(error: unknown): boolean {
   return error instanceof ApiError && error.status === 401;
@@ -104,7 +104,7 @@ export function createAccountConnection(options: AccountConnectionOptions): Acco
       } catch (error) {
         if (!isUnauthorized(error)) throw error;
       }
-      if (renewalCount === maxRenewalCount) refuseSession();
+      if (renewalCount === MAX_RENEWAL_COUNT) refuseSession();
       sentTokens = await refreshTokens(sentTokens);
     }
   }

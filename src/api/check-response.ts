@@ -4,8 +4,8 @@ import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { ApiError } from './api-error';
 import type { ErrorBody, ErrorCode } from './generated/schema';
 
-const defaultRetryAfterMs = 30 * SECOND_MS;
-const maxRetryAfterMs = 60 * MINUTE_MS;
+const DEFAULT_RETRY_AFTER_MS = 30 * SECOND_MS;
+const MAX_RETRY_AFTER_MS = 60 * MINUTE_MS;
 
 function parseRetryAfterMs({ headers }: HttpResponse): number {
   const value = headers['retry-after'] ?? '';
@@ -13,8 +13,8 @@ function parseRetryAfterMs({ headers }: HttpResponse): number {
   const delayMs = /^\d+$/.test(value)
     ? Number(value) * SECOND_MS
     : Date.parse(value) - Date.parse(headers.date ?? '');
-  if (Number.isNaN(delayMs)) return defaultRetryAfterMs;
-  return Math.min(Math.max(delayMs, SECOND_MS), maxRetryAfterMs);
+  if (Number.isNaN(delayMs)) return DEFAULT_RETRY_AFTER_MS;
+  return Math.min(Math.max(delayMs, SECOND_MS), MAX_RETRY_AFTER_MS);
 }
 
 function readErrorCode({ body }: HttpResponse): ErrorCode | null {

@@ -8,7 +8,7 @@ import { checkResponse } from './check-response';
 import type { paths, PhotoUploadResult } from './generated/schema';
 
 /** A request times out after this long without progress, whatever its total duration. */
-export const idleTimeoutMs = 30 * SECOND_MS;
+export const IDLE_TIMEOUT_MS = 30 * SECOND_MS;
 
 export type ApiClient = Client<paths>;
 
@@ -35,7 +35,7 @@ type TransferControls = Required<Pick<TransferOptions, 'signal' | 'onProgress'>>
 
 /** Runs one adapter call under the idle timeout, and turns its rejection into an `ApiError`. */
 async function runTransfer<Result>(
-  { signal, timeoutMs = idleTimeoutMs }: TransportOptions,
+  { signal, timeoutMs = IDLE_TIMEOUT_MS }: TransportOptions,
   transfer: (controls: TransferControls) => Promise<Result>,
   onProgress?: TransferOptions['onProgress'],
 ): Promise<Result> {

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { maxTrackPointCount } from '@/lib/tracks/track-progress';
+import { MAX_TRACK_POINT_COUNT } from '@/lib/tracks/track-progress';
 
 import { type Account, createTeam } from '../../dev/team-setup';
 import { createTestServices } from '../support/create-test-services';
@@ -25,7 +25,7 @@ it('brings every point of a 50,000-point track to a teammate', async () => {
   const team = await createTeam(server);
   const authorPhone = await signInPhone(await team.addMember('Tom Ashby'));
   const teammatePhone = await signInPhone(team.admin);
-  const track = recordTrack(authorPhone, { pointCount: maxTrackPointCount });
+  const track = recordTrack(authorPhone, { pointCount: MAX_TRACK_POINT_COUNT });
 
   authorPhone.repositories.tracks.enqueue(track.id);
   await authorPhone.uploadQueue.flush();
@@ -34,7 +34,7 @@ it('brings every point of a 50,000-point track to a teammate', async () => {
 
   const { tracks } = teammatePhone.repositories;
   const receivedPoints = tracks.listFinished('teammates', 1).flatMap(tracks.listPoints);
-  expect(receivedPoints).toHaveLength(maxTrackPointCount);
+  expect(receivedPoints).toHaveLength(MAX_TRACK_POINT_COUNT);
   // Node's comparison is many times faster than Jest's on 50,000 objects.
   expect(isDeepStrictEqual(receivedPoints, authorPhone.repositories.tracks.listPoints(track))).toBe(
     true,

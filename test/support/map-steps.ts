@@ -57,12 +57,6 @@ export async function listRenderedClusterSizes(phone: Page): Promise<number[]> {
   return features.map(({ properties }) => properties.point_count);
 }
 
-/** Returns the ids of the tracks in view. The track that is being recorded may be among them. */
-export async function listRenderedTrackIds(phone: Page): Promise<string[]> {
-  const features = await queryLayers(phone, ['tracksLine', 'liveTrackLine']);
-  return [...new Set<string>(features.map(({ properties }) => properties.id))];
-}
-
 /** Moves the camera as a drag and a pinch would. */
 export async function moveMap(phone: Page, center: Coordinates, zoom: number): Promise<void> {
   await waitForMap(phone);

@@ -4,15 +4,15 @@ import { createTestServices } from '../../../test/support/create-test-services';
 import { enqueueForm } from '../../../test/support/record-inputs';
 import { advanceTime, installSimulatedTime } from '../../../test/support/simulated-time';
 import { type DeviceState, deviceStore } from '../../device-state';
-import { slowResponseDelayMs } from '../fault-modes';
+import { SLOW_RESPONSE_DELAY_MS } from '../fault-modes';
 import { createPreviewFetch, fakeLogin } from '../preview-fetch';
 
 installSimulatedTime();
 
 it.each([
   ['fake', 0, { state: 'uploaded' }],
-  ['slow', slowResponseDelayMs - 1, { state: 'queued' }],
-  ['slow', slowResponseDelayMs, { state: 'uploaded' }],
+  ['slow', SLOW_RESPONSE_DELAY_MS - 1, { state: 'queued' }],
+  ['slow', SLOW_RESPONSE_DELAY_MS, { state: 'uploaded' }],
   ['timeout', 40_000, { state: 'queued', errorCode: 'timeout' }],
   ['401', 0, { state: 'queued', attemptCount: 0 }],
   ['403', 0, { state: 'failed', errorCode: 'not_approved_member' }],

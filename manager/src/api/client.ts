@@ -4,13 +4,13 @@ import type { ErrorBody, paths } from '@/api/generated/schema';
 
 import { ApiError } from './errors';
 
-const requestTimeoutMs = 60_000;
+const REQUEST_TIMEOUT_MS = 60_000;
 
 /** The session is an HttpOnly cookie, which the browser adds to requests to its own origin. */
 export const client = createClient<paths>({
   fetch: (request) =>
     fetch(request, {
-      signal: AbortSignal.any([request.signal, AbortSignal.timeout(requestTimeoutMs)]),
+      signal: AbortSignal.any([request.signal, AbortSignal.timeout(REQUEST_TIMEOUT_MS)]),
     }),
 });
 

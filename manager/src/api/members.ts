@@ -11,7 +11,7 @@ import type { MembershipUpdate, TeamCode, TeamMember } from '@/api/generated/sch
 import { client, readResponse } from './client';
 import { queryClient, sessionQueryKey } from './query-client';
 
-const memberPollIntervalMs = 4000;
+const MEMBER_POLL_INTERVAL_MS = 4000;
 
 /** Loads nothing for a user who is not an admin. */
 export function useMembers(): UseQueryResult<TeamMember[]> {
@@ -23,7 +23,7 @@ export function useMembers(): UseQueryResult<TeamMember[]> {
         client.GET('/api/v1/teams/{teamId}/memberships', { params: { path: { teamId } } }),
       ),
     enabled: isAdmin,
-    refetchInterval: memberPollIntervalMs,
+    refetchInterval: MEMBER_POLL_INTERVAL_MS,
   });
 }
 

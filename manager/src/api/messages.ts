@@ -11,7 +11,7 @@ import type { MessagePage, MessageRecord } from '@/api/generated/schema';
 
 import { client, readResponse } from './client';
 
-const messagePollIntervalMs = 3000;
+const MESSAGE_POLL_INTERVAL_MS = 3000;
 
 interface MessageRange {
   receivedAfter?: string;
@@ -38,7 +38,7 @@ function useRecentMessagesOptions() {
       if (!loadedPage || !receivedAfter) return newPage;
       return { ...loadedPage, messages: [...loadedPage.messages, ...newPage.messages] };
     },
-    staleTime: messagePollIntervalMs,
+    staleTime: MESSAGE_POLL_INTERVAL_MS,
   });
 }
 
@@ -46,7 +46,7 @@ function useRecentMessagesOptions() {
 export function useMessagePolling(): void {
   useQuery({
     ...useRecentMessagesOptions(),
-    refetchInterval: messagePollIntervalMs,
+    refetchInterval: MESSAGE_POLL_INTERVAL_MS,
     notifyOnChangeProps: [],
   });
 }

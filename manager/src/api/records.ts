@@ -6,12 +6,12 @@ import type { FormDetail, TrackPoints } from '@/api/generated/schema';
 import { client, readResponse } from './client';
 import { hasErrorCode } from './errors';
 
-const retryIntervalMs = 4000;
+const RETRY_INTERVAL_MS = 4000;
 
 /** The snapshot poll reloads these queries on every change, so only a failure needs a timer. */
 function getRetryInterval({ state }: { state: { error: Error | null } }): number | false {
   const isFinal = hasErrorCode(state.error, 'record_not_found', 'invalid_request');
-  return state.error !== null && !isFinal && retryIntervalMs;
+  return state.error !== null && !isFinal && RETRY_INTERVAL_MS;
 }
 
 type ClientRequest<Data> = Parameters<typeof readResponse<Data>>[0];

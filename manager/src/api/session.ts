@@ -11,7 +11,7 @@ import { client, readResponse } from './client';
 import { type ApiErrorCode, hasErrorCode } from './errors';
 import { queryClient, sessionQueryKey } from './query-client';
 
-const sessionPollIntervalMs = 5000;
+const SESSION_POLL_INTERVAL_MS = 5000;
 
 export interface Session {
   user: UserProfile;
@@ -49,8 +49,8 @@ export function useSession(): UseQueryResult<Session | null> {
   return useQuery({
     queryKey: sessionQueryKey,
     queryFn: fetchSession,
-    staleTime: sessionPollIntervalMs,
-    refetchInterval: ({ state }) => state.data !== null && sessionPollIntervalMs,
+    staleTime: SESSION_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => state.data !== null && SESSION_POLL_INTERVAL_MS,
   });
 }
 

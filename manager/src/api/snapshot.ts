@@ -7,8 +7,8 @@ import type { Change, ChangePage, IncidentChangePage } from '@/api/generated/sch
 import { client, readResponse } from './client';
 import { queryClient } from './query-client';
 
-const changePollIntervalMs = 2000;
-const changePageSize = 500;
+const CHANGE_POLL_INTERVAL_MS = 2000;
+const CHANGE_PAGE_SIZE = 500;
 
 interface FeedState {
   snapshot: IncidentSnapshot;
@@ -22,11 +22,11 @@ async function fetchAllPages<Page extends ChangePage>(
   cursor: number,
   fetchPage: (query: { cursor: number; limit: number }) => Promise<Page>,
 ) {
-  const firstPage = await fetchPage({ cursor, limit: changePageSize });
+  const firstPage = await fetchPage({ cursor, limit: CHANGE_PAGE_SIZE });
   const changes: Change[] = [...firstPage.changes];
   let lastPage = firstPage;
   while (lastPage.hasMore) {
-    lastPage = await fetchPage({ cursor: lastPage.nextCursor, limit: changePageSize });
+    lastPage = await fetchPage({ cursor: lastPage.nextCursor, limit: CHANGE_PAGE_SIZE });
     changes.push(...lastPage.changes);
   }
   return { changes, firstPage, lastPage };
@@ -87,7 +87,7 @@ function useFeedOptions() {
       return nextState;
     },
     structuralSharing: false,
-    staleTime: changePollIntervalMs,
+    staleTime: CHANGE_POLL_INTERVAL_MS,
   });
 }
 
@@ -99,7 +99,7 @@ function selectSnapshot({ snapshot }: FeedState): IncidentSnapshot {
 export function useSnapshotPolling(): void {
   useQuery({
     ...useFeedOptions(),
-    refetchInterval: changePollIntervalMs,
+    refetchInterval: CHANGE_POLL_INTERVAL_MS,
     refetchIntervalInBackground: true,
     notifyOnChangeProps: [],
   });

@@ -1,7 +1,7 @@
 import type { IncidentSummary } from '@/api/generated/schema';
 import { createSafeFileName } from '@/lib/export/file-name';
 
-const urlLifetimeMs = 60_000;
+const URL_LIFETIME_MS = 60_000;
 
 /** Names a file as the server names its exports: one from an exercise says so first. */
 export function createExportFileName(
@@ -17,5 +17,5 @@ export function downloadText(text: string, fileName: string, mimeType: string): 
   link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
   link.download = fileName;
   link.click();
-  setTimeout(() => URL.revokeObjectURL(link.href), urlLifetimeMs);
+  setTimeout(() => URL.revokeObjectURL(link.href), URL_LIFETIME_MS);
 }

@@ -1,6 +1,6 @@
 import type { Bounds } from '@/lib/map/camera';
 
-const maxLineCount = 7;
+const MAX_LINE_COUNT = 7;
 const stepFactors = [1, 2, 5, 10];
 
 export interface GraticuleLine {
@@ -14,8 +14,8 @@ export interface Graticule {
 }
 
 function chooseStep(span: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(span / maxLineCount));
-  const factor = stepFactors.find((candidate) => span / (candidate * magnitude) <= maxLineCount);
+  const magnitude = 10 ** Math.floor(Math.log10(span / MAX_LINE_COUNT));
+  const factor = stepFactors.find((candidate) => span / (candidate * magnitude) <= MAX_LINE_COUNT);
   return (factor ?? 10) * magnitude;
 }
 

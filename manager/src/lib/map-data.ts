@@ -5,7 +5,7 @@ import { type Bounds, computeBounds } from '@/lib/map/camera';
 import type { MapMarker } from '@/lib/map/layer-data';
 
 /** Farther from the middle of the work than this, a record is taken for a wrong position. */
-const maxFittedDistanceM = 200_000;
+const MAX_FITTED_DISTANCE_M = 200_000;
 
 export function listTrackPositions({ simplifiedLine }: TrackRecord): Coordinates[] {
   return simplifiedLine.flat().map(([lon = 0, lat = 0]) => ({ lat, lon }));
@@ -26,7 +26,7 @@ export function computeOverviewBounds(
     return bounds;
   }
   return computeBounds([
-    ...points.filter((point) => computeDistanceM(median, point) <= maxFittedDistanceM),
+    ...points.filter((point) => computeDistanceM(median, point) <= MAX_FITTED_DISTANCE_M),
     ...markers.filter(({ hasLiveVictims }) => hasLiveVictims),
   ]);
 }

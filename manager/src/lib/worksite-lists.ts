@@ -4,18 +4,18 @@ import type { Worksite } from '@/lib/worksites/types';
 
 import { hasLiveCount } from './worksite-text';
 
-const minPriorityRowCount = 30;
+const MIN_PRIORITY_ROW_COUNT = 30;
 
 export const worksiteSortKeys = ['priority', 'live', 'missing', 'updated'] as const;
 export type WorksiteSortKey = (typeof worksiteSortKeys)[number];
 
 /** An unknown count may hide a victim, so it sorts between 0 and 1. */
-const unknownCountWeight = 0.5;
+const UNKNOWN_COUNT_WEIGHT = 0.5;
 
 const sortValueReaders: Record<WorksiteSortKey, (worksite: Worksite, rank: number) => number> = {
   priority: (_, rank) => rank,
-  live: ({ live }) => live?.value ?? unknownCountWeight,
-  missing: ({ missing }) => missing?.value ?? unknownCountWeight,
+  live: ({ live }) => live?.value ?? UNKNOWN_COUNT_WEIGHT,
+  missing: ({ missing }) => missing?.value ?? UNKNOWN_COUNT_WEIGHT,
   updated: ({ lastReportedAt }) => Date.parse(lastReportedAt),
 };
 
@@ -36,7 +36,7 @@ export function selectPriorityWorksites<Site extends Worksite>(worksites: Site[]
   const closedSites = worksites.filter((worksite) => worksite.isClosed && hasLiveCount(worksite));
   const openSites = worksites
     .filter((worksite) => getWorksiteGroup(worksite) === 'open')
-    .filter((worksite, rank) => rank < minPriorityRowCount || hasLiveCount(worksite));
+    .filter((worksite, rank) => rank < MIN_PRIORITY_ROW_COUNT || hasLiveCount(worksite));
   return [...closedSites, ...openSites];
 }
 

@@ -12,7 +12,7 @@ import { convertLocation } from './location';
 
 /** The system stores this name with the running task, so changing it ends a recording. */
 const taskName = 'sectormark-track-recording';
-const firstAndroidApiLevelWithNotificationPermission = 33;
+const FIRST_ANDROID_API_LEVEL_WITH_NOTIFICATION_PERMISSION = 33;
 
 function createTaskOptions({ title, body }: RecordingNotification): Location.LocationTaskOptions {
   return {
@@ -36,7 +36,7 @@ function createTaskOptions({ title, body }: RecordingNotification): Location.Loc
 /** Without this permission the recording still runs, but Android hides its notification. */
 async function requestNotificationPermission(): Promise<void> {
   if (Platform.OS !== 'android') return;
-  if (Platform.Version < firstAndroidApiLevelWithNotificationPermission) return;
+  if (Platform.Version < FIRST_ANDROID_API_LEVEL_WITH_NOTIFICATION_PERMISSION) return;
   await PermissionsAndroid.request(PermissionsAndroid.PERMISSIONS.POST_NOTIFICATIONS);
 }
 

@@ -5,7 +5,7 @@ import type { BackgroundTaskAdapter } from '@/adapters/background-task';
 
 const taskName = 'sectormark-sync';
 /** The shortest interval that Android's WorkManager allows. */
-const minimumIntervalMinutes = 15;
+const MINIMUM_INTERVAL_MINUTES = 15;
 
 export function createNativeBackgroundTaskAdapter(): BackgroundTaskAdapter {
   return {
@@ -17,7 +17,7 @@ export function createNativeBackgroundTaskAdapter(): BackgroundTaskAdapter {
         ),
       );
       return BackgroundTask.registerTaskAsync(taskName, {
-        minimumInterval: minimumIntervalMinutes,
+        minimumInterval: MINIMUM_INTERVAL_MINUTES,
       });
     },
   };

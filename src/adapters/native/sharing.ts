@@ -5,11 +5,11 @@ import { type SharedFileInfo, sharedFileTypes, type SharingAdapter } from '@/ada
 import { createSafeFileName } from '@/lib/export/file-name';
 
 /** A receiving app may read a file long after the share sheet has closed. */
-const retentionMs = 24 * 60 * 60 * 1000;
+const RETENTION_MS = 24 * 60 * 60 * 1000;
 
 function deleteExpiredFiles(directory: Directory): void {
   for (const entry of directory.list()) {
-    if (entry instanceof File && Date.now() - (entry.lastModified ?? 0) > retentionMs) {
+    if (entry instanceof File && Date.now() - (entry.lastModified ?? 0) > RETENTION_MS) {
       entry.delete();
     }
   }

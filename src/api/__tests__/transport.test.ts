@@ -1,5 +1,5 @@
 import type { FileTransfer, HttpResponse, NetworkAdapter } from '@/adapters/network';
-import { idleTimeoutMs, uploadPhoto } from '@/api/transport';
+import { IDLE_TIMEOUT_MS, uploadPhoto } from '@/api/transport';
 
 import { installSimulatedTime } from '../../../test/support/simulated-time';
 
@@ -26,7 +26,7 @@ it('lets an upload take minutes while it makes progress', async () => {
   const { result, reportProgress, finish } = startUpload();
 
   for (let step = 0; step < 20; step += 1) {
-    jest.advanceTimersByTime(idleTimeoutMs - 1);
+    jest.advanceTimersByTime(IDLE_TIMEOUT_MS - 1);
     reportProgress();
   }
   finish();
@@ -38,7 +38,7 @@ it('times out 30 s after the last progress', async () => {
   const { result, reportProgress } = startUpload();
 
   reportProgress();
-  jest.advanceTimersByTime(idleTimeoutMs);
+  jest.advanceTimersByTime(IDLE_TIMEOUT_MS);
 
   await expect(result).rejects.toMatchObject({ code: 'timeout' });
 });

@@ -19,8 +19,8 @@ import { floatingClass } from './map-button';
 import { useMapCanvas } from './map-canvas-context';
 
 /** The points that the readout takes at the bottom of the map. */
-export const readoutHeight = 76;
-const minimumShownDistanceM = 10;
+export const READOUT_HEIGHT = 76;
+const MINIMUM_SHOWN_DISTANCE_M = 10;
 
 /** The crosshair, its coordinates, and a button that marks a waypoint under it. */
 export function CoordinateReadout({ onMark }: { onMark: (coordinates: Coordinates) => void }) {
@@ -32,7 +32,7 @@ export function CoordinateReadout({ onMark }: { onMark: (coordinates: Coordinate
   const coordinateFormat = useSettingsStore((state) => state.coordinateFormat);
 
   const text = formatCoordinates(center, coordinateFormat);
-  const isAway = ownPosition && computeDistanceM(ownPosition, center) >= minimumShownDistanceM;
+  const isAway = ownPosition && computeDistanceM(ownPosition, center) >= MINIMUM_SHOWN_DISTANCE_M;
   return (
     <>
       <Crosshair />

@@ -3,7 +3,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useThemeColors } from '@/hooks/use-theme';
 
-const size = 72;
+const SIZE = 72;
 // The middle stays open, so that a marker under the crosshair can be read.
 const ticks = 'M36 4v9M36 59v9M4 36h9M59 36h9';
 
@@ -16,12 +16,12 @@ export function Crosshair({ isPicking = false }: { isPicking?: boolean }) {
   ];
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0 items-center justify-center">
-      <Svg width={size} height={size}>
+      <Svg width={SIZE} height={SIZE}>
         {strokes.map((stroke) => (
           <G key={stroke.stroke} fill="none" strokeLinecap="round" {...stroke}>
             <Path d={ticks} />
-            {isPicking ? <Circle cx={size / 2} cy={size / 2} r={22} /> : null}
-            {isPicking ? <Circle cx={size / 2} cy={size / 2} r={1.5} /> : null}
+            {isPicking ? <Circle cx={SIZE / 2} cy={SIZE / 2} r={22} /> : null}
+            {isPicking ? <Circle cx={SIZE / 2} cy={SIZE / 2} r={1.5} /> : null}
           </G>
         ))}
       </Svg>

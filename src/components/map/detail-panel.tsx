@@ -7,7 +7,7 @@ import { Pressable } from '@/components/ui/pressable';
 import { useBackButton } from '@/hooks/use-back-button';
 import { useThemeColors } from '@/hooks/use-theme';
 
-const maximumHeightFraction = 0.6;
+const MAXIMUM_HEIGHT_FRACTION = 0.6;
 
 interface DetailPanelProps {
   onClose: () => void;
@@ -19,7 +19,7 @@ interface DetailPanelProps {
 export function DetailPanel({ onClose, onHeightChange, children }: DetailPanelProps) {
   const { t } = useTranslation('map');
   const colors = useThemeColors();
-  const maximumHeight = useWindowDimensions().height * maximumHeightFraction;
+  const maximumHeight = useWindowDimensions().height * MAXIMUM_HEIGHT_FRACTION;
   useBackButton(onClose);
 
   return (

@@ -20,8 +20,8 @@ import {
   estimateTilePackByteCount,
   formatAreaSize,
   formatEstimate,
-  maximumTilePackByteCount,
-  maximumTilePackNameLength,
+  MAXIMUM_TILE_PACK_BYTE_COUNT,
+  MAXIMUM_TILE_PACK_NAME_LENGTH,
 } from '@/lib/map/tile-packs';
 import { useTilePackStore } from '@/stores/tile-pack-store';
 import { useServices } from '@/stores/use-services';
@@ -54,7 +54,7 @@ function DownloadAreaForm({ bounds, onClose }: { bounds: Bounds; onClose: () => 
   const [baseMap, setBaseMap] = useState(shownBaseMap);
   const [name, setName] = useState('');
   const byteCount = estimateTilePackByteCount({ baseMap, bounds });
-  const isTooLarge = byteCount > maximumTilePackByteCount;
+  const isTooLarge = byteCount > MAXIMUM_TILE_PACK_BYTE_COUNT;
 
   function findRefusal(): string | null {
     if (isTooLarge) return t('download.outcomes.tooLarge');
@@ -90,7 +90,7 @@ function DownloadAreaForm({ bounds, onClose }: { bounds: Bounds; onClose: () => 
         label={t('download.name')}
         placeholder={defaultName}
         value={name}
-        maxLength={maximumTilePackNameLength}
+        maxLength={MAXIMUM_TILE_PACK_NAME_LENGTH}
         onChangeText={setName}
       />
       {refusal ? <Notice tone="warning" message={refusal} /> : null}

@@ -14,11 +14,11 @@ import type { MapRecords } from '@/hooks/map/use-map-records';
 import { useMapSelection } from '@/hooks/map/use-map-selection';
 import { computeRecordBounds, useStartBounds } from '@/hooks/map/use-start-bounds';
 import { type Coordinates, roundCoordinates } from '@/lib/coordinates/coordinates';
-import { type Bounds, streetZoom } from '@/lib/map/camera';
+import { type Bounds, STREET_ZOOM } from '@/lib/map/camera';
 import type { FilterGroup } from '@/lib/map/filter-groups';
 import { getFeatureKey } from '@/lib/map/layer-data';
 
-import { CoordinateReadout, readoutHeight } from './coordinate-readout';
+import { CoordinateReadout, READOUT_HEIGHT } from './coordinate-readout';
 import { DetailPanel } from './detail-panel';
 import { DownloadAreaSheet } from './download-area-sheet';
 import { LayersSheet } from './layers-sheet';
@@ -65,7 +65,7 @@ export function LiveMap({ records, focus, onFocusShown, onShowList, onOpenPdfMap
   const reportFocusShown = useEffectEvent(onFocusShown);
   useEffect(() => {
     if (!focus) return;
-    canvasRef.current?.showPoint(focus, { minimumZoom: streetZoom + 1 });
+    canvasRef.current?.showPoint(focus, { minimumZoom: STREET_ZOOM + 1 });
     reportFocusShown();
   }, [focus]);
 
@@ -86,7 +86,7 @@ export function LiveMap({ records, focus, onFocusShown, onShowList, onOpenPdfMap
         layerData={{ ...recordData, ...liveTrackData, ...selectionData }}
         fitBounds={startBounds}
         showsOwnPosition
-        bottomInset={isPanelOpen ? panelHeight : readoutHeight}
+        bottomInset={isPanelOpen ? panelHeight : READOUT_HEIGHT}
         onPress={select}
         onLongPress={markWaypoint}
       >

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { usePositionProblem } from '@/components/position/use-position-problem';
 import { useFixCapture } from '@/hooks/position/use-fix-capture';
-import { streetZoom } from '@/lib/map/camera';
+import { STREET_ZOOM } from '@/lib/map/camera';
 import { usePositionStore } from '@/stores/position-store';
 import { showToast } from '@/stores/toast-store';
 
@@ -19,7 +19,7 @@ export function LocateButton() {
   const status = usePositionStore((state) => state.status);
   const problem = usePositionProblem(status);
   const { isCapturing, startCapture, cancelCapture } = useFixCapture(false, (fix) =>
-    showPoint(fix, { minimumZoom: streetZoom }),
+    showPoint(fix, { minimumZoom: STREET_ZOOM }),
   );
   // A fix that comes minutes later must not pull the map away from what the user is reading.
   if (isCapturing && status === 'noFix') cancelCapture();

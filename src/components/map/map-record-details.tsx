@@ -8,7 +8,7 @@ import { getFeatureKey, type MapFeatureReference } from '@/lib/map/layer-data';
 import { MapRecordRow } from './map-record-row';
 import { RecordSummary } from './record-summary';
 
-const maximumChoiceCount = 20;
+const MAXIMUM_CHOICE_COUNT = 20;
 
 interface MapRecordDetailsProps {
   records: MapRecords;
@@ -23,13 +23,13 @@ export function MapRecordDetails({ records, references, onChoose }: MapRecordDet
   if (firstReference && references.length === 1) {
     return <RecordSummary records={records} reference={firstReference} />;
   }
-  const hiddenCount = references.length - maximumChoiceCount;
+  const hiddenCount = references.length - MAXIMUM_CHOICE_COUNT;
   return (
     <>
       <Text role="heading" variant="heading">
         {t('recordsHere', { count: references.length })}
       </Text>
-      {references.slice(0, maximumChoiceCount).map((reference) => (
+      {references.slice(0, MAXIMUM_CHOICE_COUNT).map((reference) => (
         <Card key={getFeatureKey(reference)} onPress={() => onChoose(reference)}>
           <MapRecordRow records={records} reference={reference} />
         </Card>

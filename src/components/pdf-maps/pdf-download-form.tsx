@@ -8,14 +8,14 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { useThemeColors } from '@/hooks/use-theme';
-import { pdfSizeLimitBytes } from '@/lib/pdf/pdf-source';
+import { PDF_SIZE_LIMIT_BYTES } from '@/lib/pdf/pdf-source';
 import { formatByteCount } from '@/lib/text';
 import type { PdfDownloadProgress } from '@/services/pdf-maps/download-pdf';
 import { usePdfDownloadStore } from '@/stores/pdf-download-store';
 import { showToast } from '@/stores/toast-store';
 import { useServices } from '@/stores/use-services';
 
-const limitMb = pdfSizeLimitBytes / 1e6;
+const LIMIT_MB = PDF_SIZE_LIMIT_BYTES / 1e6;
 
 function DownloadProgress({ receivedByteCount, totalByteCount }: PdfDownloadProgress) {
   const { t } = useTranslation('pdfMaps');
@@ -80,7 +80,7 @@ export function PdfDownloadForm({ onOpenMap }: { onOpenMap: (pdfMapId: string) =
         action: { label: t('download.open'), onPress: openMap },
       });
     } else if (result.status === 'failed' && !isMountedRef.current) {
-      showToast({ tone: 'error', message: t(`problems.${result.problem}`, { limitMb }) });
+      showToast({ tone: 'error', message: t(`problems.${result.problem}`, { limitMb: LIMIT_MB }) });
     }
   }
 
@@ -89,8 +89,8 @@ export function PdfDownloadForm({ onOpenMap }: { onOpenMap: (pdfMapId: string) =
       <TextField
         label={t('address.label')}
         placeholder={t('address.placeholder')}
-        helpText={problem ? undefined : t('address.help', { limitMb })}
-        error={problem ? t(`problems.${problem}`, { limitMb }) : undefined}
+        helpText={problem ? undefined : t('address.help', { limitMb: LIMIT_MB })}
+        error={problem ? t(`problems.${problem}`, { limitMb: LIMIT_MB }) : undefined}
         value={text}
         onChangeText={changeAddress}
         onSubmitEditing={startDownload}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { RenameDeleteMenu } from '@/components/ui/rename-delete-menu';
 import type { PdfMap } from '@/db/schema/pdf-maps';
 import { useSaveAction } from '@/hooks/use-save-action';
-import { maxPdfTitleLength } from '@/lib/pdf/pdf-source';
+import { MAX_PDF_TITLE_LENGTH } from '@/lib/pdf/pdf-source';
 import { useServices } from '@/stores/use-services';
 
 interface PdfMapMenuProps {
@@ -24,7 +24,7 @@ export function PdfMapMenu({ pdfMap, onDeleted }: PdfMapMenuProps) {
     <RenameDeleteMenu
       buttonLabel={t('list.actions', { title: pdfMap.title })}
       name={pdfMap.title}
-      maxNameLength={maxPdfTitleLength}
+      maxNameLength={MAX_PDF_TITLE_LENGTH}
       renameTitle={t('rename.title')}
       deleteTitle={t('delete.title')}
       deleteMessage={t('delete.message')}

@@ -11,7 +11,7 @@ import { usePdfMaps } from '@/hooks/pdf-maps/use-pdf-maps';
 import { PdfDownloadForm } from './pdf-download-form';
 import { PdfMapRow } from './pdf-map-row';
 
-const recentMapCount = 3;
+const RECENT_MAP_COUNT = 3;
 
 interface PdfMapsSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   /** False on the screen that already lists the saved maps. */
@@ -40,7 +40,7 @@ export function PdfMapsSheet({ isOpen, onClose, showsSavedMaps = true }: PdfMaps
       {showsSavedMaps && pdfMaps.length > 0 ? (
         <View className="gap-2 pt-2">
           <SectionHeading title={t('list.saved')} />
-          {pdfMaps.slice(0, recentMapCount).map((pdfMap) => (
+          {pdfMaps.slice(0, RECENT_MAP_COUNT).map((pdfMap) => (
             <Card key={pdfMap.id} onPress={() => openMap(pdfMap.id)}>
               <PdfMapRow pdfMap={pdfMap} />
             </Card>

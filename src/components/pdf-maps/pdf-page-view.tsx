@@ -17,7 +17,7 @@ import { SECOND_MS } from '@/lib/time';
 import { useServices } from '@/stores/use-services';
 
 /** A WebView that is too old for pdf.js loads the page, but the page never answers. */
-const firstEventTimeoutMs = 45 * SECOND_MS;
+const FIRST_EVENT_TIMEOUT_MS = 45 * SECOND_MS;
 
 export type PdfMapFailure = PdfViewerFailure | 'missing';
 
@@ -93,7 +93,7 @@ export function PdfPageView({ pdfMap, onFailure }: PdfPageViewProps) {
 
   useEffect(() => {
     if (hasAnswered) return;
-    const timer = setTimeout(() => onTimeout(), firstEventTimeoutMs);
+    const timer = setTimeout(() => onTimeout(), FIRST_EVENT_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [hasAnswered]);
 

@@ -22,13 +22,13 @@ import {
 import { formatDistanceAndBearing } from '@/lib/coordinates/format-distance';
 import { computeDistanceM } from '@/lib/coordinates/geodesic';
 import {
-  maximumCoordinateInputLength,
+  MAXIMUM_COORDINATE_INPUT_LENGTH,
   parseCoordinates,
 } from '@/lib/coordinates/parse-coordinates';
 
 const exampleCoordinates = { lat: 38.8977, lon: -77.0365 };
 /** Swapped axes or a missing sign put a position at least this far from the team. */
-const suspiciousDistanceM = 50_000;
+const SUSPICIOUS_DISTANCE_M = 50_000;
 
 interface CoordinateEntrySheetProps {
   isOpen: boolean;
@@ -67,7 +67,7 @@ function CoordinateEntry({ initialText, onChangeText, onSubmit }: CoordinateEntr
   async function pasteText() {
     const clipboardText = await getStringAsync().catch(() => '');
     if (!clipboardText.trim()) return setError('emptyClipboard');
-    changeText(clipboardText.slice(0, maximumCoordinateInputLength));
+    changeText(clipboardText.slice(0, MAXIMUM_COORDINATE_INPUT_LENGTH));
     if (!parseCoordinates(clipboardText)) setError('unreadable');
   }
 
@@ -82,7 +82,7 @@ function CoordinateEntry({ initialText, onChangeText, onSubmit }: CoordinateEntr
         label={t('entry.label')}
         value={text}
         error={error && t(`entry.${error}`)}
-        maxLength={maximumCoordinateInputLength}
+        maxLength={MAXIMUM_COORDINATE_INPUT_LENGTH}
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
@@ -106,7 +106,7 @@ function Reading({ coordinates }: { coordinates: Coordinates }) {
   if (!ownPosition) return <Notice tone="success" title={title} />;
 
   const distance = formatDistanceAndBearing(ownPosition, coordinates, language);
-  return computeDistanceM(ownPosition, coordinates) > suspiciousDistanceM ? (
+  return computeDistanceM(ownPosition, coordinates) > SUSPICIOUS_DISTANCE_M ? (
     <Notice tone="warning" title={title} message={t('entry.farAway', { distance })} />
   ) : (
     <Notice tone="success" title={title} message={t('fromYou', { distance })} />

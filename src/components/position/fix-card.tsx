@@ -16,7 +16,7 @@ import { useTextScale } from '@/hooks/use-text-scale';
 import { formatLatitude, formatLongitude } from '@/lib/coordinates/format-coordinates';
 import { formatAccuracy } from '@/lib/coordinates/format-distance';
 import { formatAge, SECOND_MS } from '@/lib/time';
-import { poorAccuracyM, type PositionStatus } from '@/services/position/position-state';
+import { POOR_ACCURACY_M, type PositionStatus } from '@/services/position/position-state';
 
 const qualityStyles = {
   good: { tone: 'success', icon: LocateFixed },
@@ -33,7 +33,7 @@ interface FixCardProps {
 function rateFix({ fix, status }: FixCardProps): keyof typeof qualityStyles {
   if (status === 'approximate') return 'approximate';
   if (status !== 'fix') return 'old';
-  return (fix.accuracyM ?? Infinity) > poorAccuracyM ? 'poor' : 'good';
+  return (fix.accuracyM ?? Infinity) > POOR_ACCURACY_M ? 'poor' : 'good';
 }
 
 /** A fix in figures large enough to read over the radio at arm's length. */

@@ -14,7 +14,7 @@ import { useFixCapture } from '@/hooks/position/use-fix-capture';
 import { useReceiver } from '@/hooks/position/use-position';
 import type { Position } from '@/lib/coordinates/coordinates';
 import { computeDistanceM } from '@/lib/coordinates/geodesic';
-import { convertFixToPosition, poorAccuracyM } from '@/services/position/position-state';
+import { convertFixToPosition, POOR_ACCURACY_M } from '@/services/position/position-state';
 import { useServices } from '@/stores/use-services';
 
 import { CaptureStatus } from './capture-status';
@@ -71,7 +71,7 @@ export function PositionField({
   }
 
   const isTakenFixShown = takenFix && value && computeDistanceM(takenFix, value) < 1;
-  const hasPoorAccuracy = (value?.accuracyM ?? 0) > poorAccuracyM;
+  const hasPoorAccuracy = (value?.accuracyM ?? 0) > POOR_ACCURACY_M;
   return (
     <Field {...fieldProps}>
       <PositionValue

@@ -18,7 +18,7 @@ import { worldCamera } from '@/lib/map/camera';
 import { useSettingsStore } from '@/stores/settings-store';
 
 /** Below this zoom level one point on the screen is wider than a building. */
-const minimumPickZoom = 12;
+const MINIMUM_PICK_ZOOM = 12;
 
 interface PositionPickerSheetProps {
   isOpen: boolean;
@@ -48,7 +48,7 @@ function PositionPicker({
   const layerData = useMapLayerData(records);
   const startBounds = useStartBounds(records, initialPosition);
   const [camera, setCamera] = useState(worldCamera);
-  const isCloseEnough = camera.zoom >= minimumPickZoom;
+  const isCloseEnough = camera.zoom >= MINIMUM_PICK_ZOOM;
 
   return (
     <>

@@ -22,7 +22,7 @@ import { useTrackRecording } from '@/hooks/tracks/use-track-recording';
 import { useTrackWaypoints } from '@/hooks/tracks/use-track-waypoints';
 import { useNow } from '@/hooks/use-now';
 import { formatTime, SECOND_MS } from '@/lib/time';
-import { maxFixAccuracyM } from '@/lib/tracks/track-progress';
+import { MAX_FIX_ACCURACY_M } from '@/lib/tracks/track-progress';
 import { blocksRecording } from '@/services/tracks/recording-access';
 import type { ActiveRecording } from '@/services/tracks/recording-session';
 import { useTrackRecorderStore } from '@/stores/track-recorder-store';
@@ -85,7 +85,7 @@ function LiveRecording({ recording }: { recording: ActiveRecording }) {
           <EmptyState
             icon={Satellite}
             title={t('record.waitingTitle')}
-            message={t('record.waitingMessage', { accuracyM: maxFixAccuracyM })}
+            message={t('record.waitingMessage', { accuracyM: MAX_FIX_ACCURACY_M })}
           />
         </Card>
       )}

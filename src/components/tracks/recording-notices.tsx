@@ -4,7 +4,7 @@ import { Notice } from '@/components/ui/notice';
 import { useOpenLocationSettings } from '@/hooks/tracks/use-open-location-settings';
 import { useLanguage } from '@/hooks/use-language';
 import { formatAge } from '@/lib/time';
-import { gapDurationMs } from '@/lib/tracks/track-progress';
+import { GAP_DURATION_MS } from '@/lib/tracks/track-progress';
 import { blocksRecording } from '@/services/tracks/recording-access';
 import type { ActiveRecording } from '@/services/tracks/recording-session';
 import { useTrackRecorderStore } from '@/stores/track-recorder-store';
@@ -42,7 +42,7 @@ export function RecordingNotices({ recording, nowMs }: RecordingNoticesProps) {
           action={{ label: t('common:openSettings'), onPress: openSettings }}
         />
       ) : null}
-      {signalAgeMs > gapDurationMs && !isBlocked ? (
+      {signalAgeMs > GAP_DURATION_MS && !isBlocked ? (
         <Notice
           tone="warning"
           title={t('record.noSignalTitle', { age: formatAge(signalAgeMs, language) })}

@@ -4,7 +4,7 @@ import { RenameDeleteMenu } from '@/components/ui/rename-delete-menu';
 import type { Track } from '@/db/schema/tracks';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useSaveAction } from '@/hooks/use-save-action';
-import { maxTrackNameLength } from '@/lib/tracks/track-progress';
+import { MAX_TRACK_NAME_LENGTH } from '@/lib/tracks/track-progress';
 import { useSessionStore } from '@/stores/session-store';
 import { useServices } from '@/stores/use-services';
 
@@ -25,7 +25,7 @@ export function TrackMenu({ track }: { track: Track }) {
     <RenameDeleteMenu
       buttonLabel={t('common:moreActions')}
       name={track.name}
-      maxNameLength={maxTrackNameLength}
+      maxNameLength={MAX_TRACK_NAME_LENGTH}
       renameTitle={t('rename.title')}
       deleteTitle={t('delete.title')}
       deleteMessage={t(track.revision > 0 ? 'common:deletion.forTeam' : 'common:deletion.onlyCopy')}

@@ -14,14 +14,14 @@ import { computeScaleBarLengthM, createTrackSketch } from '@/lib/tracks/track-sk
 
 import { TrackLineShapes } from './track-line-shapes';
 
-const padding = 48;
-const maxGridCellSize = 96;
-const gridOffset = 16;
+const PADDING = 48;
+const MAX_GRID_CELL_SIZE = 96;
+const GRID_OFFSET = 16;
 
 function createGridPath(width: number, height: number, cellSize: number): string {
   const commands: string[] = [];
-  for (let x = gridOffset; x < width; x += cellSize) commands.push(`M${x} 0V${height}`);
-  for (let y = height - gridOffset; y > 0; y -= cellSize) commands.push(`M0 ${y}H${width}`);
+  for (let x = GRID_OFFSET; x < width; x += cellSize) commands.push(`M${x} 0V${height}`);
+  for (let y = height - GRID_OFFSET; y > 0; y -= cellSize) commands.push(`M0 ${y}H${width}`);
   return commands.join('');
 }
 
@@ -32,10 +32,12 @@ export function TrackPlot({ line }: { line: TrackLine }) {
   const colors = useThemeColors();
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const sketch = useMemo(
-    () => (width > 0 ? createTrackSketch(line, { width, height, padding }) : null),
+    () => (width > 0 ? createTrackSketch(line, { width, height, padding: PADDING }) : null),
     [line, width, height],
   );
-  const cellLengthM = sketch ? computeScaleBarLengthM(maxGridCellSize * sketch.metersPerUnit) : 0;
+  const cellLengthM = sketch
+    ? computeScaleBarLengthM(MAX_GRID_CELL_SIZE * sketch.metersPerUnit)
+    : 0;
   const cellSize = sketch ? cellLengthM / sketch.metersPerUnit : 0;
 
   return (

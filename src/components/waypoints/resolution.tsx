@@ -14,7 +14,7 @@ import type { Annotation } from '@/db/schema/annotations';
 import { useSaveAction } from '@/hooks/use-save-action';
 import { useAuthorshipLabel } from '@/hooks/waypoints/use-authorship-label';
 import { isLiveVictimIcon } from '@/lib/icons/icon-ids';
-import { maxNoteLength } from '@/lib/waypoints/waypoint-entry';
+import { MAX_NOTE_LENGTH } from '@/lib/waypoints/waypoint-entry';
 import { setWaypointStatus } from '@/services/waypoints/waypoint-actions';
 import { useServices } from '@/stores/use-services';
 
@@ -57,7 +57,7 @@ function ResolveForm({ waypoint, onClose }: ResolveFormProps) {
         label={t('resolution.note')}
         value={note}
         onChangeText={setNote}
-        maxLength={maxNoteLength}
+        maxLength={MAX_NOTE_LENGTH}
       />
       <ButtonRow>
         <Button variant="secondary" label={t('common:cancel')} onPress={onClose} />

@@ -24,8 +24,8 @@ import { useWaypointEntry } from '@/hooks/waypoints/use-waypoint-entry';
 import { getIconLabel } from '@/lib/icons/icon-text';
 import {
   convertToFields,
-  maxNameLength,
-  maxNoteLength,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
   type WaypointEntry,
 } from '@/lib/waypoints/waypoint-entry';
 import { discardUnsavedEntry } from '@/services/waypoints/unsaved-entries';
@@ -150,8 +150,8 @@ export function WaypointEditor({ waypointId, title, initialEntry, children }: Wa
           onChangeText={(name) => changeEntry({ name })}
           placeholder={entry.iconId ? getIconLabel(entry.iconId, language) : undefined}
           helpText={t('editor.nameHelp')}
-          maxLength={maxNameLength}
-          annotation={`${entry.name.length}/${maxNameLength}`}
+          maxLength={MAX_NAME_LENGTH}
+          annotation={`${entry.name.length}/${MAX_NAME_LENGTH}`}
         />
         <TextField
           label={t('note')}
@@ -159,8 +159,8 @@ export function WaypointEditor({ waypointId, title, initialEntry, children }: Wa
           onChangeText={(note) => changeEntry({ note })}
           placeholder={t('editor.notePlaceholder')}
           multiline
-          maxLength={maxNoteLength}
-          annotation={`${entry.note.length}/${maxNoteLength}`}
+          maxLength={MAX_NOTE_LENGTH}
+          annotation={`${entry.note.length}/${MAX_NOTE_LENGTH}`}
         />
       </Card>
       <Card>

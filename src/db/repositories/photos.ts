@@ -8,7 +8,7 @@ import { type Photo, type PhotoOwnerType, photos } from '@/db/schema/photos';
 import { DAY_MS } from '@/lib/time';
 
 /** An editor may hold photos of a record that it has not saved yet. */
-const orphanLifetimeMs = 7 * DAY_MS;
+const ORPHAN_LIFETIME_MS = 7 * DAY_MS;
 
 export interface PhotoInput extends Omit<PhotoReference, 'id'> {
   id?: string;
@@ -38,7 +38,7 @@ export function createPhotoRepository(context: RepositoryContext): PhotoReposito
       .select({ id: table.id })
       .from(table)
       .where(and(eq(table.accountId, photos.accountId), eq(table.id, photos.ownerId)));
-    const cutoff = new Date(Date.now() - orphanLifetimeMs).toISOString();
+    const cutoff = new Date(Date.now() - ORPHAN_LIFETIME_MS).toISOString();
     deletePhotoRows(
       context,
       and(eq(photos.ownerType, ownerType), lt(photos.addedAt, cutoff), notExists(owner)),

@@ -10,7 +10,7 @@ import {
   addPoint,
   createContinuationName,
   emptyTrackProgress,
-  maxTrackPointCount,
+  MAX_TRACK_POINT_COUNT,
   type RecordedPoint,
   type TrackProgress,
 } from '@/lib/tracks/track-progress';
@@ -19,7 +19,7 @@ import {
  * Every point is written as it arrives, the track's totals only this often: a write to `tracks`
  * makes every open list and map read all tracks again.
  */
-const checkpointPointCount = 100;
+const CHECKPOINT_POINT_COUNT = 100;
 
 export interface Recording {
   track: Track;
@@ -66,7 +66,7 @@ export function createTrackRecordingRepository(
       .values({ ...point, ...key })
       .run();
     const recording = { track, progress: addPoint(progress, point) };
-    const isCheckpoint = recording.progress.pointCount % checkpointPointCount === 0;
+    const isCheckpoint = recording.progress.pointCount % CHECKPOINT_POINT_COUNT === 0;
     return isCheckpoint ? writeTotals(recording) : recording;
   }
 
@@ -117,7 +117,7 @@ export function createTrackRecordingRepository(
     appendPoint: (recording, point) =>
       database.runTransaction(() => {
         const { pointCount, lastPoint } = recording.progress;
-        const isFull = pointCount >= maxTrackPointCount && lastPoint !== null;
+        const isFull = pointCount >= MAX_TRACK_POINT_COUNT && lastPoint !== null;
         return storePoint(isFull ? startContinuation(recording, lastPoint) : recording, point);
       }),
 

@@ -4,7 +4,7 @@ import type { MapViewHandle } from '@/adapters/map';
 import { type Bounds, type Camera, fitCamera, type ViewSize, worldCamera } from '@/lib/map/camera';
 
 /** A map reports its camera on every frame, and the readout needs far fewer. */
-const cameraUpdateIntervalMs = 100;
+const CAMERA_UPDATE_INTERVAL_MS = 100;
 
 interface MapCamera {
   /** Null until the view has a size. */
@@ -52,7 +52,7 @@ export function useMapCamera(
       updateTimer.current ??= setTimeout(() => {
         updateTimer.current = null;
         setFreeCamera((previousCamera) => previousCamera && latestCamera.current);
-      }, cameraUpdateIntervalMs);
+      }, CAMERA_UPDATE_INTERVAL_MS);
     },
   };
 }

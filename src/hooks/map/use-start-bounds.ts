@@ -7,8 +7,8 @@ import { usePositionStore } from '@/stores/position-store';
 import type { MapRecords } from './use-map-records';
 import { useTilePacks } from './use-tile-packs';
 
-const focusRadiusM = 80;
-const ownPositionRadiusM = 120;
+const FOCUS_RADIUS_M = 80;
+const OWN_POSITION_RADIUS_M = 120;
 
 /** Returns the box around every marker and track, or null when there are none. */
 export function computeRecordBounds({ markers, trackLines }: MapRecords): Bounds | null {
@@ -26,8 +26,8 @@ export function useStartBounds(records: MapRecords, focus?: Coordinates): Bounds
   if (position !== firstPosition) setFirstPosition(position);
 
   return useMemo(() => {
-    if (focus) return computeBoundsAround(focus, focusRadiusM);
-    if (position) return computeBoundsAround(position, ownPositionRadiusM);
+    if (focus) return computeBoundsAround(focus, FOCUS_RADIUS_M);
+    if (position) return computeBoundsAround(position, OWN_POSITION_RADIUS_M);
     return computeRecordBounds(records) ?? packs[0]?.bounds ?? null;
   }, [focus, position, records, packs]);
 }

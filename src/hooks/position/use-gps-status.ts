@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useLanguage } from '@/hooks/use-language';
 import { formatLatitude } from '@/lib/coordinates/format-coordinates';
 import { formatAccuracy } from '@/lib/coordinates/format-distance';
-import { poorAccuracyM, type PositionState } from '@/services/position/position-state';
+import { POOR_ACCURACY_M, type PositionState } from '@/services/position/position-state';
 import { usePositionStore } from '@/stores/position-store';
 
 import { useReceiver } from './use-position';
@@ -31,7 +31,7 @@ export function useGpsStatus(): GpsStatus {
     const summary = formatLatitude(fix.lat, 'decimal');
     if (fix.accuracyM === null) return { tone: 'neutral', label: t('statuses.fix'), summary };
     return {
-      tone: fix.accuracyM > poorAccuracyM ? 'warning' : 'good',
+      tone: fix.accuracyM > POOR_ACCURACY_M ? 'warning' : 'good',
       label: t('gpsAccuracy', { accuracy: formatAccuracy(fix.accuracyM, language) }),
       summary,
     };

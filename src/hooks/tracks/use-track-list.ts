@@ -4,7 +4,7 @@ import type { TrackAuthorFilter } from '@/db/repositories/tracks';
 import type { Track } from '@/db/schema/tracks';
 import { useLocalQuery } from '@/hooks/use-local-query';
 
-const pageSize = 20;
+const PAGE_SIZE = 20;
 
 interface TrackList {
   tracks: Track[];
@@ -13,7 +13,7 @@ interface TrackList {
 }
 
 export function useTrackList(filter: TrackAuthorFilter): TrackList {
-  const [limit, setLimit] = useState(pageSize);
+  const [limit, setLimit] = useState(PAGE_SIZE);
   const { tracks, counts } = useLocalQuery({
     key: ['tracks', 'finished', filter, limit],
     tables: ['tracks'],
@@ -27,7 +27,7 @@ export function useTrackList(filter: TrackAuthorFilter): TrackList {
   });
 
   function loadNextPage(): void {
-    if (limit < counts[filter]) setLimit(limit + pageSize);
+    if (limit < counts[filter]) setLimit(limit + PAGE_SIZE);
   }
 
   return { tracks, counts, loadNextPage };

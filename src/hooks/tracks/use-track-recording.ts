@@ -6,7 +6,7 @@ import { useNow } from '@/hooks/use-now';
 import { useSaveAction } from '@/hooks/use-save-action';
 import { formatInstant, MINUTE_MS, SECOND_MS } from '@/lib/time';
 import { summarizeTrack } from '@/lib/tracks/summarize-track';
-import { gapDurationMs } from '@/lib/tracks/track-progress';
+import { GAP_DURATION_MS } from '@/lib/tracks/track-progress';
 import type { ActiveRecording } from '@/services/tracks/recording-session';
 import { showToast } from '@/stores/toast-store';
 import { useTrackRecorderStore } from '@/stores/track-recorder-store';
@@ -44,7 +44,7 @@ export function useTrackRecording(): TrackRecording {
     startedAt,
   }: ActiveRecording): string {
     if (hasUnsavedPoints) return t('record.storageSummary');
-    if (nowMs - lastActivityAtMs > gapDurationMs) return t('record.noSignalSummary');
+    if (nowMs - lastActivityAtMs > GAP_DURATION_MS) return t('record.noSignalSummary');
     return summarizeTrack(distanceM, nowMs - Date.parse(startedAt), language);
   }
 

@@ -10,7 +10,7 @@ const compassPoints: Record<Language, string[]> = {
 };
 
 /** Below this distance a bearing is GPS noise. */
-const minimumBearingDistanceM = 5;
+const MINIMUM_BEARING_DISTANCE_M = 5;
 
 /** Returns three significant digits or whole units: `140 m`, `1.24 km`, `12.4 km`, `5853 km`. */
 export function formatDistance(distanceM: number, language: Language): string {
@@ -33,7 +33,7 @@ export function formatDistanceAndBearing(
 ): string {
   const distanceM = computeDistanceM(from, to);
   const distanceText = formatDistance(distanceM, language);
-  if (distanceM < minimumBearingDistanceM) return distanceText;
+  if (distanceM < MINIMUM_BEARING_DISTANCE_M) return distanceText;
   return `${distanceText} ${formatCompassPoint(computeBearing(from, to), language)}`;
 }
 

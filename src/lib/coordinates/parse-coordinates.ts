@@ -6,8 +6,8 @@ import { parseAnglePair } from './parse-angle-pair';
 import { parseMgrs, parseUtm } from './parse-grid-reference';
 
 /** Long enough for a map link. */
-export const maximumCoordinateInputLength = 2000;
-const maximumNotationLength = 120;
+export const MAXIMUM_COORDINATE_INPUT_LENGTH = 2000;
+const MAXIMUM_NOTATION_LENGTH = 120;
 
 /** Reduces what keyboards, chat apps and word processors produce to upper-case ASCII and `°`. */
 function normalizeNotation(text: string): string {
@@ -33,8 +33,8 @@ function normalizeNotation(text: string): string {
  * for text that is invalid, incomplete, out of range or ambiguous.
  */
 export function parseCoordinates(text: string): Coordinates | null {
-  if (text.length > maximumCoordinateInputLength) return null;
+  if (text.length > MAXIMUM_COORDINATE_INPUT_LENGTH) return null;
   const notation = normalizeNotation(extractLinkCoordinates(text) ?? text);
-  if (notation.length > maximumNotationLength) return null;
+  if (notation.length > MAXIMUM_NOTATION_LENGTH) return null;
   return parseMgrs(notation) ?? parseUtm(notation) ?? parseAnglePair(notation);
 }

@@ -3,9 +3,9 @@ import Mgrs, { Utm } from 'geodesy/mgrs.js';
 import { type Coordinates, wrapLongitude } from './coordinates';
 
 const latitudeBands = 'CDEFGHJKLMNPQRSTUVWX';
-const metersPerDegreeOfLatitude = 110_000;
+const METERS_PER_DEGREE_OF_LATITUDE = 110_000;
 /** MGRS row letters repeat at this interval of northing. */
-const rowCycleM = 2_000_000;
+const ROW_CYCLE_M = 2_000_000;
 
 const mgrsPattern =
   /^(\d{1,2}) ?([C-HJ-NP-X]) ?([A-HJ-NP-Z]) ?([A-HJ-NP-V]) ?(\d+)(?:[ ,]+(\d+))?$/;
@@ -46,7 +46,7 @@ function convertBandedUtm(
   if (!point) return null;
   const southLat = latitudeBands.indexOf(band) * 8 - 80;
   const northLat = southLat + (band === 'X' ? 12 : 8);
-  const tolerance = toleranceM / metersPerDegreeOfLatitude;
+  const tolerance = toleranceM / METERS_PER_DEGREE_OF_LATITUDE;
   return point.lat >= southLat - tolerance && point.lat <= northLat + tolerance ? point : null;
 }
 
@@ -73,7 +73,7 @@ export function parseMgrs(text: string): Coordinates | null {
   // squares at the southern corners of band E.
   return (
     convertBandedUtm({ ...reference, northing: utm.northing }, squareSizeM) ??
-    convertBandedUtm({ ...reference, northing: utm.northing - rowCycleM }, squareSizeM)
+    convertBandedUtm({ ...reference, northing: utm.northing - ROW_CYCLE_M }, squareSizeM)
   );
 }
 

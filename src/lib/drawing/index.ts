@@ -45,7 +45,7 @@ export interface TextShape {
 }
 
 /** The height of a capital letter of Inter, as a fraction of `fontSize`. */
-export const capHeightRatio = 0.7275;
+export const CAP_HEIGHT_RATIO = 0.7275;
 
 export interface PaintAttributes {
   fill: string;

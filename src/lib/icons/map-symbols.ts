@@ -5,9 +5,9 @@ export const genericPinSymbolName = 'pin';
 export const formSymbolName = 'form';
 
 /** The side of a symbol at `icon-size` 1, in points. */
-export const symbolSizePt = 40;
+export const SYMBOL_SIZE_PT = 40;
 /** Pixels per point in the files of assets/symbols. */
-export const symbolPixelRatio = 3;
+export const SYMBOL_PIXEL_RATIO = 3;
 
 export function getWaypointSymbolName(iconId: string): string {
   return isKnownIcon(iconId) ? iconId : genericPinSymbolName;

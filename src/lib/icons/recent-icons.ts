@@ -1,7 +1,7 @@
 import { isKnownIcon } from './icon-ids';
 import type { IconId } from './icon-types';
 
-const maxRecentCount = 12;
+const MAX_RECENT_COUNT = 12;
 
 /** These never move, so that a gloved hand finds them without reading. */
 const fixedIconIds: IconId[] = [
@@ -22,7 +22,7 @@ const commonIconIds: IconId[] = [
 
 /** Returns `recentIconIds` with `iconId` first. */
 export function addRecentIcon(recentIconIds: readonly string[], iconId: string): string[] {
-  return [...new Set([iconId, ...recentIconIds])].slice(0, maxRecentCount);
+  return [...new Set([iconId, ...recentIconIds])].slice(0, MAX_RECENT_COUNT);
 }
 
 /** Returns the icons that the waypoint editor offers without the picker. */

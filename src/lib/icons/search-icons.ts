@@ -11,15 +11,15 @@ import {
 } from './search-index';
 import { listTranspositions, splitSearchWords, stripInflection } from './search-words';
 
-const maxQueryLength = 60;
-const maxWordCount = 5;
-const maxResultCount = 48;
+const MAX_QUERY_LENGTH = 60;
+const MAX_WORD_COUNT = 5;
+const MAX_RESULT_COUNT = 48;
 
 /** A shorter word begins too many others to be completed from anything but a label. */
-const minPrefixLength = 3;
+const MIN_PREFIX_LENGTH = 3;
 /** A shorter word is one edit away from too many others to be corrected. */
-const minOneEditLength = 4;
-const minTwoEditLength = 7;
+const MIN_ONE_EDIT_LENGTH = 4;
+const MIN_TWO_EDIT_LENGTH = 7;
 
 const fieldWeights: Record<SearchField, number> = {
   label: 1,
@@ -28,24 +28,24 @@ const fieldWeights: Record<SearchField, number> = {
   group: 0.45,
   meaning: 0.35,
 };
-const inexactMatchWeight = 0.8;
+const INEXACT_MATCH_WEIGHT = 0.8;
 /** A search team means its own symbol when both sets match about equally well. */
-const sarWeight = 1.15;
+const SAR_WEIGHT = 1.15;
 
 /** Corrects `word` only if nothing begins with it, so "boat" never finds "goat". */
 function searchWord({ miniSearch, wordsByInitial }: SearchIndex, word: string): SearchResult[] {
-  if (word.length < minPrefixLength) {
+  if (word.length < MIN_PREFIX_LENGTH) {
     const labelStarts = { queries: [word], prefix: true, fields: ['label'] };
     return miniSearch.search({ queries: [word, labelStarts] });
   }
   const results = miniSearch.search(stripInflection(word), { prefix: true });
-  if (results.length > 0 || word.length < minOneEditLength) return results;
+  if (results.length > 0 || word.length < MIN_ONE_EDIT_LENGTH) return results;
 
   const swappedLetters = { queries: listTranspositions(word), prefix: true };
   const oneEditResults = miniSearch.search({
     queries: [swappedLetters, { queries: [word], fuzzy: 1 }],
   });
-  if (oneEditResults.length > 0 || word.length < minTwoEditLength) return oneEditResults;
+  if (oneEditResults.length > 0 || word.length < MIN_TWO_EDIT_LENGTH) return oneEditResults;
 
   const corrections = wordsByInitial.get(word.charAt(0))?.fuzzyGet(word, 2).keys() ?? [];
   return miniSearch.search({ queries: [...corrections] });
@@ -56,7 +56,7 @@ function weighMatch(result: SearchResult, word: string): number {
   let bestWeight = 0;
   for (const [term, fields] of Object.entries(result.match)) {
     for (const field of fields as SearchField[]) {
-      const weight = fieldWeights[field] * (term === word ? 1 : inexactMatchWeight);
+      const weight = fieldWeights[field] * (term === word ? 1 : INEXACT_MATCH_WEIGHT);
       bestWeight = Math.max(bestWeight, weight);
     }
   }
@@ -98,7 +98,7 @@ function rankPhrase({ labelPhrases, keywordPhrases }: SearchEntry, phrase: strin
  * label, as a whole keyword, as the start of a label, then by score, then the shorter label.
  */
 export function searchIcons(query: string, language: Language): LocalizedIcon[] {
-  const words = splitSearchWords(query.slice(0, maxQueryLength)).slice(0, maxWordCount);
+  const words = splitSearchWords(query.slice(0, MAX_QUERY_LENGTH)).slice(0, MAX_WORD_COUNT);
   if (words.length === 0) return [];
 
   const index = getSearchIndex(language);
@@ -108,7 +108,7 @@ export function searchIcons(query: string, language: Language): LocalizedIcon[] 
     .map((entry, entryIndex) => ({
       icon: entry.icon,
       phraseRank: rankPhrase(entry, phrase),
-      score: (scores.get(entryIndex) ?? 0) * (entry.icon.set === 'sar' ? sarWeight : 1),
+      score: (scores.get(entryIndex) ?? 0) * (entry.icon.set === 'sar' ? SAR_WEIGHT : 1),
     }))
     .filter((match) => match.phraseRank > 0 || match.score > 0)
     .sort(
@@ -117,6 +117,6 @@ export function searchIcons(query: string, language: Language): LocalizedIcon[] 
         second.score - first.score ||
         first.icon.label.length - second.icon.label.length,
     )
-    .slice(0, maxResultCount)
+    .slice(0, MAX_RESULT_COUNT)
     .map((match) => match.icon);
 }

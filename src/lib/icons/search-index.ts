@@ -31,7 +31,7 @@ export interface SearchIndex {
 }
 
 /** Few enough to index within one frame on a phone. */
-const iconsPerStep = 12;
+const ICONS_PER_STEP = 12;
 
 const indexes = new Map<Language, SearchIndex>();
 
@@ -88,7 +88,7 @@ function extendIndex(language: Language, iconCount: number): SearchIndex {
  * between frames, so that the first keystroke does not wait for the whole index.
  */
 export function advanceSearchIndex(language: Language): boolean {
-  return extendIndex(language, iconsPerStep).entries.length === icons.length;
+  return extendIndex(language, ICONS_PER_STEP).entries.length === icons.length;
 }
 
 /** Returns the complete index, after building what `advanceSearchIndex` has not. */

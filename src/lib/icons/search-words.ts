@@ -32,10 +32,10 @@ export function listTranspositions(word: string): string[] {
 }
 
 const inflectionPattern = /(ing|ed|ee|ie|[aeo])$/;
-const minStemLength = 4;
+const MIN_STEM_LENGTH = 4;
 
 /** Drops a verb or gender ending, so that as a prefix "collapsed" also finds "collapse". */
 export function stripInflection(word: string): string {
   const stem = word.replace(inflectionPattern, '');
-  return stem.length >= minStemLength ? stem : word;
+  return stem.length >= MIN_STEM_LENGTH ? stem : word;
 }

@@ -1,7 +1,7 @@
 import type { IconDefinition } from '@fortawesome/free-solid-svg-icons';
 
 import {
-  capHeightRatio,
+  CAP_HEIGHT_RATIO,
   type CircleShape,
   type Drawing,
   type Paint,
@@ -11,15 +11,15 @@ import {
 } from '@/lib/drawing';
 
 /** The side of every symbol's view box. */
-export const symbolSize = 48;
-const center = symbolSize / 2;
+export const SYMBOL_SIZE = 48;
+const CENTER = SYMBOL_SIZE / 2;
 
 /** Symbols are standardized, so their colors are the same in both themes. */
 export const black = '#000000';
 export const white = '#FFFFFF';
 
 export function createSymbol(...shapes: Shape[]): Drawing {
-  return { width: symbolSize, height: symbolSize, shapes };
+  return { width: SYMBOL_SIZE, height: SYMBOL_SIZE, shapes };
 }
 
 export function createPath(d: string, paint: Paint): PathShape {
@@ -27,12 +27,12 @@ export function createPath(d: string, paint: Paint): PathShape {
 }
 
 export function createCenteredCircle(r: number, paint: Paint): CircleShape {
-  return { kind: 'circle', cx: center, cy: center, r, ...paint };
+  return { kind: 'circle', cx: CENTER, cy: CENTER, r, ...paint };
 }
 
 export function createCenteredText(text: string, fontSize: number, fill = black): TextShape {
-  const y = center + (fontSize * capHeightRatio) / 2;
-  return { kind: 'text', text, x: center, y, fontSize, anchor: 'middle', fill };
+  const y = CENTER + (fontSize * CAP_HEIGHT_RATIO) / 2;
+  return { kind: 'text', text, x: CENTER, y, fontSize, anchor: 'middle', fill };
 }
 
 /** Scales a Font Awesome glyph so that the diagonal of its box is `diameter`. */
@@ -44,8 +44,8 @@ export function createCenteredGlyph(
   const [width, height, , , pathData] = glyph.icon;
   // A narrow glyph is measured as a square, or it would be taller than the others.
   const scale = diameter / Math.hypot(Math.max(width, height), height);
-  const left = (center - (width * scale) / 2).toFixed(2);
-  const top = (center - (height * scale) / 2).toFixed(2);
+  const left = (CENTER - (width * scale) / 2).toFixed(2);
+  const top = (CENTER - (height * scale) / 2).toFixed(2);
   return {
     kind: 'path',
     d: [pathData].flat().join(' '),

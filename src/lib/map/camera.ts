@@ -25,19 +25,19 @@ export interface ViewSize {
 }
 
 /** Shows a few city blocks. */
-export const streetZoom = 16;
-export const maximumZoom = 20;
+export const STREET_ZOOM = 16;
+export const MAXIMUM_ZOOM = 20;
 export const worldCamera: Camera = { center: { lat: 20, lon: 10 }, zoom: 0.5 };
 
-const tileSize = 512;
-const maximumMercatorLat = 85.051129;
-const maximumFitZoom = 17;
+const TILE_SIZE = 512;
+const MAXIMUM_MERCATOR_LAT = 85.051129;
+const MAXIMUM_FIT_ZOOM = 17;
 /** Keeps fitted markers clear of the edges and of the controls along them. */
-const fitPadding = 64;
+const FIT_PADDING = 64;
 
 /** Returns the Web Mercator y of a latitude: 0 at the north edge, 1 at the south edge. */
 export function projectLatitude(lat: number): number {
-  const clampedLat = Math.max(-maximumMercatorLat, Math.min(maximumMercatorLat, lat));
+  const clampedLat = Math.max(-MAXIMUM_MERCATOR_LAT, Math.min(MAXIMUM_MERCATOR_LAT, lat));
   return 0.5 - Math.atanh(Math.sin((clampedLat * Math.PI) / 180)) / (2 * Math.PI);
 }
 
@@ -72,14 +72,14 @@ export function computeCenter({ west, south, east, north }: Bounds): Coordinates
 /** Returns the closest camera that shows all of `bounds` in a view of `size` points. */
 export function fitCamera(bounds: Bounds, size: ViewSize): Camera {
   const [northY, southY] = [projectLatitude(bounds.north), projectLatitude(bounds.south)];
-  const padding = Math.min(fitPadding, size.width / 6, size.height / 6);
+  const padding = Math.min(FIT_PADDING, size.width / 6, size.height / 6);
   const scale = Math.min(
-    (size.width - 2 * padding) / (((bounds.east - bounds.west) / 360) * tileSize),
-    (size.height - 2 * padding) / ((southY - northY) * tileSize),
+    (size.width - 2 * padding) / (((bounds.east - bounds.west) / 360) * TILE_SIZE),
+    (size.height - 2 * padding) / ((southY - northY) * TILE_SIZE),
   );
   return {
     center: computeCenter(bounds),
-    zoom: Math.max(0, Math.min(maximumFitZoom, Math.log2(scale))),
+    zoom: Math.max(0, Math.min(MAXIMUM_FIT_ZOOM, Math.log2(scale))),
   };
 }
 
@@ -92,7 +92,7 @@ export function computeBoundsAround(center: Coordinates, radiusM: number): Bound
 
 /** Returns what a north-up, flat map of `size` points shows from `camera`. */
 export function computeViewport(camera: Camera, size: ViewSize): Viewport {
-  const worldSize = tileSize * 2 ** camera.zoom;
+  const worldSize = TILE_SIZE * 2 ** camera.zoom;
   const centerY = projectLatitude(camera.center.lat);
   const halfHeight = size.height / 2 / worldSize;
   const lonSpan = Math.min(360, (size.width / worldSize) * 360);
@@ -114,6 +114,6 @@ export function isWithinBounds({ lat, lon }: Coordinates, bounds: Bounds): boole
 /** Returns the camera that centers `point` in the part of the view above `bottomInset` points. */
 export function aimCamera(point: Coordinates, zoom: number, bottomInset: number): Camera {
   if (bottomInset === 0) return { center: { lat: point.lat, lon: point.lon }, zoom };
-  const centerY = projectLatitude(point.lat) + bottomInset / 2 / (tileSize * 2 ** zoom);
+  const centerY = projectLatitude(point.lat) + bottomInset / 2 / (TILE_SIZE * 2 ** zoom);
   return { center: { lat: unprojectLatitude(centerY), lon: point.lon }, zoom };
 }

@@ -53,7 +53,7 @@ export function getFeatureKey({ kind, id, rowIndex }: MapFeatureReference): stri
   return `${kind}/${id}/${rowIndex ?? ''}`;
 }
 
-const accuracyRingVertexCount = 36;
+const ACCURACY_RING_VERTEX_COUNT = 36;
 
 function collectFeatures(features: Feature[]): FeatureCollection {
   return { type: 'FeatureCollection', features };
@@ -115,8 +115,8 @@ export function buildOwnPositionData(
   const dot = createPoint(position, { isStale });
   const { accuracyM } = position;
   if (!accuracyM || isStale) return collectFeatures([dot]);
-  const ring = Array.from({ length: accuracyRingVertexCount + 1 }, (_, index) => {
-    const bearing = ((index % accuracyRingVertexCount) * 360) / accuracyRingVertexCount;
+  const ring = Array.from({ length: ACCURACY_RING_VERTEX_COUNT + 1 }, (_, index) => {
+    const bearing = ((index % ACCURACY_RING_VERTEX_COUNT) * 360) / ACCURACY_RING_VERTEX_COUNT;
     const vertex = computeDestination(position, bearing, accuracyM);
     // The ring stays continuous across the antimeridian.
     return [vertex.lon + 360 * Math.round((position.lon - vertex.lon) / 360), vertex.lat];

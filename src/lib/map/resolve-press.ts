@@ -6,7 +6,7 @@ export type PressTarget =
   { type: 'cluster'; feature: Feature } | { type: 'features'; references: MapFeatureReference[] };
 
 /** Half the side of the square, in points, that a tap queries. It allows for a gloved finger. */
-export const pressRadius = 10;
+export const PRESS_RADIUS = 10;
 
 /**
  * Decides what a tap on `features` means. A marker wins over a cluster, and a cluster over a track.

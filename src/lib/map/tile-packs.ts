@@ -23,8 +23,8 @@ export interface TilePack extends TilePackDefinition {
 
 /** Mapbox's vector tiles end at zoom level 16, and the map enlarges them beyond it. */
 export const tilePackZoomRange = { minZoom: 0, maxZoom: 16 };
-export const maximumTilePackByteCount = 500_000_000;
-export const maximumTilePackNameLength = 60;
+export const MAXIMUM_TILE_PACK_BYTE_COUNT = 500_000_000;
+export const MAXIMUM_TILE_PACK_NAME_LENGTH = 60;
 
 // Assumed averages for a built-up area. The base covers the style, its fonts, and the low zoom
 // levels, which Mapbox delivers in batches that are far wider than the area.
@@ -51,7 +51,7 @@ export function estimateTilePackByteCount({ baseMap, bounds }: TilePackArea): nu
 
 /** Returns `≈ 30 MB`, rounded up to 5 MB since it is a rough figure, or `> 500 MB` past the limit. */
 export function formatEstimate(byteCount: number): string {
-  if (byteCount > maximumTilePackByteCount) return `> ${maximumTilePackByteCount / 1e6} MB`;
+  if (byteCount > MAXIMUM_TILE_PACK_BYTE_COUNT) return `> ${MAXIMUM_TILE_PACK_BYTE_COUNT / 1e6} MB`;
   return `≈ ${Math.ceil(byteCount / 5e6) * 5} MB`;
 }
 

@@ -1,4 +1,4 @@
-import { capHeightRatio, type PathShape, type TextShape } from '@/lib/drawing';
+import { CAP_HEIGHT_RATIO, type PathShape, type TextShape } from '@/lib/drawing';
 
 import { type FittedText, getTextHeight, LINE_HEIGHT_RATIO } from './fit-text';
 import type { ArrowDirection } from './types';
@@ -91,7 +91,7 @@ export function createTextLine(
     kind: 'text',
     text,
     x: roundCoordinate(centerX),
-    y: roundCoordinate(centerY + (fontSize * capHeightRatio) / 2),
+    y: roundCoordinate(centerY + (fontSize * CAP_HEIGHT_RATIO) / 2),
     fontSize: roundCoordinate(fontSize),
     anchor: 'middle',
     fill: palette.text,

@@ -19,21 +19,21 @@ export interface PageLayout {
 }
 
 /** Shows 2-point lettering 16 pixels high, whatever the size of the sheet. */
-const maxScale = 8;
-const pageMargin = 8;
+const MAX_SCALE = 8;
+const PAGE_MARGIN = 8;
 
 function computeFitScale({ page, viewport }: PageLayout): number {
   return Math.min(
-    Math.max(viewport.width - 2 * pageMargin, 1) / page.width,
-    Math.max(viewport.height - 2 * pageMargin, 1) / page.height,
+    Math.max(viewport.width - 2 * PAGE_MARGIN, 1) / page.width,
+    Math.max(viewport.height - 2 * PAGE_MARGIN, 1) / page.height,
   );
 }
 
 /** Centers a page that is shorter than the viewport, and keeps a longer one covering it. */
 function clampOffset(offset: number, pageLength: number, viewportLength: number): number {
-  const minOffset = viewportLength - pageLength - pageMargin;
-  if (minOffset >= pageMargin) return (viewportLength - pageLength) / 2;
-  return Math.min(pageMargin, Math.max(minOffset, offset));
+  const minOffset = viewportLength - pageLength - PAGE_MARGIN;
+  if (minOffset >= PAGE_MARGIN) return (viewportLength - pageLength) / 2;
+  return Math.min(PAGE_MARGIN, Math.max(minOffset, offset));
 }
 
 export function clampTransform(transform: PageTransform, layout: PageLayout): PageTransform {
@@ -63,7 +63,10 @@ export function applyGesture(
   { from, to, zoomFactor }: PageGesture,
   layout: PageLayout,
 ): PageTransform {
-  const scale = Math.max(computeFitScale(layout), Math.min(maxScale, transform.scale * zoomFactor));
+  const scale = Math.max(
+    computeFitScale(layout),
+    Math.min(MAX_SCALE, transform.scale * zoomFactor),
+  );
   const ratio = scale / transform.scale;
   return clampTransform(
     { scale, x: to.x - (from.x - transform.x) * ratio, y: to.y - (from.y - transform.y) * ratio },

@@ -1,10 +1,10 @@
 /** A PDF map must be smaller than this. Phones count a megabyte as 1,000,000 bytes. */
-export const pdfSizeLimitBytes = 50_000_000;
-export const maxPdfTitleLength = 60;
+export const PDF_SIZE_LIMIT_BYTES = 50_000_000;
+export const MAX_PDF_TITLE_LENGTH = 60;
 /** PDF readers accept the signature anywhere in this many leading bytes. */
-export const pdfHeaderByteCount = 1024;
+export const PDF_HEADER_BYTE_COUNT = 1024;
 
-const maxAddressLength = 4096;
+const MAX_ADDRESS_LENGTH = 4096;
 const schemePattern = /^[a-z][a-z\d+.-]*:(?!\d)/i;
 
 export type PdfAddressResult = { url: string } | { problem: 'invalidAddress' | 'notHttps' };
@@ -20,7 +20,7 @@ function parseUrl(text: string, baseUrl?: string): URL | null {
 /** Reads a typed or pasted address. One without a scheme is taken to be https. */
 export function parsePdfAddress(text: string): PdfAddressResult {
   const address = text.trim();
-  if (address.length > maxAddressLength) return { problem: 'invalidAddress' };
+  if (address.length > MAX_ADDRESS_LENGTH) return { problem: 'invalidAddress' };
   const url = parseUrl(schemePattern.test(address) ? address : `https://${address}`);
   if (!url || url.username !== '' || url.password !== '') return { problem: 'invalidAddress' };
   return url.protocol === 'https:' ? { url: url.href } : { problem: 'notHttps' };
@@ -52,6 +52,6 @@ export function derivePdfTitle(url: string): string {
     .replace(/[\s_+\p{Cc}]+/gu, ' ')
     .trim();
   return Array.from(words || hostname)
-    .slice(0, maxPdfTitleLength)
+    .slice(0, MAX_PDF_TITLE_LENGTH)
     .join('');
 }

@@ -1,6 +1,6 @@
 import type { LinePosition } from './track-points';
 
-const metersPerDegree = 111_320;
+const METERS_PER_DEGREE = 111_320;
 
 /** Metres east (`x`) and north (`y`) of an origin. */
 export interface PlanePoint {
@@ -15,9 +15,9 @@ export interface PlanePoint {
 export function createLocalProjection([originLon, originLat]: LinePosition): (
   position: LinePosition,
 ) => PlanePoint {
-  const metersPerLonDegree = metersPerDegree * Math.cos((originLat * Math.PI) / 180);
+  const metersPerLonDegree = METERS_PER_DEGREE * Math.cos((originLat * Math.PI) / 180);
   return (position) => ({
     x: (((position[0] - originLon + 540) % 360) - 180) * metersPerLonDegree,
-    y: (position[1] - originLat) * metersPerDegree,
+    y: (position[1] - originLat) * METERS_PER_DEGREE,
   });
 }

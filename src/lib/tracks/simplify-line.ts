@@ -4,12 +4,12 @@ import { createLocalProjection, type PlanePoint } from './local-plane';
 import { countPositions, type LinePosition, type TrackLine } from './track-points';
 
 /** The server's limit on the positions of a track's `simplifiedLine`. */
-export const maxLinePositionCount = 1000;
+export const MAX_LINE_POSITION_COUNT = 1000;
 /** Leaves each segment four positions on average. */
-const maxSegmentCount = maxLinePositionCount / 4;
+const MAX_SEGMENT_COUNT = MAX_LINE_POSITION_COUNT / 4;
 /** Douglas-Peucker recurses once a point at worst, so it gets a segment in slices. */
-const sliceLength = 500;
-const initialToleranceM = 1;
+const SLICE_LENGTH = 500;
+const INITIAL_TOLERANCE_M = 1;
 
 interface ProjectedPosition extends PlanePoint {
   position: LinePosition;
@@ -21,15 +21,15 @@ interface ProjectedPosition extends PlanePoint {
  */
 function keepLongestSegments(line: TrackLine): TrackLine {
   const earlierSegments = line.slice(0, -1).sort((left, right) => right.length - left.length);
-  const droppedSegments = new Set(earlierSegments.slice(maxSegmentCount - 1));
+  const droppedSegments = new Set(earlierSegments.slice(MAX_SEGMENT_COUNT - 1));
   return line.filter((segment) => !droppedSegments.has(segment));
 }
 
 function simplifySegment(segment: ProjectedPosition[], toleranceM: number): ProjectedPosition[] {
   const simplified = segment.slice(0, 1);
-  for (let startIndex = 0; startIndex < segment.length - 1; startIndex += sliceLength) {
+  for (let startIndex = 0; startIndex < segment.length - 1; startIndex += SLICE_LENGTH) {
     // Consecutive slices share an end point.
-    const slice = segment.slice(startIndex, startIndex + sliceLength + 1);
+    const slice = segment.slice(startIndex, startIndex + SLICE_LENGTH + 1);
     // simplify-js returns the objects that it was given, which its types do not say.
     simplified.push(...(simplify(slice, toleranceM) as ProjectedPosition[]).slice(1));
   }
@@ -37,7 +37,7 @@ function simplifySegment(segment: ProjectedPosition[], toleranceM: number): Proj
 }
 
 /**
- * Reduces `line` to at most `maxLinePositionCount` positions and never joins two segments. A
+ * Reduces `line` to at most `MAX_LINE_POSITION_COUNT` positions and never joins two segments. A
  * segment of one position has it twice in the result, as a GeoJSON line needs two.
  */
 export function simplifyLine(line: TrackLine): TrackLine {
@@ -51,8 +51,8 @@ export function simplifyLine(line: TrackLine): TrackLine {
       return { x, y, position };
     }),
   );
-  let toleranceM = initialToleranceM;
-  while (countPositions(segments) > maxLinePositionCount) {
+  let toleranceM = INITIAL_TOLERANCE_M;
+  while (countPositions(segments) > MAX_LINE_POSITION_COUNT) {
     segments = segments.map((segment) => simplifySegment(segment, toleranceM));
     toleranceM *= 2;
   }

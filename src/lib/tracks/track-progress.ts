@@ -4,14 +4,14 @@ import { MINUTE_MS, SECOND_MS } from '@/lib/time';
 import type { LinePosition, TrackLine, TrackVertex } from './track-points';
 
 /** The server's limit. A recording that reaches it continues in a new track. */
-export const maxTrackPointCount = 50_000;
-export const maxTrackNameLength = 120;
-export const maxFixAccuracyM = 50;
+export const MAX_TRACK_POINT_COUNT = 50_000;
+export const MAX_TRACK_NAME_LENGTH = 120;
+export const MAX_FIX_ACCURACY_M = 50;
 /** After this long without a usable fix, nobody knows which ground was covered. */
-export const gapDurationMs = MINUTE_MS;
+export const GAP_DURATION_MS = MINUTE_MS;
 
-const minPointDistanceM = 5;
-const maxPointIntervalMs = 10 * SECOND_MS;
+const MIN_POINT_DISTANCE_M = 5;
+const MAX_POINT_INTERVAL_MS = 10 * SECOND_MS;
 
 export interface TrackFix {
   lat: number;
@@ -47,10 +47,10 @@ function findSegmentIndex(fix: TrackFix, lastPoint: RecordedPoint | null): numbe
   if (!lastPoint) return 0;
   const elapsedMs = fix.timestampMs - Date.parse(lastPoint.time);
   // A jump backwards is a corrected clock. Discarding those fixes would end the recording.
-  if (Math.abs(elapsedMs) > gapDurationMs) return lastPoint.segmentIndex + 1;
+  if (Math.abs(elapsedMs) > GAP_DURATION_MS) return lastPoint.segmentIndex + 1;
   if (elapsedMs <= 0) return null;
   const isDue =
-    elapsedMs >= maxPointIntervalMs || computeDistanceM(lastPoint, fix) >= minPointDistanceM;
+    elapsedMs >= MAX_POINT_INTERVAL_MS || computeDistanceM(lastPoint, fix) >= MIN_POINT_DISTANCE_M;
   return isDue ? lastPoint.segmentIndex : null;
 }
 
@@ -63,7 +63,7 @@ export function createNextPoint(
   lastPoint: RecordedPoint | null,
   fix: TrackFix,
 ): RecordedPoint | null {
-  if (fix.accuracyM === null || fix.accuracyM > maxFixAccuracyM) return null;
+  if (fix.accuracyM === null || fix.accuracyM > MAX_FIX_ACCURACY_M) return null;
   const segmentIndex = findSegmentIndex(fix, lastPoint);
   if (segmentIndex === null) return null;
   // Digits beyond these are noise, and would double the size of the upload.
@@ -101,9 +101,9 @@ export function isStaleFix(
   previousFix: TrackFix | null,
   startedAtMs: number,
 ): boolean {
-  if (fix.timestampMs >= startedAtMs - maxPointIntervalMs) return false;
+  if (fix.timestampMs >= startedAtMs - MAX_POINT_INTERVAL_MS) return false;
   const elapsedMs = fix.timestampMs - (previousFix?.timestampMs ?? -Infinity);
-  return elapsedMs <= 0 || elapsedMs > gapDurationMs;
+  return elapsedMs <= 0 || elapsedMs > GAP_DURATION_MS;
 }
 
 /** Names the track that continues a full one: `Sweep`, `Sweep (2)`, `Sweep (3)`. */

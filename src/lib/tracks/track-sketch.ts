@@ -2,7 +2,7 @@ import { createLocalProjection, type PlanePoint } from './local-plane';
 import type { TrackLine } from './track-points';
 
 /** Keeps the GPS noise of someone who stands still from filling the box. */
-const minExtentM = 40;
+const MIN_EXTENT_M = 40;
 
 export interface SketchBox {
   width: number;
@@ -22,7 +22,7 @@ export interface TrackSketch {
 function computeRange(values: number[]): { center: number; extent: number } {
   const min = values.reduce((left, right) => Math.min(left, right));
   const max = values.reduce((left, right) => Math.max(left, right));
-  return { center: (min + max) / 2, extent: Math.max(max - min, minExtentM) };
+  return { center: (min + max) / 2, extent: Math.max(max - min, MIN_EXTENT_M) };
 }
 
 /** Returns null for a line without positions. */

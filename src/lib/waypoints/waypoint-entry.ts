@@ -3,8 +3,8 @@ import type { Position } from '@/lib/coordinates/coordinates';
 import { getIconLabel } from '@/lib/icons/icon-text';
 import { type Language, languages } from '@/translations/languages';
 
-export const maxNameLength = 60;
-export const maxNoteLength = 500;
+export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTE_LENGTH = 500;
 
 /** The content of a saved waypoint. */
 export interface WaypointFields {

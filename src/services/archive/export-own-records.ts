@@ -9,7 +9,7 @@ import type { Language } from '@/translations/languages';
 import { createZipWriter, type ZipWriter } from './zip-writer';
 
 /** fflate writes no ZIP64, so an archive ends at 4 GiB. This leaves room for the text files. */
-const maxPhotoByteCount = 3_800_000_000;
+const MAX_PHOTO_BYTE_COUNT = 3_800_000_000;
 
 type ArchiveServices = Pick<CoreServices, 'adapters' | 'repositories'>;
 
@@ -97,7 +97,7 @@ export async function exportOwnRecords(
 
   const photos = listPhotoIds(records).map((id) => ({ id, row: repositories.photos.get(id) }));
   const photoByteCount = photos.reduce((total, { row }) => total + (row?.byteCount ?? 0), 0);
-  if (photoByteCount > maxPhotoByteCount) return { status: 'tooLarge' };
+  if (photoByteCount > MAX_PHOTO_BYTE_COUNT) return { status: 'tooLarge' };
 
   const entries = [
     ...records.tracks.map((track) => createTrackEntry(services, track)),

@@ -3,7 +3,7 @@ import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { yieldToEventLoop } from '@/services/yield-to-event-loop';
 
 /** fflate keeps each entry's compressor, whose buffer grows to the largest piece that it got. */
-const pieceByteCount = 64 * 1024;
+const PIECE_BYTE_COUNT = 64 * 1024;
 /** ZIP dates begin in 1980, and a phone whose clock was reset reports 1970. */
 const earliestEntryTimeMs = Date.UTC(1981, 0);
 
@@ -26,8 +26,8 @@ export function createZipWriter(appendBytes: (bytes: Uint8Array) => void): ZipWr
     zip.add(entry);
     let offset = 0;
     do {
-      const piece = bytes.subarray(offset, offset + pieceByteCount);
-      offset += pieceByteCount;
+      const piece = bytes.subarray(offset, offset + PIECE_BYTE_COUNT);
+      offset += PIECE_BYTE_COUNT;
       entry.push(piece, offset >= bytes.length);
     } while (offset < bytes.length);
     await yieldToEventLoop();

@@ -3,7 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AppAdapters } from '@/adapters/app-adapters';
 import {
   estimateTilePackByteCount,
-  maximumTilePackByteCount,
+  MAXIMUM_TILE_PACK_BYTE_COUNT,
   type TilePack,
   type TilePackArea,
   type TilePackDefinition,
@@ -91,7 +91,7 @@ export function createTilePackLibrary({ adapters }: TilePackLibraryDependencies)
     loadPacks,
 
     async createPack(name, area) {
-      if (estimateTilePackByteCount(area) > maximumTilePackByteCount) return 'tooLarge';
+      if (estimateTilePackByteCount(area) > MAXIMUM_TILE_PACK_BYTE_COUNT) return 'tooLarge';
       const createdAt = new Date().toISOString();
       return downloadPack({ ...area, name, id: adapters.ids.createId(), createdAt });
     },

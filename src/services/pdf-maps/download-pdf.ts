@@ -2,8 +2,8 @@ import type { FilesAdapter } from '@/adapters/files';
 import type { PdfAdapter, PdfResponse } from '@/adapters/pdf';
 import {
   hasPdfSignature,
-  pdfHeaderByteCount,
-  pdfSizeLimitBytes,
+  PDF_HEADER_BYTE_COUNT,
+  PDF_SIZE_LIMIT_BYTES,
   resolveHttpsUrl,
 } from '@/lib/pdf/pdf-source';
 import { SECOND_MS } from '@/lib/time';
@@ -46,10 +46,10 @@ export interface PdfDownloadOptions {
   onProgress(progress: PdfDownloadProgress): void;
 }
 
-const maxRedirectCount = 10;
+const MAX_REDIRECT_COUNT = 10;
 /** The longest time without a byte. A large map on a slow link may take an hour in all. */
-const stallTimeoutMs = 30 * SECOND_MS;
-const writeBufferByteCount = 256 * 1024;
+const STALL_TIMEOUT_MS = 30 * SECOND_MS;
+const WRITE_BUFFER_BYTE_COUNT = 256 * 1024;
 const redirectStatuses = [301, 302, 303, 307, 308];
 const problemsByStatus: Record<number, PdfDownloadProblem> = {
   401: 'accessDenied',
@@ -67,7 +67,7 @@ function requireHttpsUrl(location: string, baseUrl: string): string {
 /** Follows redirects one at a time, so that no request goes out over http. */
 async function requestPdf({ requestUrl, url, signal }: PdfDownloadOptions): Promise<PdfResponse> {
   let currentUrl = url;
-  for (let redirectCount = 0; redirectCount <= maxRedirectCount; redirectCount += 1) {
+  for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
     const response = await requestUrl(currentUrl, signal).catch((error: unknown) => {
       throw new PdfDownloadError('unreachable', error);
     });
@@ -99,7 +99,7 @@ function createPdfWriter({ files, path }: PdfDownloadOptions) {
     }
     chunks = [];
     bufferedByteCount = 0;
-    if (!hasWritten && !hasPdfSignature([...bytes.subarray(0, pdfHeaderByteCount)])) {
+    if (!hasWritten && !hasPdfSignature([...bytes.subarray(0, PDF_HEADER_BYTE_COUNT)])) {
       throw new PdfDownloadError('notPdf');
     }
     try {
@@ -113,7 +113,7 @@ function createPdfWriter({ files, path }: PdfDownloadOptions) {
   async function writeChunk(chunk: Uint8Array): Promise<void> {
     chunks.push(chunk);
     bufferedByteCount += chunk.length;
-    if (bufferedByteCount >= (hasWritten ? writeBufferByteCount : pdfHeaderByteCount)) {
+    if (bufferedByteCount >= (hasWritten ? WRITE_BUFFER_BYTE_COUNT : PDF_HEADER_BYTE_COUNT)) {
       await flushBuffer();
     }
   }
@@ -123,7 +123,7 @@ function createPdfWriter({ files, path }: PdfDownloadOptions) {
 
 async function receiveBody(response: PdfResponse, options: PdfDownloadOptions): Promise<number> {
   const totalByteCount = Number(response.headers.get('content-length')) || null;
-  if (totalByteCount !== null && totalByteCount >= pdfSizeLimitBytes) {
+  if (totalByteCount !== null && totalByteCount >= PDF_SIZE_LIMIT_BYTES) {
     throw new PdfDownloadError('tooLarge');
   }
   if (!response.body) throw new PdfDownloadError('notPdf');
@@ -139,7 +139,7 @@ async function receiveBody(response: PdfResponse, options: PdfDownloadOptions): 
     if (done) break;
     receivedByteCount += value.length;
     // The header may be absent, or give the compressed size.
-    if (receivedByteCount >= pdfSizeLimitBytes) throw new PdfDownloadError('tooLarge');
+    if (receivedByteCount >= PDF_SIZE_LIMIT_BYTES) throw new PdfDownloadError('tooLarge');
     await writer.writeChunk(value);
   }
   await writer.flushBuffer();
@@ -150,7 +150,7 @@ async function receiveBody(response: PdfResponse, options: PdfDownloadOptions): 
 export async function downloadPdf(options: PdfDownloadOptions): Promise<number> {
   const connection = new AbortController();
   const closeConnection = () => connection.abort();
-  let stallTimer = setTimeout(closeConnection, stallTimeoutMs);
+  let stallTimer = setTimeout(closeConnection, STALL_TIMEOUT_MS);
   options.signal.addEventListener('abort', closeConnection);
 
   const timedOptions: PdfDownloadOptions = {
@@ -158,7 +158,7 @@ export async function downloadPdf(options: PdfDownloadOptions): Promise<number> 
     signal: connection.signal,
     onProgress(progress) {
       clearTimeout(stallTimer);
-      stallTimer = setTimeout(closeConnection, stallTimeoutMs);
+      stallTimer = setTimeout(closeConnection, STALL_TIMEOUT_MS);
       options.onProgress(progress);
     },
   };

@@ -16,7 +16,7 @@ import {
 /** One download runs at a time, so a killed one leaves at most this file. */
 const partialFilePath = 'pdf-maps/download.partial';
 /** Well under the number of arguments that a function call may have. */
-const characterBatchSize = 8192;
+const CHARACTER_BATCH_SIZE = 8192;
 
 export type PdfMapProblem = PdfDownloadProblem | 'invalidAddress' | 'notHttps';
 
@@ -50,12 +50,12 @@ export interface PdfMapLibrary {
 
 function encodeBase64(bytes: Uint8Array): string {
   let binaryText = '';
-  for (let offset = 0; offset < bytes.length; offset += characterBatchSize) {
+  for (let offset = 0; offset < bytes.length; offset += CHARACTER_BATCH_SIZE) {
     // Spreading would step through an iterator, which is slow without a JIT.
     binaryText += Reflect.apply(
       String.fromCharCode,
       null,
-      bytes.subarray(offset, offset + characterBatchSize),
+      bytes.subarray(offset, offset + CHARACTER_BATCH_SIZE),
     );
   }
   return btoa(binaryText);

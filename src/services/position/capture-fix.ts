@@ -4,9 +4,9 @@ import type { LocationFix } from '@/adapters/location';
 
 import type { PositionState } from './position-state';
 
-const goodAccuracyM = 20;
+const GOOD_ACCURACY_M = 20;
 /** After this the user may have walked away from the point that they meant. */
-export const refinementTimeoutMs = 20_000;
+export const REFINEMENT_TIMEOUT_MS = 20_000;
 
 interface CaptureListeners {
   onFix: (fix: LocationFix) => void;
@@ -42,8 +42,8 @@ export function captureFix(
     if (bestAccuracyM !== null && accuracyM >= bestAccuracyM) return;
     bestAccuracyM = accuracyM;
     onFix(fix);
-    if (accuracyM <= goodAccuracyM) endCapture();
-    else refinementTimer ??= setTimeout(endCapture, refinementTimeoutMs);
+    if (accuracyM <= GOOD_ACCURACY_M) endCapture();
+    else refinementTimer ??= setTimeout(endCapture, REFINEMENT_TIMEOUT_MS);
   }
 
   const unsubscribe = store.subscribe(handleState);

@@ -1,10 +1,10 @@
 import type { LocationFix } from '@/adapters/location';
 
 /** A fix older than this is history, and is used only when the user asks for it by its age. */
-export const maximumFixAgeMs = 10_000;
+export const MAXIMUM_FIX_AGE_MS = 10_000;
 
-const minimumFixIntervalMs = 500;
-const clockOffsetToleranceMs = 2000;
+const MINIMUM_FIX_INTERVAL_MS = 500;
+const CLOCK_OFFSET_TOLERANCE_MS = 2000;
 
 /**
  * Returns a function that gives the time of each fix on the phone's clock. A provider often starts
@@ -19,8 +19,8 @@ export function createFixTimer(): (fix: LocationFix, nowMs: number) => number {
     const arrivalIntervalMs = nowMs - (previous?.receivedAtMs ?? nowMs);
     previous = { timestampMs, receivedAtMs: nowMs };
     const isInStep =
-      Math.min(fixIntervalMs, arrivalIntervalMs) >= minimumFixIntervalMs &&
-      Math.abs(fixIntervalMs - arrivalIntervalMs) <= clockOffsetToleranceMs;
+      Math.min(fixIntervalMs, arrivalIntervalMs) >= MINIMUM_FIX_INTERVAL_MS &&
+      Math.abs(fixIntervalMs - arrivalIntervalMs) <= CLOCK_OFFSET_TOLERANCE_MS;
     return isInStep ? nowMs : timestampMs;
   };
 }

@@ -24,7 +24,7 @@ export interface PositionState {
 }
 
 /** A fix worse than this cannot tell one building from the next. */
-export const poorAccuracyM = 50;
+export const POOR_ACCURACY_M = 50;
 
 /** Returns what stands between the app and a precise fix, or null when nothing does. */
 export function findAccessProblem(access: LocationAccess): PositionStatus | null {

@@ -5,7 +5,7 @@ import type { LocationAccess, LocationFix } from '@/adapters/location';
 import { areCoordinatesInRange } from '@/lib/coordinates/coordinates';
 import { computeDistanceM } from '@/lib/coordinates/geodesic';
 
-import { createFixTimer, maximumFixAgeMs } from './fix-age';
+import { createFixTimer, MAXIMUM_FIX_AGE_MS } from './fix-age';
 import {
   convertFixToPosition,
   findAccessProblem,
@@ -14,10 +14,10 @@ import {
 } from './position-state';
 import { type ReceiverSession, startReceiverSession } from './receiver-session';
 
-export const noFixTimeoutMs = 30_000;
+export const NO_FIX_TIMEOUT_MS = 30_000;
 /** Keeps the fix while one screen hands the receiver to the next. */
-export const releaseDelayMs = 2000;
-const steadyStepM = 5;
+export const RELEASE_DELAY_MS = 2000;
+const STEADY_STEP_M = 5;
 
 export interface PositionTracker {
   store: StoreApi<PositionState>;
@@ -60,7 +60,7 @@ export function createPositionTracker({ adapters }: PositionTrackerDependencies)
 
   function restartNoFixTimer(): void {
     clearFixTimers();
-    noFixTimer = setTimeout(() => dropFix('noFix'), noFixTimeoutMs);
+    noFixTimer = setTimeout(() => dropFix('noFix'), NO_FIX_TIMEOUT_MS);
   }
 
   function handleAccess(access: LocationAccess): void {
@@ -78,16 +78,16 @@ export function createPositionTracker({ adapters }: PositionTrackerDependencies)
     const fix = { ...providerFix, timestampMs: getFixTimeMs(providerFix, nowMs) };
     const ageMs = nowMs - fix.timestampMs;
     // The age of a fix from the future is unknown.
-    if (ageMs < -maximumFixAgeMs) return;
+    if (ageMs < -MAXIMUM_FIX_AGE_MS) return;
 
     const { lastFix, steadyPosition } = store.getState();
-    if (accessProblem || ageMs > maximumFixAgeMs) {
+    if (accessProblem || ageMs > MAXIMUM_FIX_AGE_MS) {
       if (!lastFix || fix.timestampMs > lastFix.timestampMs) store.setState({ lastFix: fix });
       return;
     }
     restartNoFixTimer();
-    expiryTimer = setTimeout(() => dropFix('searching'), maximumFixAgeMs - Math.max(0, ageMs));
-    const hasMoved = !steadyPosition || computeDistanceM(steadyPosition, fix) >= steadyStepM;
+    expiryTimer = setTimeout(() => dropFix('searching'), MAXIMUM_FIX_AGE_MS - Math.max(0, ageMs));
+    const hasMoved = !steadyPosition || computeDistanceM(steadyPosition, fix) >= STEADY_STEP_M;
     store.setState({
       status: 'fix',
       fix,
@@ -123,7 +123,7 @@ export function createPositionTracker({ adapters }: PositionTrackerDependencies)
       unsubscribeLifecycle?.();
       unsubscribeLifecycle = null;
       stopReceiver();
-    }, releaseDelayMs);
+    }, RELEASE_DELAY_MS);
   }
 
   return {

@@ -1,7 +1,7 @@
 import type { LocationAccess, LocationAdapter, LocationFix } from '@/adapters/location';
 
 /** The location switch in Android's quick settings raises no event, so access is polled. */
-const accessPollIntervalMs = 2000;
+const ACCESS_POLL_INTERVAL_MS = 2000;
 
 interface ReceiverListeners {
   onAccess: (access: LocationAccess) => void;
@@ -51,7 +51,7 @@ export function startReceiverSession(
     }
   }
 
-  const pollInterval = setInterval(refresh, accessPollIntervalMs);
+  const pollInterval = setInterval(refresh, ACCESS_POLL_INTERVAL_MS);
   void refresh();
 
   return {

@@ -8,12 +8,12 @@ import { sendBatch } from './send-batch';
 import { sendPhoto } from './send-photo';
 import type { QueueContext, SendOutcome } from './upload-outcomes';
 
-const maxTransferCount = 2;
+const MAX_TRANSFER_COUNT = 2;
 /**
  * Two transfers that start together end together, and the link then idles for a round trip. Offset
  * by more than a satellite's round trip, each fills the other's gap.
  */
-const staggerMs = SECOND_MS;
+const STAGGER_MS = SECOND_MS;
 
 /** The second sender: tracks, then photos. */
 export interface BulkSender {
@@ -40,7 +40,7 @@ export function createBulkSender(
   let staggerTimer: ReturnType<typeof setTimeout> | null = null;
 
   function findNextTransfer(link: TeamLink): Transfer | null {
-    const limit = schedule.countWaiting() + maxTransferCount;
+    const limit = schedule.countWaiting() + MAX_TRANSFER_COUNT;
     const isDue = (key: string) => !schedule.isWaiting(key) && !transfers.has(key);
 
     const track = queue.listQueuedTracks(link, limit).find((item) => isDue(getRetryKey(item)));
@@ -72,14 +72,14 @@ export function createBulkSender(
 
   function startNextTransfer() {
     const link = activeAccount.getTeamLink();
-    const hasFreeSlot = transfers.size < maxTransferCount && staggerTimer === null;
+    const hasFreeSlot = transfers.size < MAX_TRANSFER_COUNT && staggerTimer === null;
     const isPaused = isHalted || isRecordSenderBusy() || schedule.isWaiting(throttleKey);
     const transfer = link && hasFreeSlot && !isPaused ? findNextTransfer(link) : null;
     if (!transfer) return;
     staggerTimer = setTimeout(() => {
       staggerTimer = null;
       startNextTransfer();
-    }, staggerMs);
+    }, STAGGER_MS);
     transfers.set(transfer.key, runTransfer(transfer));
   }
 

@@ -6,13 +6,13 @@ import { sendBatch } from './send-batch';
 import type { QueueContext, SendOutcome } from './upload-outcomes';
 
 /** Of JSON, before compression. A larger record travels alone. */
-const maxBatchByteCount = 64_000;
-const maxBatchItemCount = 200;
+const MAX_BATCH_BYTE_COUNT = 64_000;
+const MAX_BATCH_ITEM_COUNT = 200;
 /** An upper bound for the JSON around a payload. */
-const envelopeByteCount = 140;
+const ENVELOPE_BYTE_COUNT = 140;
 
 function listDueItems({ queue, schedule }: QueueContext, link: TeamLink) {
-  const items = queue.listQueuedRecords(link, maxBatchItemCount + schedule.countWaiting());
+  const items = queue.listQueuedRecords(link, MAX_BATCH_ITEM_COUNT + schedule.countWaiting());
   const isDue = (item: OutboxItem) => !schedule.isWaiting(getRetryKey(item));
   const dueItems = items.filter(isDue);
   // A new message takes the waiting ones along, so that it does not overtake them.
@@ -20,7 +20,9 @@ function listDueItems({ queue, schedule }: QueueContext, link: TeamLink) {
   const earlierMessages = items.filter(
     (item) => item.recordType === 'message' && item.sequence < (firstDueMessage?.sequence ?? 0),
   );
-  return earlierMessages.length < maxBatchItemCount ? [...earlierMessages, ...dueItems] : dueItems;
+  return earlierMessages.length < MAX_BATCH_ITEM_COUNT
+    ? [...earlierMessages, ...dueItems]
+    : dueItems;
 }
 
 function selectBatch(context: QueueContext, link: TeamLink): OutboxItem[] {
@@ -29,8 +31,9 @@ function selectBatch(context: QueueContext, link: TeamLink): OutboxItem[] {
   let byteCount = 0;
   let hasDueItem = false;
   for (const item of listDueItems(context, link)) {
-    byteCount += encoder.encode(item.payload ?? '').length + envelopeByteCount;
-    if (hasDueItem && (byteCount > maxBatchByteCount || batch.length >= maxBatchItemCount)) break;
+    byteCount += encoder.encode(item.payload ?? '').length + ENVELOPE_BYTE_COUNT;
+    if (hasDueItem && (byteCount > MAX_BATCH_BYTE_COUNT || batch.length >= MAX_BATCH_ITEM_COUNT))
+      break;
     batch.push(item);
     hasDueItem ||= !context.schedule.isWaiting(getRetryKey(item));
   }

@@ -5,7 +5,7 @@ import type { SyncStore } from '@/services/sync/sync-state';
 
 const retryDelaysMs = [10 * SECOND_MS, MINUTE_MS, 5 * MINUTE_MS];
 
-const interruptionDelayMs = 5 * SECOND_MS;
+const INTERRUPTION_DELAY_MS = 5 * SECOND_MS;
 
 /** While this key waits, the server has asked for a pause and nothing is sent. */
 export const throttleKey = 'throttle';
@@ -63,7 +63,7 @@ export function createRetrySchedule(store: SyncStore, onDue: () => void): RetryS
     noteInterruption(keys) {
       postpone(
         keys.filter((key) => interruptedKeys.has(key)),
-        interruptionDelayMs,
+        INTERRUPTION_DELAY_MS,
       );
       keys.forEach((key) => interruptedKeys.add(key));
     },

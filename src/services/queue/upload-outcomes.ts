@@ -13,7 +13,7 @@ import {
 } from './retry-schedule';
 
 /** The wait of an upload whose outcome could not be stored. */
-const unrecordedDelayMs = MINUTE_MS;
+const UNRECORDED_DELAY_MS = MINUTE_MS;
 
 export interface QueueContext extends SyncContext {
   schedule: RetrySchedule;
@@ -39,7 +39,7 @@ export function recordOutcome(context: QueueContext, uploads: Upload[], write: (
     context.database.runTransaction(write);
     context.store.setState({ isStorageFull: false });
   } catch (error) {
-    context.schedule.postpone(uploads.map(getRetryKey), unrecordedDelayMs);
+    context.schedule.postpone(uploads.map(getRetryKey), UNRECORDED_DELAY_MS);
     reportSyncFailure(context, 'Storing an upload outcome failed', error);
   }
 }

@@ -5,12 +5,12 @@ import type { TeamLink } from '@/services/session/active-account';
 import type { SyncContext } from './sync-context';
 
 /** A page is stored in one transaction, during which the screen cannot update. */
-const pageSize = 100;
+const PAGE_SIZE = 100;
 
 async function fetchChangePage(link: TeamLink, cursor: number) {
   const page = await link.connection.request((client) =>
     client.GET('/api/v1/teams/{teamId}/changes', {
-      params: { path: { teamId: link.teamId }, query: { cursor, limit: pageSize } },
+      params: { path: { teamId: link.teamId }, query: { cursor, limit: PAGE_SIZE } },
     }),
   );
   if (!Array.isArray(page.changes)) throw new ApiError('captive_portal');

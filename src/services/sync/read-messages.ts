@@ -5,7 +5,7 @@ import type { TeamLink } from '@/services/session/active-account';
 
 import type { SyncContext } from './sync-context';
 
-const pageSize = 50;
+const PAGE_SIZE = 50;
 const beforeFirstMessage = new Date(0).toISOString();
 
 interface MessageRange {
@@ -16,7 +16,7 @@ interface MessageRange {
 async function fetchMessagePage(link: TeamLink, range: MessageRange) {
   const page = await link.connection.request((client) =>
     client.GET('/api/v1/teams/{teamId}/messages', {
-      params: { path: { teamId: link.teamId }, query: { ...range, limit: pageSize } },
+      params: { path: { teamId: link.teamId }, query: { ...range, limit: PAGE_SIZE } },
     }),
   );
   if (!Array.isArray(page.messages)) throw new ApiError('captive_portal');

@@ -6,7 +6,7 @@ import type { SessionStore } from '@/services/session/session-state';
 
 import type { ServerStatus, SyncStore } from './sync-state';
 
-const probeTimeoutMs = 10 * SECOND_MS;
+const PROBE_TIMEOUT_MS = 10 * SECOND_MS;
 
 /**
  * Keeps `serverStatus`. Any success proves that the server is reachable, but only a probe proves
@@ -36,7 +36,7 @@ export function createServerMonitor(
     const { serverUrl } = sessionStore.getState();
     try {
       const { service } = await sendApiCall(
-        { network, serverUrl, timeoutMs: probeTimeoutMs },
+        { network, serverUrl, timeoutMs: PROBE_TIMEOUT_MS },
         (client) => client.GET('/api/v1/ready'),
       );
       return service === 'sectormark' ? 'reachable' : 'captivePortal';

@@ -5,10 +5,10 @@ import { selectApprovedTeam, type SessionState } from '@/services/session/sessio
 import type { SyncContext } from './sync-context';
 import type { TeamSync } from './team-sync';
 
-const syncIntervalMs = 30 * SECOND_MS;
-const probeIntervalMs = 5 * SECOND_MS;
-const chatPollIntervalMs = 3 * SECOND_MS;
-const approvalPollIntervalMs = 10 * SECOND_MS;
+const SYNC_INTERVAL_MS = 30 * SECOND_MS;
+const PROBE_INTERVAL_MS = 5 * SECOND_MS;
+const CHAT_POLL_INTERVAL_MS = 3 * SECOND_MS;
+const APPROVAL_POLL_INTERVAL_MS = 10 * SECOND_MS;
 
 /** Decides when the queue and the sync run. */
 export interface SyncScheduler {
@@ -88,9 +88,9 @@ export function createSyncScheduler(
     const isWaitingForServer = () =>
       !monitor.isReachable() && repositories.outbox.countPending() > 0;
     return [
-      repeatWhileOpen(syncIntervalMs, teamSync.sync),
-      repeatWhileOpen(approvalPollIntervalMs, teamSync.sync, isAwaitingApproval),
-      repeatWhileOpen(probeIntervalMs, monitor.probeServer, isWaitingForServer),
+      repeatWhileOpen(SYNC_INTERVAL_MS, teamSync.sync),
+      repeatWhileOpen(APPROVAL_POLL_INTERVAL_MS, teamSync.sync, isAwaitingApproval),
+      repeatWhileOpen(PROBE_INTERVAL_MS, monitor.probeServer, isWaitingForServer),
     ];
   }
 
@@ -106,7 +106,7 @@ export function createSyncScheduler(
     },
     watchChat() {
       void teamSync.pollMessages();
-      return repeatWhileOpen(chatPollIntervalMs, teamSync.pollMessages);
+      return repeatWhileOpen(CHAT_POLL_INTERVAL_MS, teamSync.pollMessages);
     },
   };
 }

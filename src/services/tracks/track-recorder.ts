@@ -19,7 +19,7 @@ import {
 } from './recording-session';
 
 /** A recording that has been dead for longer than a shift is saved instead of continued. */
-const maxResumableIdleMs = 12 * HOUR_MS;
+const MAX_RESUMABLE_IDLE_MS = 12 * HOUR_MS;
 
 export interface TrackRecorderState {
   recording: ActiveRecording | null;
@@ -130,7 +130,7 @@ export function createTrackRecorder(services: CoreServices): TrackRecorder {
       recording &&
       hasStartedUpdates &&
       isSignedIn(recording.track.accountId) &&
-      Date.now() - getLastActivityMs(recording) <= maxResumableIdleMs
+      Date.now() - getLastActivityMs(recording) <= MAX_RESUMABLE_IDLE_MS
     ) {
       setSession(
         createRecordingSession(repositories.trackRecordings, recording, { isRecovered: true }),

@@ -9,7 +9,7 @@ import { Link } from 'react-router';
 import { formatTime } from '@/lib/time';
 
 /** A request that hangs raises no error until its timeout, so silence counts as a loss too. */
-const maxSilenceMs = 10_000;
+const MAX_SILENCE_MS = 10_000;
 
 interface BannerProps {
   icon: LucideIcon;
@@ -29,7 +29,7 @@ function Banner({ icon: Icon, className, children }: BannerProps) {
 export function ConnectionBanner() {
   const { isError, isFetching, dataUpdatedAt } = useSnapshotQuery();
   const now = useNow(1000);
-  const isSilent = isFetching && now - dataUpdatedAt > maxSilenceMs;
+  const isSilent = isFetching && now - dataUpdatedAt > MAX_SILENCE_MS;
   return (
     <div role="status">
       {dataUpdatedAt > 0 && (isError || isSilent) ? (

@@ -11,16 +11,16 @@ import {
 } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-csp-worker.js?url';
 
-import { symbolPixelRatio } from '@/lib/icons/map-symbols';
+import { SYMBOL_PIXEL_RATIO } from '@/lib/icons/map-symbols';
 import { worldCamera } from '@/lib/map/camera';
 import type { MapFeatureReference } from '@/lib/map/layer-data';
 import { pressableLayerIds } from '@/lib/map/layer-styles';
-import { pressRadius, resolvePress } from '@/lib/map/resolve-press';
+import { PRESS_RADIUS, resolvePress } from '@/lib/map/resolve-press';
 
 // MapLibre's default worker is a blob: URL, which the content security policy forbids.
 setWorkerUrl(workerUrl);
 
-const symbolRetryDelayMs = 3000;
+const SYMBOL_RETRY_DELAY_MS = 3000;
 const symbolDirectory = '../../../../assets/symbols';
 const symbolUrls = import.meta.glob<string>('../../../../assets/symbols/*.png', {
   eager: true,
@@ -36,9 +36,9 @@ function loadSymbolsOnDemand(map: MapLibreMap): void {
   async function loadSymbol(name: string, url: string) {
     try {
       const { data } = await map.loadImage(url);
-      if (!isRemoved) map.addImage(name, data, { pixelRatio: symbolPixelRatio });
+      if (!isRemoved) map.addImage(name, data, { pixelRatio: SYMBOL_PIXEL_RATIO });
     } catch {
-      if (!isRemoved) setTimeout(() => void loadSymbol(name, url), symbolRetryDelayMs);
+      if (!isRemoved) setTimeout(() => void loadSymbol(name, url), SYMBOL_RETRY_DELAY_MS);
     }
   }
 
@@ -78,8 +78,8 @@ export function createMap(container: HTMLElement, mapboxToken: string | null): M
 export function queryPressableFeatures(map: MapLibreMap, { x, y }: Point) {
   return map.queryRenderedFeatures(
     [
-      [x - pressRadius, y - pressRadius],
-      [x + pressRadius, y + pressRadius],
+      [x - PRESS_RADIUS, y - PRESS_RADIUS],
+      [x + PRESS_RADIUS, y + PRESS_RADIUS],
     ],
     { layers: pressableLayerIds },
   );

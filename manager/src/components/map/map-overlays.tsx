@@ -12,7 +12,7 @@ export interface MapCallout extends Coordinates {
 }
 
 const calloutSize = { width: 132, height: 42, offset: 44 };
-const maxCalloutCount = 12;
+const MAX_CALLOUT_COUNT = 12;
 /** A graticule label this close to a corner would run into another label or the scale. */
 const labelMargin = { x: 72, y: 40 };
 
@@ -67,7 +67,7 @@ export function CalloutLayer({ map, callouts }: { map: MapLibreMap; callouts: Ma
   const placedCallouts: (MapCallout & { x: number; y: number })[] = [];
   const visibleCallouts = callouts.filter(({ lat, lon }) => bounds.contains([lon, lat]));
   // Among many markers it is not clear which one a label belongs to.
-  for (const callout of visibleCallouts.length > maxCalloutCount ? [] : visibleCallouts) {
+  for (const callout of visibleCallouts.length > MAX_CALLOUT_COUNT ? [] : visibleCallouts) {
     const { x, y: markerY } = map.project([callout.lon, callout.lat]);
     const y = [markerY - calloutSize.offset, markerY + calloutSize.offset].find((candidateY) =>
       placedCallouts.every(

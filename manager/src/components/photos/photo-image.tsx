@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 
 import type { PhotoRecord } from '@/api/generated/schema';
 
-const retryDelayMs = 10_000;
+const RETRY_DELAY_MS = 10_000;
 
 interface PhotoImageProps {
   photo: PhotoRecord;
@@ -19,7 +19,7 @@ export function PhotoImage({ photo, size, alt, className, loading = 'lazy' }: Ph
   const [hasFailed, setHasFailed] = useState(false);
   useEffect(() => {
     if (!hasFailed) return;
-    const timeoutId = setTimeout(() => setHasFailed(false), retryDelayMs);
+    const timeoutId = setTimeout(() => setHasFailed(false), RETRY_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [hasFailed]);
 

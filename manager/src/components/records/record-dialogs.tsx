@@ -9,7 +9,7 @@ import { useState } from 'react';
 import type { AnnotationStatus, RecordType } from '@/api/generated/schema';
 import { stripInvalidCharacters } from '@/lib/text';
 
-const maxNoteLength = 500;
+const MAX_NOTE_LENGTH = 500;
 
 interface RecordDialogProps {
   recordType: RecordType;
@@ -77,7 +77,7 @@ export function AnnotateRecordDialog({
       <TextArea
         label="Note"
         hint="Optional. The whole team can read it."
-        maxLength={maxNoteLength}
+        maxLength={MAX_NOTE_LENGTH}
         data-autofocus
         value={note}
         onChange={(event) => setNote(event.target.value)}

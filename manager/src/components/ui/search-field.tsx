@@ -1,8 +1,8 @@
 import { Search } from 'lucide-react';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-const debounceDelayMs = 250;
-const maxQueryLength = 100;
+const DEBOUNCE_DELAY_MS = 250;
+const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps {
   label: string;
@@ -20,7 +20,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
 
   useEffect(() => {
     if (pendingText === null) return;
-    const timeoutId = setTimeout(() => emitChange(pendingText), debounceDelayMs);
+    const timeoutId = setTimeout(() => emitChange(pendingText), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [pendingText]);
 
@@ -31,7 +31,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         type="search"
         aria-label={label}
         placeholder={label}
-        maxLength={maxQueryLength}
+        maxLength={MAX_QUERY_LENGTH}
         className="form-control w-full ps-10"
         value={pendingText ?? value}
         onChange={(event) => setPendingText(event.target.value)}

@@ -2,7 +2,7 @@ import { useNow } from '@manager/hooks/use-now';
 
 import { formatAge, formatInstant } from '@/lib/time';
 
-const ageRefreshIntervalMs = 5000;
+const AGE_REFRESH_INTERVAL_MS = 5000;
 
 export function InstantText({ instant }: { instant: string }) {
   return (
@@ -14,7 +14,7 @@ export function InstantText({ instant }: { instant: string }) {
 
 /** `2 min ago`, kept current, with the date and time as its tooltip. */
 export function AgeText({ instant, suffix = ' ago' }: { instant: string; suffix?: string }) {
-  const now = useNow(ageRefreshIntervalMs);
+  const now = useNow(AGE_REFRESH_INTERVAL_MS);
   return (
     <time dateTime={instant} title={formatInstant(instant, 'en')} className="whitespace-nowrap">
       {formatAge(now - Date.parse(instant), 'en')}

@@ -1,7 +1,7 @@
 import { CircleAlert, CircleCheck } from 'lucide-react';
 import { create } from 'zustand';
 
-const toastDurationMs = 6000;
+const TOAST_DURATION_MS = 6000;
 
 interface Toast {
   message: string;
@@ -15,7 +15,7 @@ export function showToast(message: string, tone: Toast['tone'] = 'success'): voi
   useToastStore.setState({ toast });
   setTimeout(() => {
     if (useToastStore.getState().toast === toast) useToastStore.setState({ toast: null });
-  }, toastDurationMs);
+  }, TOAST_DURATION_MS);
 }
 
 export function ToastRegion() {

@@ -12,7 +12,7 @@ import { create } from 'zustand';
 import type { MessageUpsert } from '@/api/generated/schema';
 import { stripInvalidCharacters } from '@/lib/text';
 
-const maxMessageLength = 1000;
+const MAX_MESSAGE_LENGTH = 1000;
 
 /** Unsent text by membership id. It outlives a visit to another page. */
 const useDraftStore = create<Record<string, string>>(() => ({}));
@@ -20,8 +20,8 @@ const useDraftStore = create<Record<string, string>>(() => ({}));
 function validateMessage(text: string): string | null {
   if (text === '') return 'Write a message first.';
   const length = Array.from(text).length;
-  if (length <= maxMessageLength) return null;
-  return `A message holds ${formatCount(maxMessageLength)} characters; this has ${formatCount(length)}.`;
+  if (length <= MAX_MESSAGE_LENGTH) return null;
+  return `A message holds ${formatCount(MAX_MESSAGE_LENGTH)} characters; this has ${formatCount(length)}.`;
 }
 
 export function MessageComposer({ onSent }: { onSent: () => void }) {

@@ -11,7 +11,7 @@ import type { MessageRecord } from '@/api/generated/schema';
 import { formatInstant, formatTime, MINUTE_MS } from '@/lib/time';
 
 /** A message that waited longer on its phone may describe a situation that has passed. */
-const maxUnlabelledDelayMs = 5 * MINUTE_MS;
+const MAX_UNLABELLED_DELAY_MS = 5 * MINUTE_MS;
 
 export function MessageItem({ message }: { message: MessageRecord }) {
   const { user, isAdmin } = useTeam();
@@ -28,7 +28,7 @@ export function MessageItem({ message }: { message: MessageRecord }) {
             {isOwn ? 'You' : authorName}
           </span>
           <time dateTime={message.receivedAt}>{formatTime(message.receivedAt)}</time>
-          {delayMs > maxUnlabelledDelayMs ? (
+          {delayMs > MAX_UNLABELLED_DELAY_MS ? (
             <Badge tone="warning" icon={Clock}>
               Written {formatInstant(message.sentAt, 'en')}
             </Badge>

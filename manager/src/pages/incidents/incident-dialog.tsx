@@ -10,7 +10,7 @@ import { useNavigate } from 'react-router';
 import type { IncidentSummary } from '@/api/generated/schema';
 import { stripInvalidCharacters } from '@/lib/text';
 
-const maxNameLength = 80;
+const MAX_NAME_LENGTH = 80;
 
 interface IncidentDialogProps {
   /** The incident to edit. Without it the dialog starts the next one. */
@@ -47,7 +47,7 @@ export function IncidentDialog({ incident, onClose }: IncidentDialogProps) {
       <TextField
         label="Incident name"
         error={isSubmitted && name === '' ? 'Give the incident a name.' : undefined}
-        maxLength={maxNameLength}
+        maxLength={MAX_NAME_LENGTH}
         data-autofocus
         value={nameText}
         onChange={(event) => setNameText(event.target.value)}

@@ -18,7 +18,7 @@ import { SprayCan } from 'lucide-react';
 import { markingKinds } from '@/lib/markings/types';
 import markingText from '@/translations/en/markings.json';
 
-const pageSize = 24;
+const PAGE_SIZE = 24;
 const kindOptions = markingKinds.map((kind) => ({ value: kind, label: markingText.kinds[kind] }));
 
 export function MarkingsPage() {
@@ -27,7 +27,7 @@ export function MarkingsPage() {
     ...useCommonListQuery(),
     kind: parameters.getOption('kind', markingKinds),
     direction: parameters.getOption('direction', ['ascending']),
-    limit: pageSize,
+    limit: PAGE_SIZE,
   };
   const markings = useRecordList('markings', listQuery, (options) =>
     client.GET('/api/v1/teams/{teamId}/markings', options),

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import type { MembershipUpdate, TeamMember } from '@/api/generated/schema';
 import { stripInvalidCharacters } from '@/lib/text';
 
-const maxReasonLength = 500;
+const MAX_REASON_LENGTH = 500;
 
 interface MemberDialogProps {
   member: TeamMember;
@@ -51,7 +51,7 @@ export function DeclineDialog(props: MemberDialogProps) {
         label="Reason"
         hint="They see this reason, and can then enter another team code."
         error={isSubmitted && declineReason === '' ? 'Give them a reason.' : undefined}
-        maxLength={maxReasonLength}
+        maxLength={MAX_REASON_LENGTH}
         data-autofocus
         value={reason}
         onChange={(event) => setReason(event.target.value)}

@@ -20,7 +20,7 @@ import { getFeatureKey, type MapFeatureReference } from '@/lib/map/layer-data';
 import { joinDetails } from '@/lib/text';
 import { findWorksiteByKey } from '@/lib/worksites/find-worksite';
 
-const maxListedCount = 20;
+const MAX_LISTED_COUNT = 20;
 
 function describeRecord(snapshot: IncidentSnapshot, recordId: string) {
   const change = snapshot.changesById.get(recordId);
@@ -84,12 +84,12 @@ export function SelectionPanel({ snapshot, references, onClose }: SelectionPanel
   return (
     <div className="absolute inset-x-2.5 bottom-14 z-10 flex max-h-[55%] max-w-md items-stretch rounded-card border bg-surface shadow-lg">
       <ul aria-label="Selected on the map" className="min-w-0 flex-1 divide-y overflow-y-auto">
-        {references.slice(0, maxListedCount).map((reference) => (
+        {references.slice(0, MAX_LISTED_COUNT).map((reference) => (
           <li key={getFeatureKey(reference)} className="relative p-3">
             <SelectedFeature snapshot={snapshot} reference={reference} />
           </li>
         ))}
-        {references.length > maxListedCount ? (
+        {references.length > MAX_LISTED_COUNT ? (
           <li className="p-3 text-muted">Zoom in to tell the others apart.</li>
         ) : null}
       </ul>

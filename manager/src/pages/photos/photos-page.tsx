@@ -23,7 +23,7 @@ import { summarizeForm } from '@/lib/forms/summarize-form';
 import { joinDetails } from '@/lib/text';
 import { formatInstant } from '@/lib/time';
 
-const pageSize = 60;
+const PAGE_SIZE = 60;
 const ownerOptions = [
   { value: 'form', label: 'From forms' },
   { value: 'waypoint', label: 'From waypoints' },
@@ -67,7 +67,7 @@ export function PhotosPage() {
     ownerType: parameters.getOption('source', ['form', 'waypoint']),
     isPending: parameters.get('pending') === 'true',
     direction: parameters.getOption('direction', ['ascending']),
-    limit: pageSize,
+    limit: PAGE_SIZE,
   };
   const photos = useRecordList('photos', listQuery, (options) =>
     client.GET('/api/v1/teams/{teamId}/photos', options),

@@ -34,7 +34,7 @@ import { Building2, HeartPulse } from 'lucide-react';
 
 import worksiteText from '@/translations/en/worksites.json';
 
-const pageSize = 50;
+const PAGE_SIZE = 50;
 const statusOptions = Object.entries(worksiteText.statuses).map(([value, label]) => ({
   value,
   label,
@@ -94,12 +94,12 @@ function WorksiteTable({ worksites }: { worksites: IncidentWorksite[] }) {
     );
   }
 
-  const pageCount = Math.ceil(matches.length / pageSize);
+  const pageCount = Math.ceil(matches.length / PAGE_SIZE);
   const requestedPage = parseInt(parameters.get('page') ?? '', 10) || 1;
   const page = Math.min(Math.max(requestedPage, 1), pageCount);
-  const startIndex = (page - 1) * pageSize;
+  const startIndex = (page - 1) * PAGE_SIZE;
   const { key, direction } = sortProps.sort;
-  const rows = sortWorksites(matches, key, direction).slice(startIndex, startIndex + pageSize);
+  const rows = sortWorksites(matches, key, direction).slice(startIndex, startIndex + PAGE_SIZE);
   const range = `${formatCount(startIndex + 1)} to ${formatCount(startIndex + rows.length)} of `;
   const createHandler = (targetPage: number) => () =>
     parameters.update({ page: String(targetPage) }, { addsHistoryEntry: true });

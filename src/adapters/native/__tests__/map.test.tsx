@@ -4,12 +4,12 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 
 import type { MapViewHandle, MapViewProps } from '@/adapters/map';
-import { symbolPixelRatio } from '@/lib/icons/map-symbols';
+import { SYMBOL_PIXEL_RATIO } from '@/lib/icons/map-symbols';
 import { buildMarkerData, buildOwnPositionData } from '@/lib/map/layer-data';
 import { mapLayers } from '@/lib/map/layer-styles';
 
 import { createNativeMapAdapter } from '../map';
-import { styleTimeoutMs } from '../mapbox/mapbox-view';
+import { STYLE_TIMEOUT_MS } from '../mapbox/mapbox-view';
 
 const mockMethods = {
   setCamera: jest.fn(),
@@ -107,7 +107,7 @@ describe('base map', () => {
 
   it('reports a style that hangs', async () => {
     const { onBaseMapError } = await renderMap();
-    await act(() => jest.advanceTimersByTimeAsync(styleTimeoutMs));
+    await act(() => jest.advanceTimersByTimeAsync(STYLE_TIMEOUT_MS));
     expect(onBaseMapError).toHaveBeenCalledTimes(1);
   });
 
@@ -115,7 +115,7 @@ describe('base map', () => {
     const { onBaseMapError } = await renderMap();
     await emitMapEvent('didFinishLoadingStyle');
     await emitMapEvent('mapLoadingError');
-    await act(() => jest.advanceTimersByTimeAsync(styleTimeoutMs));
+    await act(() => jest.advanceTimersByTimeAsync(STYLE_TIMEOUT_MS));
     expect(onBaseMapError).not.toHaveBeenCalled();
   });
 });
@@ -214,6 +214,6 @@ describe('symbols', () => {
   ])('divides the icon size of %s by the pixel ratio of the images', async (layerId, size) => {
     await renderMap();
 
-    expect(screen.getByTestId(layerId).props.style.iconSize).toBeCloseTo(size / symbolPixelRatio);
+    expect(screen.getByTestId(layerId).props.style.iconSize).toBeCloseTo(size / SYMBOL_PIXEL_RATIO);
   });
 });

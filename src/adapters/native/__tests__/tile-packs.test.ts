@@ -2,7 +2,7 @@ import { offlineManager } from '@rnmapbox/maps';
 
 import type { TilePackDefinition } from '@/lib/map/tile-packs';
 
-import { statusPollIntervalMs } from '../mapbox/download-region';
+import { STATUS_POLL_INTERVAL_MS } from '../mapbox/download-region';
 import { createNativeTilePacksAdapter } from '../tile-packs';
 
 jest.mock('@rnmapbox/maps', () => ({
@@ -88,7 +88,7 @@ describe('downloadPack', () => {
   it('finishes a region that completes without an event', async () => {
     manager.getPack.mockResolvedValueOnce(undefined).mockResolvedValue(createRegion('pack-0'));
     const download = downloadPack(satellitePack);
-    await jest.advanceTimersByTimeAsync(statusPollIntervalMs);
+    await jest.advanceTimersByTimeAsync(STATUS_POLL_INTERVAL_MS);
     await expect(download).resolves.toBeUndefined();
   });
 

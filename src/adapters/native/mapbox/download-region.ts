@@ -4,7 +4,7 @@ import type { TilePackDownloadOptions } from '@/adapters/tile-packs';
 import { type TilePackDefinition, tilePackZoomRange } from '@/lib/map/tile-packs';
 
 /** The library sends no event for a region whose tiles are all stored already. */
-export const statusPollIntervalMs = 15_000;
+export const STATUS_POLL_INTERVAL_MS = 15_000;
 
 interface RegionStatus {
   state: number | string;
@@ -59,7 +59,7 @@ export async function downloadRegion(
       return offlineManager.createPack(options, handleStatus, handleError);
     }
 
-    pollInterval = setInterval(() => pollStatus().catch(reject), statusPollIntervalMs);
+    pollInterval = setInterval(() => pollStatus().catch(reject), STATUS_POLL_INTERVAL_MS);
     startTransfer().catch(reject);
   });
 

@@ -2,7 +2,7 @@ import { CircleLayer, FillLayer, LineLayer, ShapeSource, SymbolLayer } from '@rn
 import type { FeatureCollection } from 'geojson';
 import { type ComponentProps, memo, type ReactElement, type Ref } from 'react';
 
-import { symbolPixelRatio } from '@/lib/icons/map-symbols';
+import { SYMBOL_PIXEL_RATIO } from '@/lib/icons/map-symbols';
 import type { MapSourceId } from '@/lib/map/layer-data';
 import { clusterOptions, type MapLayer, mapLayers } from '@/lib/map/layer-styles';
 
@@ -32,7 +32,7 @@ function renderLayer({ id, type, filter, layout, paint }: MapLayer): ReactElemen
       return <LineLayer key={id} {...props} />;
     case 'symbol': {
       // An iOS release build ignores the `scale` of a bundled image, so the layer applies it.
-      const iconSize = Number(layout?.['icon-size'] ?? 1) / symbolPixelRatio;
+      const iconSize = Number(layout?.['icon-size'] ?? 1) / SYMBOL_PIXEL_RATIO;
       return <SymbolLayer key={id} {...props} style={{ ...style, iconSize }} />;
     }
   }

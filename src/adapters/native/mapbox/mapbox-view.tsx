@@ -6,18 +6,18 @@ import { View } from 'react-native';
 
 import type { MapViewProps } from '@/adapters/map';
 import { type Coordinates, wrapLongitude } from '@/lib/coordinates/coordinates';
-import { type Camera as MapCamera, maximumZoom } from '@/lib/map/camera';
+import { type Camera as MapCamera, MAXIMUM_ZOOM } from '@/lib/map/camera';
 import { emptyFeatureCollection, mapSourceIds } from '@/lib/map/layer-data';
 import { createBlankStyle, pressableLayerIds } from '@/lib/map/layer-styles';
-import { pressRadius, resolvePress } from '@/lib/map/resolve-press';
+import { PRESS_RADIUS, resolvePress } from '@/lib/map/resolve-press';
 
 import { MapSource } from './map-source';
 import { styleUrls } from './setup';
 
 /** Markers are drawn only on a loaded style, so a style that hangs must not hold them back. */
-export const styleTimeoutMs = 8000;
-const cameraAnimationMs = 400;
-const logoWidth = 96;
+export const STYLE_TIMEOUT_MS = 8000;
+const CAMERA_ANIMATION_MS = 400;
+const LOGO_WIDTH = 96;
 
 type PressEvent = Feature<Point, { screenPointX: number; screenPointY: number }>;
 
@@ -47,13 +47,13 @@ export function MapboxView({ ref, baseMap, layerData, bottomInset, ...props }: M
     cameraRef.current?.setCamera({
       ...createCameraStop(targetCamera),
       animationMode: 'easeTo',
-      animationDuration: cameraAnimationMs,
+      animationDuration: CAMERA_ANIMATION_MS,
     });
   }, [isLoaded, targetCamera]);
 
   useEffect(() => {
     if (!isAwaitingStyle) return undefined;
-    const timer = setTimeout(() => reportBaseMapError(), styleTimeoutMs);
+    const timer = setTimeout(() => reportBaseMapError(), STYLE_TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [isAwaitingStyle]);
 
@@ -71,7 +71,7 @@ export function MapboxView({ ref, baseMap, layerData, bottomInset, ...props }: M
   async function handlePress({ geometry, properties }: PressEvent) {
     const { screenPointX: x, screenPointY: y } = properties;
     const result = await mapRef.current?.queryRenderedFeaturesInRect(
-      [y - pressRadius, x - pressRadius, y + pressRadius, x + pressRadius],
+      [y - PRESS_RADIUS, x - PRESS_RADIUS, y + PRESS_RADIUS, x + PRESS_RADIUS],
       [],
       pressableLayerIds,
     );
@@ -101,7 +101,7 @@ export function MapboxView({ ref, baseMap, layerData, bottomInset, ...props }: M
         pitchEnabled={false}
         scaleBarEnabled={false}
         logoPosition={{ bottom: bottomInset + 8, left: 8 }}
-        attributionPosition={{ bottom: bottomInset + 8, left: logoWidth }}
+        attributionPosition={{ bottom: bottomInset + 8, left: LOGO_WIDTH }}
         onDidFinishLoadingStyle={() => setIsLoaded(true)}
         onDidFinishLoadingMap={() => setIsLoaded(true)}
         onMapLoadingError={handleLoadingError}
@@ -110,7 +110,7 @@ export function MapboxView({ ref, baseMap, layerData, bottomInset, ...props }: M
         onPress={(event) => handlePress(event).catch(() => undefined)}
         onLongPress={({ geometry }) => props.onLongPress?.(convertPosition(geometry.coordinates))}
       >
-        <Camera ref={cameraRef} defaultSettings={initialStop} maxZoomLevel={maximumZoom} />
+        <Camera ref={cameraRef} defaultSettings={initialStop} maxZoomLevel={MAXIMUM_ZOOM} />
         <Images images={symbolImages} />
         {mapSourceIds.map((id) => (
           <MapSource

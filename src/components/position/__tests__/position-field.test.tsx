@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { LocationFix } from '@/adapters/location';
 import type { Position } from '@/lib/coordinates/coordinates';
 import { HOUR_MS } from '@/lib/time';
-import { noFixTimeoutMs } from '@/services/position/position-tracker';
+import { NO_FIX_TIMEOUT_MS } from '@/services/position/position-tracker';
 
 import { createScreenServices, renderRoutes } from '../../../../test/support/render-routes';
 import { PositionField } from '../position-field';
@@ -87,7 +87,7 @@ describe('PositionField', () => {
   it('uses a two-hour-old fix only when the user chooses it by its age', async () => {
     const { onChange, emitFix } = await renderField({ takesFirstFix: true });
     await emitFix({ timestampMs: Date.now() - 2 * HOUR_MS });
-    await act(() => jest.advanceTimersByTimeAsync(noFixTimeoutMs));
+    await act(() => jest.advanceTimersByTimeAsync(NO_FIX_TIMEOUT_MS));
     expect(onChange).not.toHaveBeenCalled();
     await pressButton('Use last fix (±4 m · 2 h ago)');
     expect(onChange).toHaveBeenCalledTimes(1);

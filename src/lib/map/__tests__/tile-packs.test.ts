@@ -3,7 +3,7 @@ import {
   estimateTilePackByteCount,
   formatAreaSize,
   isCoveredByTilePack,
-  maximumTilePackByteCount,
+  MAXIMUM_TILE_PACK_BYTE_COUNT,
   type TilePack,
 } from '../tile-packs';
 
@@ -22,13 +22,13 @@ const pack: TilePack = {
 describe('estimateTilePackByteCount', () => {
   it('allows a city in satellite view', () => {
     const byteCount = estimateTilePackByteCount({ baseMap: 'satellite', bounds: city });
-    expect(byteCount).toBeLessThan(maximumTilePackByteCount);
+    expect(byteCount).toBeLessThan(MAXIMUM_TILE_PACK_BYTE_COUNT);
   });
 
   it('puts a province past the limit', () => {
     const bounds = computeBoundsAround(antakya, 50_000)!;
     const byteCount = estimateTilePackByteCount({ baseMap: 'street', bounds });
-    expect(byteCount).toBeGreaterThan(maximumTilePackByteCount);
+    expect(byteCount).toBeGreaterThan(MAXIMUM_TILE_PACK_BYTE_COUNT);
   });
 
   it('counts only the tiles of an area that crosses the antimeridian', () => {

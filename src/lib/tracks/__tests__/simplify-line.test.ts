@@ -1,4 +1,4 @@
-import { maxLinePositionCount, simplifyLine } from '../simplify-line';
+import { MAX_LINE_POSITION_COUNT, simplifyLine } from '../simplify-line';
 import { countPositions, type LinePosition } from '../track-points';
 
 function createSegment(length: number, getPosition: (index: number) => LinePosition) {
@@ -14,7 +14,7 @@ it('returns a short line unchanged', () => {
 it('fits a zigzag of 50,000 positions into the limit', () => {
   const line = [createSegment(50_000, (index) => [36 + (index % 2) / 1e3, 36 + index / 1e5])];
 
-  expect(countPositions(simplifyLine(line))).toBeLessThanOrEqual(maxLinePositionCount);
+  expect(countPositions(simplifyLine(line))).toBeLessThanOrEqual(MAX_LINE_POSITION_COUNT);
 });
 
 it('keeps the corner of a long walk', () => {
@@ -37,7 +37,7 @@ it('fits more segments than the limit has positions', () => {
     createSegment(3, (index) => [36 + segmentIndex / 1e3, 36 + index / 1e4]),
   );
 
-  expect(countPositions(simplifyLine(line))).toBeLessThanOrEqual(maxLinePositionCount);
+  expect(countPositions(simplifyLine(line))).toBeLessThanOrEqual(MAX_LINE_POSITION_COUNT);
 });
 
 it('repeats the position of a segment that has only one', () => {

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
 
 import { createTestReceiver } from '../../../../test/support/create-test-receiver';
-import { captureFix, refinementTimeoutMs } from '../capture-fix';
+import { captureFix, REFINEMENT_TIMEOUT_MS } from '../capture-fix';
 
 async function startCapture() {
   const receiver = createTestReceiver();
@@ -34,7 +34,7 @@ describe('captureFix', () => {
 
   it('stops refining after the timeout, when the user may have walked on', async () => {
     const { emitFix, accuraciesM } = await startCapture();
-    for (let elapsedMs = 0; elapsedMs < refinementTimeoutMs; elapsedMs += 1000) {
+    for (let elapsedMs = 0; elapsedMs < REFINEMENT_TIMEOUT_MS; elapsedMs += 1000) {
       emitFix({ accuracyM: 60 });
       await jest.advanceTimersByTimeAsync(1000);
     }

@@ -2,8 +2,8 @@ import { computeDestination } from '@/lib/coordinates/geodesic';
 import { DAY_MS, HOUR_MS } from '@/lib/time';
 
 import { antakya, createTestReceiver } from '../../../../test/support/create-test-receiver';
-import { maximumFixAgeMs } from '../fix-age';
-import { noFixTimeoutMs, releaseDelayMs } from '../position-tracker';
+import { MAXIMUM_FIX_AGE_MS } from '../fix-age';
+import { NO_FIX_TIMEOUT_MS, RELEASE_DELAY_MS } from '../position-tracker';
 
 async function startReceiver(...parameters: Parameters<typeof createTestReceiver>) {
   const receiver = createTestReceiver(...parameters);
@@ -36,7 +36,7 @@ describe('fixes', () => {
     const { location, acquireReceiver, getState } = createTestReceiver();
     location.getAccess.mockReturnValue(new Promise(() => undefined));
     await acquireReceiver();
-    await jest.advanceTimersByTimeAsync(noFixTimeoutMs);
+    await jest.advanceTimersByTimeAsync(NO_FIX_TIMEOUT_MS);
     expect(getState().status).toBe('noFix');
   });
 
@@ -44,7 +44,7 @@ describe('fixes', () => {
     const { emitFix, getState } = await startReceiver();
     const timestampMs = Date.now() - 2 * HOUR_MS;
     emitFix({ timestampMs });
-    await jest.advanceTimersByTimeAsync(noFixTimeoutMs);
+    await jest.advanceTimersByTimeAsync(NO_FIX_TIMEOUT_MS);
     expect(getState()).toMatchObject({ status: 'noFix', fix: null, lastFix: { timestampMs } });
   });
 
@@ -71,13 +71,13 @@ describe('fixes', () => {
   it('stops offering a fix once the signal is lost', async () => {
     const { emitFix, getState } = await startReceiver();
     emitFix();
-    await jest.advanceTimersByTimeAsync(maximumFixAgeMs);
+    await jest.advanceTimersByTimeAsync(MAXIMUM_FIX_AGE_MS);
     expect(getState()).toMatchObject({ fix: null, steadyPosition: null, lastFix: antakya });
   });
 
   it('recovers from no fix when one arrives', async () => {
     const { emitFix, getState } = await startReceiver();
-    await jest.advanceTimersByTimeAsync(noFixTimeoutMs);
+    await jest.advanceTimersByTimeAsync(NO_FIX_TIMEOUT_MS);
     emitFix();
     expect(getState().status).toBe('fix');
   });
@@ -105,7 +105,7 @@ describe('access', () => {
     ['servicesOff', { areServicesEnabled: false, permission: 'denied' }],
   ] as const)('stays %s past the timeout, with the receiver off', async (status, access) => {
     const { getState, getWatchCount } = await startReceiver(access);
-    await jest.advanceTimersByTimeAsync(noFixTimeoutMs);
+    await jest.advanceTimersByTimeAsync(NO_FIX_TIMEOUT_MS);
     expect([getState().status, getWatchCount()]).toEqual([status, 0]);
   });
 
@@ -161,7 +161,7 @@ describe('receiver lifetime', () => {
     const { releaseReceiver, emitFix, getWatchCount } = await startReceiver();
     emitFix();
     releaseReceiver();
-    await jest.advanceTimersByTimeAsync(releaseDelayMs);
+    await jest.advanceTimersByTimeAsync(RELEASE_DELAY_MS);
     expect([getWatchCount(), jest.getTimerCount()]).toEqual([0, 0]);
   });
 
@@ -170,7 +170,7 @@ describe('receiver lifetime', () => {
     emitFix();
     releaseReceiver();
     await acquireReceiver();
-    await jest.advanceTimersByTimeAsync(releaseDelayMs);
+    await jest.advanceTimersByTimeAsync(RELEASE_DELAY_MS);
     expect(getState().status).toBe('fix');
   });
 

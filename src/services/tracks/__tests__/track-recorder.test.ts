@@ -1,6 +1,6 @@
 import type { LocationFix } from '@/adapters/location';
 import { HOUR_MS, MINUTE_MS } from '@/lib/time';
-import { maxTrackPointCount } from '@/lib/tracks/track-progress';
+import { MAX_TRACK_POINT_COUNT } from '@/lib/tracks/track-progress';
 import { yieldToEventLoop } from '@/services/yield-to-event-loop';
 
 import { createWalkFixes } from '../../../../dev/samples/sample-track';
@@ -201,7 +201,7 @@ describe('a full track', () => {
     const [firstFix] = createWalk(1);
     await system.deliverFixes(firstFix ? [firstFix] : []);
     services.storage.database.run(
-      `update track_points set seq = ${maxTrackPointCount - 1}; update tracks set point_count = ${maxTrackPointCount}`,
+      `update track_points set seq = ${MAX_TRACK_POINT_COUNT - 1}; update tracks set point_count = ${MAX_TRACK_POINT_COUNT}`,
     );
     await killProcess();
     await system.deliverFixes(createWalk(3).slice(1));
@@ -209,7 +209,7 @@ describe('a full track', () => {
 
   it('is saved at the limit', () => {
     expect(services.repositories.tracks.listFinished('own', 10)).toMatchObject([
-      { name: 'Sweep', pointCount: maxTrackPointCount },
+      { name: 'Sweep', pointCount: MAX_TRACK_POINT_COUNT },
     ]);
   });
 
