@@ -177,3 +177,12 @@ def test_refuses_a_photo_over_40_megapixels(member: Member, width: int, height: 
     jpeg = records.create_jpeg().replace(header_size, height.to_bytes(2) + width.to_bytes(2), 1)
 
     assert get_error(member.upload_photo(list_photo(member), jpeg)) == (413, "photo_too_large")
+
+
+def test_answers_a_large_upload_that_has_an_invalid_token(member: Member) -> None:
+    photo_id = list_photo(member)
+    member.account.access_token = "invalid"
+
+    response = member.upload_photo(photo_id, records.create_jpeg().ljust(10 * MEBIBYTE, b"\0"))
+
+    assert get_error(response) == (401, "not_authenticated")
