@@ -8,7 +8,8 @@ import { formatByteCount } from '@/lib/text';
 
 const OUTPUT_DIRECTORY = '.data/native-export';
 const MAX_BUNDLE_BYTE_COUNT = 8_000_000;
-const forbiddenSourcePattern = /^\/?(dev|test|bench|manager)\/|\/(sql\.js|maplibre-gl|pdfjs-dist)\//;
+const forbiddenSourcePattern =
+  /^\/?(dev|test|bench|manager)\/|\/(sql\.js|maplibre-gl|pdfjs-dist)\//;
 
 const expectedAndroidPermissions = [
   'ACCESS_BACKGROUND_LOCATION',
