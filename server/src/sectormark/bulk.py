@@ -4,7 +4,7 @@ from collections.abc import Collection, Mapping
 from typing import Any
 from uuid import UUID
 
-from pydantic_core import to_json
+import orjson
 from sqlalchemy import (
     CTE,
     ColumnElement,
@@ -70,8 +70,9 @@ def expand_row_parameter(model: type[Base]) -> TableValuedAlias:
 
 def encode_row_parameters(rows_by_model: Mapping[type[Base], Rows]) -> dict[str, str]:
     """A column that a row lacks is null. No two rows of a table may have the same primary key."""
+    # `default` is for asyncpg's subclass of UUID, which orjson does not take for one.
     return {
-        f"{model.__tablename__}_rows": to_json(rows).decode()
+        f"{model.__tablename__}_rows": orjson.dumps(rows, default=str).decode()
         for model, rows in rows_by_model.items()
     }
 

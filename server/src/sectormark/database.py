@@ -7,8 +7,8 @@ from enum import StrEnum
 from typing import Annotated, Any
 
 import asyncpg
+import orjson
 from fastapi import Depends, Request
-from pydantic_core import from_json, to_json
 from sqlalchemy import DateTime, Enum, MetaData, Text
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -84,8 +84,8 @@ def create_engine(settings: Settings) -> AsyncEngine:
         pool_use_lifo=True,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
-        json_serializer=lambda value: to_json(value).decode(),
-        json_deserializer=from_json,
+        json_serializer=lambda value: orjson.dumps(value).decode(),
+        json_deserializer=orjson.loads,
     )
 
 

@@ -2,7 +2,8 @@ import hashlib
 import json
 from pathlib import Path
 
-from sectormark.templates.registry import DEFINITIONS_DIRECTORY, get_template, list_templates
+from sectormark.templates.registry import DEFINITIONS_DIRECTORY, get_validator, list_templates
+from sectormark.templates.validation import FieldError
 
 # Phones in the field hold these versions, and stored records name them. To change a template, add
 # a file with the next version and add its digest here. Never edit or remove an entry.
@@ -37,12 +38,12 @@ def test_each_file_is_named_after_its_id_and_version() -> None:
     assert file_names == PUBLISHED_DIGESTS.keys()
 
 
-def test_returns_the_requested_version() -> None:
-    template = get_template("structure-triage", 1)
+def test_returns_the_validator_of_the_requested_template() -> None:
+    validator = get_validator("victim-extrication", 1)
 
-    assert template is not None
-    assert (template.id, template.version) == ("structure-triage", 1)
+    assert validator is not None
+    assert FieldError("victimNumber", "required") in validator.validate_values({})
 
 
 def test_returns_none_for_an_unknown_version() -> None:
-    assert get_template("structure-triage", 999) is None
+    assert get_validator("structure-triage", 999) is None

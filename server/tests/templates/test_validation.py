@@ -8,7 +8,7 @@ from hypothesis import strategies as st
 
 from sectormark.templates.registry import list_templates
 from sectormark.templates.schemas import FormTemplate
-from sectormark.templates.validation import FieldError, validate_form_values
+from sectormark.templates.validation import FieldError, FormValidator
 
 SHARED_CASES = json.loads(Path(__file__).with_name("validation-cases.json").read_bytes())
 TEMPLATES = {
@@ -34,7 +34,7 @@ json_values = st.recursive(
 def test_finds_the_errors_of_the_shared_case(case: dict[str, Any]) -> None:
     values = SHARED_CASES["validValues"][case["templateId"]] | case["changes"]
 
-    errors = validate_form_values(TEMPLATES[case["templateId"]], values)
+    errors = FormValidator(TEMPLATES[case["templateId"]]).validate_values(values)
 
     assert [error._asdict() for error in errors] == case["errors"]
 
@@ -43,7 +43,7 @@ def test_finds_the_errors_of_the_shared_case(case: dict[str, Any]) -> None:
 def test_rejects_a_count_that_is_not_finite(count: float) -> None:
     values = SHARED_CASES["validValues"]["structure-triage"] | {"missingCount": count}
 
-    errors = validate_form_values(TEMPLATES["structure-triage"], values)
+    errors = FormValidator(TEMPLATES["structure-triage"]).validate_values(values)
 
     assert errors == [FieldError("missingCount", "invalidType")]
 
@@ -57,6 +57,6 @@ def test_reports_at_most_one_error_a_field_for_any_json(
     keys += [section.key for section in template.repeating_sections]
     values = data.draw(st.dictionaries(st.sampled_from(keys), json_values))
 
-    paths = [error.path for error in validate_form_values(template, values)]
+    paths = [error.path for error in FormValidator(template).validate_values(values)]
 
     assert len(paths) == len(set(paths))

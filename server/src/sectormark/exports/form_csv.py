@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator, Iterable, Iterator, Mapping, Sequence
 from dataclasses import dataclass
 from typing import Any
 
-from pydantic_core import from_json
+import orjson
 from sqlalchemy import Row, Text, cast
 
 from sectormark.errors import ApiError, ErrorCode
@@ -144,7 +144,7 @@ class LineBuilder:
     def build_lines(self, form: Row[*tuple[Any, ...]]) -> list[list[str]]:
         record_id, _, received_at_text, flags, author_name, status, answers_json = form
         # Parsed one form at a time: a page of parsed answers keeps the garbage collector busy.
-        answers = from_json(answers_json, cache_strings="keys")
+        answers = orjson.loads(answers_json)
         record_cells = [
             str(record_id),
             self.state_labels[status],

@@ -9,8 +9,7 @@ from typing import Any
 from sectormark.records import payloads
 from sectormark.records.schemas import RecordFlag
 from sectormark.templates.privacy import redact_form_values
-from sectormark.templates.registry import get_template
-from sectormark.templates.validation import validate_form_values
+from sectormark.templates.registry import get_validator
 from sectormark.text import fold_text
 
 SEARCHED_MARKING_KEYS = ("worksiteId", "teamIdLabel", "hazards")
@@ -66,10 +65,10 @@ def build_content_columns(payload: Payload) -> dict[str, Any]:
 
 def build_form_columns(form: payloads.FormPayload) -> dict[str, Any]:
     """A broken rule or an unknown template is flagged, not refused: the report must get through."""
-    template = get_template(form.template_id, form.template_version)
-    violations = validate_form_values(template, form.values) if template else []
+    validator = get_validator(form.template_id, form.template_version)
+    violations = validator.validate_values(form.values) if validator else []
     flags = []
-    if template is None:
+    if validator is None:
         flags.append(RecordFlag.UNKNOWN_TEMPLATE)
     if violations:
         flags.append(RecordFlag.TEMPLATE_RULE_BROKEN)
@@ -104,7 +103,8 @@ def build_answer_columns(values: Mapping[str, Any], address: str | None) -> dict
 
 
 def build_search_text(values: Mapping[str, Any], address: str | None) -> str:
-    return fold_text("\n".join([*list_answer_texts(values), address or ""]))
+    # Folded one by one, so that an accent in one answer does not slow the folding of the others.
+    return "\n".join(map(fold_text, [*list_answer_texts(values), address or ""]))
 
 
 def list_answer_texts(values: Mapping[str, Any]) -> list[str]:

@@ -6,8 +6,8 @@ from dataclasses import dataclass, field
 from typing import Any, Literal
 from uuid import UUID
 
+import orjson
 from pydantic import TypeAdapter, ValidationError
-from pydantic_core import to_json
 
 from sectormark.errors import ErrorBody, ErrorCode, describe_validation_errors
 from sectormark.photos.schemas import PhotoReference
@@ -69,10 +69,8 @@ def parse_content(record_type: RecordType, raw_payload: object) -> Content | Err
     except ValidationError as error:
         return create_error_body(ErrorCode.INVALID_PAYLOAD, error)
 
-    if isinstance(payload, payloads.FormPayload):
-        # Answers are the only mapping whose key order the client decides.
-        payload.values = sort_answers(payload.values)
-    canonical_json = to_json(payload)
+    # Sorted, since the client decides the order of the answers. `vars` gives a model's fields.
+    canonical_json = orjson.dumps(payload, default=vars, option=orjson.OPT_SORT_KEYS)
     content = Content(
         payload=payload,
         columns=build_content_columns(payload),
@@ -82,7 +80,7 @@ def parse_content(record_type: RecordType, raw_payload: object) -> Content | Err
     if isinstance(payload, payloads.FormPayload | payloads.WaypointPayload):
         content.photos = payload.photos
     elif isinstance(payload, payloads.TrackPayload):
-        content.byte_count = len(to_json(payload, exclude={"points"}))
+        content.byte_count = len(payload.model_dump_json(exclude={"points"}))
     return content
 
 
@@ -92,14 +90,6 @@ def list_contents(mutations: Iterable[ParsedMutation]) -> list[Content]:
 
 def list_photo_ids(mutations: Iterable[ParsedMutation]) -> list[UUID]:
     return [photo.id for content in list_contents(mutations) for photo in content.photos]
-
-
-def sort_answers(values: dict[str, Any]) -> dict[str, Any]:
-    sorted_values = {key: values[key] for key in sorted(values)}
-    for key, answer in values.items():
-        if isinstance(answer, list) and answer and isinstance(answer[0], dict):
-            sorted_values[key] = [sort_answers(row) for row in answer]
-    return sorted_values
 
 
 def create_error_body(code: ErrorCode, error: ValidationError) -> ErrorBody:

@@ -4,9 +4,10 @@ import math
 import re
 from collections.abc import Callable
 from datetime import datetime
+from functools import partial
 from typing import Literal, TypeGuard
 
-from sectormark.templates.schemas import FieldType, TemplateField
+from sectormark.templates.schemas import TemplateField
 
 ErrorCode = Literal[
     "required",
@@ -23,6 +24,7 @@ ErrorCode = Literal[
     "categoryMismatch",
     "liveContactsRemain",
 ]
+AnswerCheck = Callable[[object], ErrorCode | None]
 
 _INSTANT_PATTERN = re.compile(
     r"[1-9]\d{3}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,6})?)?"
@@ -53,45 +55,61 @@ def parse_instant(value: object) -> datetime | None:
         return None
 
 
-def check_answer(field: TemplateField, value: object) -> ErrorCode | None:
-    return _CHECKS_BY_TYPE[field.type](field, value)
+def create_answer_check(field: TemplateField) -> AnswerCheck:
+    match field.type:
+        case "text":
+            return partial(_check_text, field.max_length)
+        case "number":
+            return partial(_check_number, field.is_integer, field.min, field.max)
+        case "select":
+            return partial(_check_select, field.option_values)
+        case "multiselect":
+            return partial(_check_multiselect, field.option_values)
+        case "datetime":
+            return _check_datetime
+        case "position":
+            return _check_position
+        case "boolean":
+            return _check_boolean
 
 
-def _check_text(field: TemplateField, value: object) -> ErrorCode | None:
+def _check_text(max_length: int, value: object) -> ErrorCode | None:
     if not isinstance(value, str):
         return "invalidType"
-    return "tooLong" if len(value) > field.max_length else None
+    return "tooLong" if len(value) > max_length else None
 
 
-def _check_number(field: TemplateField, value: object) -> ErrorCode | None:
+def _check_number(
+    is_integer: bool, minimum: float | None, maximum: float | None, value: object
+) -> ErrorCode | None:
     if not is_number(value):
         return "invalidType"
-    if field.is_integer and value % 1 != 0:
+    if is_integer and value % 1 != 0:
         return "notInteger"
-    if field.min is not None and value < field.min:
+    if minimum is not None and value < minimum:
         return "belowMin"
-    if field.max is not None and value > field.max:
+    if maximum is not None and value > maximum:
         return "aboveMax"
     return None
 
 
-def _check_select(field: TemplateField, value: object) -> ErrorCode | None:
+def _check_select(option_values: frozenset[str], value: object) -> ErrorCode | None:
     if not isinstance(value, str):
         return "invalidType"
-    return None if value in field.option_values else "unknownOption"
+    return None if value in option_values else "unknownOption"
 
 
-def _check_multiselect(field: TemplateField, value: object) -> ErrorCode | None:
+def _check_multiselect(option_values: frozenset[str], value: object) -> ErrorCode | None:
     if not isinstance(value, list) or not all(isinstance(item, str) for item in value):
         return "invalidType"
-    return None if field.option_values.issuperset(value) else "unknownOption"
+    return None if option_values.issuperset(value) else "unknownOption"
 
 
-def _check_datetime(_field: TemplateField, value: object) -> ErrorCode | None:
+def _check_datetime(value: object) -> ErrorCode | None:
     return None if parse_instant(value) else "invalidDatetime"
 
 
-def _check_position(_field: TemplateField, value: object) -> ErrorCode | None:
+def _check_position(value: object) -> ErrorCode | None:
     if not isinstance(value, dict):
         return "invalidPosition"
     lat, lon = value.get("lat"), value.get("lon")
@@ -99,16 +117,5 @@ def _check_position(_field: TemplateField, value: object) -> ErrorCode | None:
     return None if is_valid else "invalidPosition"
 
 
-def _check_boolean(_field: TemplateField, value: object) -> ErrorCode | None:
+def _check_boolean(value: object) -> ErrorCode | None:
     return None if isinstance(value, bool) else "invalidType"
-
-
-_CHECKS_BY_TYPE: dict[FieldType, Callable[[TemplateField, object], ErrorCode | None]] = {
-    "text": _check_text,
-    "number": _check_number,
-    "select": _check_select,
-    "multiselect": _check_multiselect,
-    "datetime": _check_datetime,
-    "position": _check_position,
-    "boolean": _check_boolean,
-}

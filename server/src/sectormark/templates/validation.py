@@ -5,11 +5,13 @@
 """
 
 from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
 from typing import NamedTuple
 
 from sectormark.templates.answer_checks import (
+    AnswerCheck,
     ErrorCode,
-    check_answer,
+    create_answer_check,
     is_answered,
     is_number,
     parse_instant,
@@ -17,7 +19,6 @@ from sectormark.templates.answer_checks import (
 from sectormark.templates.schemas import (
     FormTemplate,
     TemplateField,
-    TemplateSection,
     VisibilityCondition,
 )
 
@@ -30,40 +31,74 @@ class FieldError(NamedTuple):
     code: ErrorCode
 
 
-def validate_form_values(template: FormTemplate, values: Values) -> list[FieldError]:
-    """Returns at most one error for each visible field, in the template's order."""
-    visible_values = _select_visible_values(template.top_level_fields, values)
-    errors: list[FieldError] = []
-    for section in template.sections:
-        if section.repeat:
-            errors += _validate_rows(section, section.repeat.max_row_count, values.get(section.key))
-        else:
-            errors += _validate_fields(section.fields, visible_values, "")
-    return errors
+@dataclass(frozen=True, slots=True)
+class _FieldRule:
+    """What validation reads of a field. Reading it from the pydantic model takes twice as long."""
+
+    key: str
+    visible_when: VisibilityCondition | None
+    check_answer: AnswerCheck
+    depends_on_other_answers: bool
+    field: TemplateField
 
 
-def _validate_rows(section: TemplateSection, max_row_count: int, rows: object) -> list[FieldError]:
+class FormValidator:
+    """Holds the rules of one template version, which are built once."""
+
+    def __init__(self, template: FormTemplate) -> None:
+        self._top_level_rules = _create_rules(template.top_level_fields)
+        self._sections = [(section, _create_rules(section.fields)) for section in template.sections]
+
+    def validate_values(self, values: Values) -> list[FieldError]:
+        """Returns at most one error for each visible field, in the template's order."""
+        visible_values = _select_visible_values(self._top_level_rules, values)
+        errors: list[FieldError] = []
+        for section, rules in self._sections:
+            if section.repeat:
+                rows = values.get(section.key)
+                errors += _validate_rows(section.key, section.repeat.max_row_count, rules, rows)
+            else:
+                errors += _validate_fields(rules, visible_values, "")
+        return errors
+
+
+def _create_rules(fields: Sequence[TemplateField]) -> list[_FieldRule]:
+    return [
+        _FieldRule(
+            key=field.key,
+            visible_when=field.visible_when,
+            check_answer=create_answer_check(field),
+            depends_on_other_answers=bool(field.after_field or field.behavior),
+            field=field,
+        )
+        for field in fields
+    ]
+
+
+def _validate_rows(
+    section_key: str, max_row_count: int, rules: Sequence[_FieldRule], rows: object
+) -> list[FieldError]:
     if not is_answered(rows):
         return []
     if not isinstance(rows, list) or not all(isinstance(row, dict) for row in rows):
-        return [FieldError(section.key, "invalidType")]
+        return [FieldError(section_key, "invalidType")]
     if len(rows) > max_row_count:
-        return [FieldError(section.key, "tooManyRows")]
+        return [FieldError(section_key, "tooManyRows")]
     errors: list[FieldError] = []
     for row_index, row in enumerate(rows):
-        visible_values = _select_visible_values(section.fields, row)
-        errors += _validate_fields(section.fields, visible_values, f"{section.key}.{row_index}.")
+        visible_values = _select_visible_values(rules, row)
+        errors += _validate_fields(rules, visible_values, f"{section_key}.{row_index}.")
     return errors
 
 
-def _select_visible_values(fields: Sequence[TemplateField], values: Values) -> Values:
+def _select_visible_values(rules: Sequence[_FieldRule], values: Values) -> Values:
     """Returns an entry for each visible field: its answer, or None if it is unanswered."""
     visible_values: dict[str, object] = {}
-    for field in fields:
-        condition = field.visible_when
+    for rule in rules:
+        condition = rule.visible_when
         if condition is None or _is_condition_met(condition, visible_values.get(condition.field)):
-            value = values.get(field.key)
-            visible_values[field.key] = value if is_answered(value) else None
+            value = values.get(rule.key)
+            visible_values[rule.key] = value if is_answered(value) else None
     return visible_values
 
 
@@ -77,21 +112,27 @@ def _is_condition_met(condition: VisibilityCondition, value: object) -> bool:
 
 
 def _validate_fields(
-    fields: Sequence[TemplateField], visible_values: Values, path_prefix: str
+    rules: Sequence[_FieldRule], visible_values: Values, path_prefix: str
 ) -> list[FieldError]:
-    return [
-        FieldError(path_prefix + field.key, code)
-        for field in fields
-        if field.key in visible_values and (code := _check_field(field, visible_values))
-    ]
+    errors = []
+    for rule in rules:
+        if rule.key not in visible_values:
+            continue
+        value = visible_values[rule.key]
+        if value is None:
+            code = _check_unanswered(rule.field, visible_values)
+        else:
+            code = rule.check_answer(value)
+            if code is None and rule.depends_on_other_answers:
+                code = _check_against_other_answers(rule.field, value, visible_values)
+        if code:
+            errors.append(FieldError(path_prefix + rule.key, code))
+    return errors
 
 
-def _check_field(field: TemplateField, values: Values) -> ErrorCode | None:
-    value = values[field.key]
-    if value is None:
-        is_pending = field.behavior == "triageCategory" and _is_category_pending(values)
-        return "required" if field.required and not is_pending else None
-    return check_answer(field, value) or _check_against_other_answers(field, value, values)
+def _check_unanswered(field: TemplateField, values: Values) -> ErrorCode | None:
+    is_pending = field.behavior == "triageCategory" and _is_category_pending(values)
+    return "required" if field.required and not is_pending else None
 
 
 def _check_against_other_answers(
