@@ -1,5 +1,6 @@
 import type { MutationBatch, MutationResults } from '@/api/generated/schema';
 
+import { sendApiRequest } from '../api-request';
 import type { SampleRecords } from '../sample-records';
 import { drawSamplePhoto } from './sample-photo';
 
@@ -12,38 +13,37 @@ export interface UploadTarget {
   accessToken: string;
 }
 
-async function sendTeamRequest(target: UploadTarget, path: string, init: RequestInit) {
-  const response = await fetch(`${target.serverUrl}/api/v1/teams/${target.teamId}${path}`, {
-    ...init,
-    headers: { ...init.headers, Authorization: `Bearer ${target.accessToken}` },
-  });
-  if (!response.ok) {
-    throw new Error(`${init.method} ${path} returned ${response.status}: ${await response.text()}`);
-  }
-  return response.json();
-}
-
 /** Throws when the server rejects any of `mutations`. */
 export async function uploadMutations(
-  target: UploadTarget,
+  { serverUrl, teamId, accessToken }: UploadTarget,
   mutations: MutationBatch['mutations'],
 ): Promise<void> {
   for (let startIndex = 0; startIndex < mutations.length; startIndex += BATCH_SIZE) {
-    const { results }: MutationResults = await sendTeamRequest(target, '/mutations', {
-      method: 'POST',
-      headers: { 'Content-Type': 'application/json' },
-      body: JSON.stringify({ mutations: mutations.slice(startIndex, startIndex + BATCH_SIZE) }),
-    });
+    const { results } = await sendApiRequest<MutationResults>(
+      serverUrl,
+      'POST',
+      `/teams/${teamId}/mutations`,
+      {
+        accessToken,
+        body: { mutations: mutations.slice(startIndex, startIndex + BATCH_SIZE) },
+      },
+    );
     const rejection = results.find(({ status }) => status === 'rejected');
     if (rejection) throw new Error(`A mutation was rejected: ${JSON.stringify(rejection)}`);
   }
 }
 
-export async function uploadSamplePhoto(target: UploadTarget, photoId: string): Promise<void> {
+export async function uploadSamplePhoto(
+  { serverUrl, teamId, accessToken }: UploadTarget,
+  photoId: string,
+): Promise<void> {
   const jpeg = await drawSamplePhoto(parseInt(photoId.slice(0, 7), 16));
   const body = new FormData();
   body.set('file', new Blob([new Uint8Array(jpeg)], { type: 'image/jpeg' }), 'photo.jpg');
-  await sendTeamRequest(target, `/photos/${photoId}`, { method: 'PUT', body });
+  await sendApiRequest(serverUrl, 'PUT', `/teams/${teamId}/photos/${photoId}`, {
+    accessToken,
+    body,
+  });
 }
 
 /** Uploads `records` and their photos. The members in `targets` take turns as the author. */
