@@ -104,7 +104,8 @@ export function createAccountConnection(options: AccountConnectionOptions): Acco
       } catch (error) {
         if (!isUnauthorized(error)) throw error;
       }
-      if (renewalCount === MAX_RENEWAL_COUNT) refuseSession();
+      // The server has just accepted the refresh token, so a sign-in would change nothing.
+      if (renewalCount === MAX_RENEWAL_COUNT) throw new ApiError('renewed_token_refused');
       sentTokens = await refreshTokens(sentTokens);
     }
   }

@@ -8,6 +8,8 @@ export type ClientErrorCode =
   | 'timeout'
   /** The refresh token is missing or was refused. */
   | 'sign_in_required'
+  /** The session is valid, but one request met a 401 with every access token that it was given. */
+  | 'renewed_token_refused'
   /** The tokens could not be read, as happens before a phone's first unlock. */
   | 'secure_storage_unavailable'
   /** The account signed out while the request was in flight. */

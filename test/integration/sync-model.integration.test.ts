@@ -7,7 +7,11 @@ import { connectPhone } from '../support/connect-phone';
 import { stopTestServices } from '../support/create-test-services';
 import { startTestServer, type TestServer } from '../support/server';
 import { pickItem, readmitMember, weightedActions } from './sync-model/actions';
-import { expectConvergence, expectNothingUnsentIsLost } from './sync-model/invariants';
+import {
+  expectConvergence,
+  expectNoSignInPrompt,
+  expectNothingUnsentIsLost,
+} from './sync-model/invariants';
 import type { ModelPhone, World } from './sync-model/model';
 import { createUnreliableLink } from './sync-model/unreliable-link';
 
@@ -45,17 +49,13 @@ async function syncAllPhones() {
 }
 
 async function endFaults() {
-  world.link.setFaultRate(0);
+  world.link.endFaults();
   for (const phone of world.phones) {
     phone.services.device.setState({ isAirplaneMode: false });
     if (phone.isRemoved) await readmitMember(world, phone);
   }
   await world.link.waitUntilQuiet();
   await syncAllPhones();
-  // Three expiries during one request look like a refused session, and the user then signs in.
-  for (const { services, member } of world.phones) {
-    if (services.session.store.getState().needsSignIn) await services.session.signIn(member);
-  }
   await world.link.deliverLateRequests();
   await syncAllPhones();
 }
@@ -118,6 +118,7 @@ it.each(seeds)('loses and duplicates nothing among three phones, seed %i', async
     const phone = pickItem(world, world.phones);
     if (phone) await pickItem(world, weightedActions)?.(world, phone);
     expectNothingUnsentIsLost(world);
+    expectNoSignInPrompt(world);
   }
   await endFaults();
   saveDeletedRecordsAsNew();
@@ -125,5 +126,6 @@ it.each(seeds)('loses and duplicates nothing among three phones, seed %i', async
   await syncAllPhones();
 
   expectNothingUnsentIsLost(world);
+  expectNoSignInPrompt(world);
   await expectConvergence(world, server.url);
 });

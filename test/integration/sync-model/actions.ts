@@ -106,6 +106,12 @@ const signOutAndIn: Action = async (_world, { services, member }) => {
   await services.session.signIn(member);
 };
 
+/** As when the app is suspended, again and again, between a refresh and the resend. */
+const syncWithExpiringTokens: Action = ({ link }, { services }) => {
+  link.expireTokensInFlight(8);
+  return services.teamSync.syncNow();
+};
+
 const restartApp: Action = async (_world, phone) => {
   phone.services = await phone.services.restart();
 };
@@ -129,6 +135,7 @@ const actionWeights: [Action, number][] = [
   [toggleAirplaneMode, 2],
   [jumpClock, 1],
   [({ link }) => link.expireAccessTokens(), 2],
+  [syncWithExpiringTokens, 1],
   [({ link }) => link.deliverLateRequests(), 2],
   [(_world, { services }) => services.teamSync.syncNow(), 2],
   [(_world, { services }) => void services.teamSync.syncNow(), 2],

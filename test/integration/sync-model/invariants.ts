@@ -27,6 +27,14 @@ export function expectNothingUnsentIsLost({ records, link }: World): void {
   }
 }
 
+/** Holds after every action: no action revokes or expires the refresh token of a signed-in phone. */
+export function expectNoSignInPrompt({ phones }: World): void {
+  const promptedPhones = phones.filter(
+    ({ services }) => services.session.store.getState().needsSignIn,
+  );
+  expect(promptedPhones.map(({ member }) => member.displayName)).toEqual([]);
+}
+
 async function readServerRecords({ team }: World) {
   const { sendRequest } = team.admin;
   const feed = await sendRequest<ChangePage>('GET', `/teams/${team.id}/changes?cursor=0&limit=500`);

@@ -13,8 +13,11 @@ import {
 export interface UnreliableLink {
   fetch: FetchHandler;
   setFaultRate(rate: number): void;
+  endFaults(): void;
   /** Makes the server refuse every access token that it has seen so far. */
   expireAccessTokens(): void;
+  /** The next `requestCount` authorized requests arrive with an expired token, even a renewed one. */
+  expireTokensInFlight(requestCount: number): void;
   /** Delivers the copies of earlier requests that the network has held back. */
   deliverLateRequests(): Promise<void>;
   /** Whether the server has accepted the revision, whether or not its phone learned of it. */
@@ -30,11 +33,16 @@ export function createUnreliableLink(random: () => number): UnreliableLink {
   const openRequests = new Set<Promise<unknown>>();
   const lateRequests: Request[] = [];
   let faultRate = 0;
+  let expiringRequestCount = 0;
 
   // A request that has left the phone reaches the server even if the phone then gives it up.
   async function exchange(request: Request) {
     const headers = new Headers(request.headers);
     const token = headers.get('authorization') ?? '';
+    if (token && expiringRequestCount > 0) {
+      expiringRequestCount -= 1;
+      expiredTokens.add(token);
+    }
     if (expiredTokens.has(token)) headers.set('authorization', 'Bearer expired');
     if (token) usedTokens.add(token);
     const body = request.body && (await request.arrayBuffer());
@@ -92,6 +100,13 @@ export function createUnreliableLink(random: () => number): UnreliableLink {
     },
     setFaultRate(rate) {
       faultRate = rate;
+    },
+    endFaults() {
+      faultRate = 0;
+      expiringRequestCount = 0;
+    },
+    expireTokensInFlight(requestCount) {
+      expiringRequestCount = requestCount;
     },
     expireAccessTokens: () => usedTokens.forEach((token) => expiredTokens.add(token)),
     async deliverLateRequests() {

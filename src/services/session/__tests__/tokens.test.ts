@@ -136,13 +136,15 @@ it('does not ask for sign-in when a renewed token expires before it is used', as
   expect(deployment.team.records.has(id)).toBe(true);
 });
 
-it('asks for sign-in when every renewed token is refused', async () => {
-  deployment.intercept(mutationRequests, answerWithError(401, 'not_authenticated'));
-
-  await enqueueForm(phone);
+it('retries later, without a sign-in, when every renewed token of a request is refused', async () => {
+  deployment.intercept(mutationRequests, limitTo(3, answerWithError(401, 'not_authenticated')));
+  const { id } = await enqueueForm(phone);
   await settlePromises();
+  expect(phone.repositories.outbox.get(id)).toMatchObject({ state: 'queued', attemptCount: 1 });
 
-  expect(phone.session.store.getState().needsSignIn).toBe(true);
+  await advanceTime(10 * SECOND_MS);
+
+  expect(deployment.team.records.has(id)).toBe(true);
 });
 
 it('stays signed in when secure storage cannot be read, and tries again later', async () => {
