@@ -1,7 +1,7 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, ne, or, type SQL } from 'drizzle-orm';
 
 import type { RepositoryContext, TeamKey } from '@/db/records/context';
-import { recordDefinitions, type StoredRecord } from '@/db/records/definitions';
+import { recordDefinitions, type RecordTable } from '@/db/records/definitions';
 import { deletePhotoRows } from '@/db/records/photo-rows';
 import { purgeRecord } from '@/db/records/record-rows';
 import { type Account, accounts, type Team, teams } from '@/db/schema/accounts';
@@ -26,8 +26,8 @@ export interface AccountRepository {
   updateTeam(key: TeamKey, changes: Partial<Team>): void;
   /** Stores a team that approved the account, and gives it the records made before approval. */
   enterTeam(key: TeamKey, name: string): void;
-  /** Deletes what was read from a team that removed the account. Own records stay. */
-  leaveTeam(key: TeamKey): void;
+  /** Deletes teammates' records, chat and cursors of every team but `keptTeamId`. */
+  purgeFormerTeams(accountId: string, keptTeamId: string | null): void;
 }
 
 function matchTeam({ accountId, teamId }: TeamKey) {
@@ -42,14 +42,29 @@ export function createAccountRepository(context: RepositoryContext): AccountRepo
     orm.update(accounts).set({ isSignedIn: false }).run();
   }
 
-  function purgeRecords(accountId: string, shouldPurge: (record: StoredRecord) => boolean) {
+  function purgeRecords(accountId: string, matchPurged?: (table: RecordTable) => SQL | undefined) {
     for (const definition of definitions) {
       const { table } = definition;
-      const records = orm.select().from(table).where(eq(table.accountId, accountId)).all();
-      for (const record of (records as StoredRecord[]).filter(shouldPurge)) {
-        purgeRecord(context, definition, record);
-      }
+      const rows = orm
+        .select({ id: table.id })
+        .from(table)
+        .where(and(eq(table.accountId, accountId), matchPurged?.(table)))
+        .all();
+      for (const { id } of rows) purgeRecord(context, definition, { accountId, id: id as string });
     }
+  }
+
+  function purgeTeam({ accountId, id, name }: Team) {
+    purgeRecords(accountId, (table) =>
+      // `sent` is the state of an own chat message that the team has received.
+      and(eq(table.teamId, id), or(ne(table.authorId, accountId), eq(table.state, 'sent'))),
+    );
+    orm
+      .delete(teams)
+      .where(matchTeam({ accountId, teamId: id }))
+      .run();
+    // The name stays, to tell the user which team their unsent records were made for.
+    orm.insert(teams).values({ accountId, id, name }).run();
   }
 
   return {
@@ -71,7 +86,7 @@ export function createAccountRepository(context: RepositoryContext): AccountRepo
     },
     erase: (accountId) =>
       runTransaction(() => {
-        purgeRecords(accountId, () => true);
+        purgeRecords(accountId);
         deletePhotoRows(context, eq(photos.accountId, accountId));
         const maps = orm.delete(pdfMaps).where(eq(pdfMaps.accountId, accountId)).returning().all();
         runAfterCommit(() => maps.forEach(({ id }) => context.files.deleteFile(getPdfMapPath(id))));
@@ -100,18 +115,10 @@ export function createAccountRepository(context: RepositoryContext): AccountRepo
             .run();
         }
       }),
-    leaveTeam: (key) =>
+    purgeFormerTeams: (accountId, keptTeamId) =>
       runTransaction(() => {
-        purgeRecords(
-          key.accountId,
-          // `sent` is the state of an own chat message that the team has received.
-          ({ teamId, isLocal, state }) => teamId === key.teamId && (!isLocal || state === 'sent'),
-        );
-        const name = orm.delete(teams).where(matchTeam(key)).returning().get()?.name;
-        // The name stays, to tell the user which team their unsent records were made for.
-        if (name) {
-          orm.insert(teams).values({ accountId: key.accountId, id: key.teamId, name }).run();
-        }
+        const storedTeams = orm.select().from(teams).where(eq(teams.accountId, accountId)).all();
+        storedTeams.filter(({ id }) => id !== keptTeamId).forEach(purgeTeam);
       }),
   };
 }

@@ -36,7 +36,10 @@ export async function fetchMembership(link: AccountLink): Promise<CurrentMembers
   }
 }
 
-/** Only the explicit state `removed` deletes anything; no status code does. */
+/**
+ * Teammates' records are deleted for the explicit state `removed`, and for a membership of another
+ * team, after which the phone would never learn of a removal. No status code deletes anything.
+ */
 export function storeMembership(
   { database, accounts }: MembershipOptions,
   accountId: string,
@@ -47,7 +50,7 @@ export function storeMembership(
     if (!membership) return;
     const team = { accountId, teamId: membership.team.id };
     if (membership.state === 'approved') accounts.enterTeam(team, membership.team.name);
-    if (membership.state === 'removed') accounts.leaveTeam(team);
+    accounts.purgeFormerTeams(accountId, membership.state === 'removed' ? null : team.teamId);
   });
 }
 
