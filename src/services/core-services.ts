@@ -23,6 +23,7 @@ import { reportSyncFailure, type SyncContext } from './sync/sync-context';
 import { createSyncScheduler, type SyncScheduler } from './sync/sync-scheduler';
 import { createSyncStore } from './sync/sync-state';
 import { createTeamSync, type TeamSync } from './sync/team-sync';
+import { listUnsavedNewEntries } from './waypoints/unsaved-entries';
 
 export interface CoreServices {
   adapters: AppAdapters;
@@ -101,7 +102,10 @@ export function createCoreServices(adapters: AppAdapters): CoreServices {
     settings.load();
     activeAccount.reload();
     try {
-      repositories.photos.cleanUp();
+      repositories.photos.resetInterruptedUploads();
+      repositories.photos.deleteOrphans(
+        listUnsavedNewEntries(repositories).map(({ waypointId }) => waypointId),
+      );
     } catch (error) {
       reportSyncFailure(syncContext, 'Cleaning up photos failed', error);
     }

@@ -1,14 +1,10 @@
-import { and, eq, lt, notExists } from 'drizzle-orm';
+import { and, eq, notExists, notInArray } from 'drizzle-orm';
 
 import type { PhotoReference } from '@/api/generated/schema';
 import { type RepositoryContext, requireSignedInScope } from '@/db/records/context';
 import { recordDefinitions, toPhotoReference } from '@/db/records/definitions';
 import { deletePhotoRows, matchPhoto } from '@/db/records/photo-rows';
 import { type Photo, type PhotoOwnerType, photos } from '@/db/schema/photos';
-import { DAY_MS } from '@/lib/time';
-
-/** An editor may hold photos of a record that it has not saved yet. */
-const ORPHAN_LIFETIME_MS = 7 * DAY_MS;
 
 export interface PhotoInput extends Omit<PhotoReference, 'id'> {
   id?: string;
@@ -24,25 +20,24 @@ export interface PhotoRepository {
    * with its owner, or when a revision that no longer lists it is queued.
    */
   add(input: PhotoInput): PhotoReference;
-  /** At launch: resets interrupted uploads and deletes old photos whose owner was never saved. */
-  cleanUp(): void;
+  resetInterruptedUploads(): void;
+  /**
+   * Deletes the signed-in account's photos whose owner is neither stored nor in `keptOwnerIds`. Call
+   * it only at launch: an open editor holds photos of a record that it has not stored yet.
+   */
+  deleteOrphans(keptOwnerIds: string[]): void;
 }
 
 export function createPhotoRepository(context: RepositoryContext): PhotoRepository {
   const { database, files, ids, getScope } = context;
   const { orm } = database;
 
-  function deleteOrphans(ownerType: PhotoOwnerType) {
+  function selectOwner(ownerType: PhotoOwnerType) {
     const { table } = recordDefinitions[ownerType];
-    const owner = orm
+    return orm
       .select({ id: table.id })
       .from(table)
       .where(and(eq(table.accountId, photos.accountId), eq(table.id, photos.ownerId)));
-    const cutoff = new Date(Date.now() - ORPHAN_LIFETIME_MS).toISOString();
-    deletePhotoRows(
-      context,
-      and(eq(photos.ownerType, ownerType), lt(photos.addedAt, cutoff), notExists(owner)),
-    );
   }
 
   return {
@@ -66,10 +61,18 @@ export function createPhotoRepository(context: RepositoryContext): PhotoReposito
         .run();
       return toPhotoReference(photo);
     },
-    cleanUp() {
+    resetInterruptedUploads() {
       orm.update(photos).set({ state: 'local' }).where(eq(photos.state, 'uploading')).run();
-      deleteOrphans('form');
-      deleteOrphans('waypoint');
     },
+    deleteOrphans: (keptOwnerIds) =>
+      deletePhotoRows(
+        context,
+        and(
+          eq(photos.accountId, getScope().accountId),
+          notExists(selectOwner('form')),
+          notExists(selectOwner('waypoint')),
+          notInArray(photos.ownerId, keptOwnerIds),
+        ),
+      ),
   };
 }

@@ -29,7 +29,7 @@ export function findUnsavedEntry(
 ): UnsavedEntry | null {
   const unsaved = listOtherEntries(repositories).find((each) => each.waypointId === waypointId);
   if (!unsaved) return null;
-  // The photos of an entry that stays unsaved for a week are deleted, and could never upload.
+  // A waypoint that was deleted elsewhere during the edit took its photos with it.
   const photos = unsaved.entry.photos.filter(({ id }) => repositories.photos.get(id));
   return { ...unsaved, entry: { ...unsaved.entry, photos } };
 }

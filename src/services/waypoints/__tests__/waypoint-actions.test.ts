@@ -1,4 +1,5 @@
 import { uploadPriorities } from '@/db/schema/outbox';
+import { DAY_MS } from '@/lib/time';
 import { createEmptyEntry } from '@/lib/waypoints/waypoint-entry';
 
 import {
@@ -6,7 +7,14 @@ import {
   type TestServices,
   testUser,
 } from '../../../../test/support/create-test-services';
-import { findUnsavedEntry, listUnsavedNewEntries, storeUnsavedEntry } from '../unsaved-entries';
+import { addPhoto } from '../../../../test/support/record-inputs';
+import { installSimulatedTime } from '../../../../test/support/simulated-time';
+import {
+  discardUnsavedEntry,
+  findUnsavedEntry,
+  listUnsavedNewEntries,
+  storeUnsavedEntry,
+} from '../unsaved-entries';
 import {
   deleteWaypoint,
   listRecentIconIds,
@@ -24,6 +32,8 @@ const waypoint = {
   note: '',
   photos: [],
 };
+
+installSimulatedTime();
 
 let services: TestServices;
 let repositories: TestServices['repositories'];
@@ -100,6 +110,37 @@ describe('unsaved entries', () => {
     const restarted = await services.restart();
 
     expect(findUnsavedEntry(restarted.repositories, waypoint.id)?.entry).toEqual(entry);
+  });
+
+  it('keep their photos through a launch a month later', async () => {
+    const photos = [await addPhoto(services, waypoint.id, { ownerType: 'waypoint' })];
+    storeUnsavedEntry(repositories, waypoint.id, { ...entry, photos });
+    jest.setSystemTime(Date.now() + 31 * DAY_MS);
+
+    const restarted = await services.restart();
+
+    expect(findUnsavedEntry(restarted.repositories, waypoint.id)?.entry.photos).toEqual(photos);
+    expect(services.storage.files.size).toBe(1);
+  });
+
+  it('keep their photos through a launch while their account is signed out', async () => {
+    const photos = [await addPhoto(services, waypoint.id, { ownerType: 'waypoint' })];
+    storeUnsavedEntry(repositories, waypoint.id, { ...entry, photos });
+    await services.session.signOut();
+
+    await services.restart();
+
+    expect(services.storage.files.size).toBe(1);
+  });
+
+  it('lose their photos at the launch after they were discarded', async () => {
+    const photos = [await addPhoto(services, waypoint.id, { ownerType: 'waypoint' })];
+    storeUnsavedEntry(repositories, waypoint.id, { ...entry, photos });
+    discardUnsavedEntry(repositories, waypoint.id);
+
+    await services.restart();
+
+    expect(services.storage.files.size).toBe(0);
   });
 
   it('do not replace one another', () => {
