@@ -18,6 +18,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { StatusBadge } from '@/components/ui/status-badge';
 import { Text } from '@/components/ui/text';
+import { canDeleteRecord } from '@/db/records/permissions';
 import type { Marking } from '@/db/schema/markings';
 import { useStoredForm } from '@/hooks/forms/use-stored-form';
 import { useShareMarking } from '@/hooks/markings/use-share-marking';
@@ -87,7 +88,7 @@ function MarkingDetails({ marking }: { marking: Marking }) {
           title={t(`titles.${fields.kind}`)}
           subtitle={fields.worksiteId ?? undefined}
           actions={
-            isLocal ? (
+            canDeleteRecord(marking) ? (
               <DeleteRecordButton
                 label={t('delete.action')}
                 title={t('delete.title')}

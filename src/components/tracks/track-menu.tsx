@@ -1,21 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import { RenameDeleteMenu } from '@/components/ui/rename-delete-menu';
+import { canDeleteRecord } from '@/db/records/permissions';
 import type { Track } from '@/db/schema/tracks';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useSaveAction } from '@/hooks/use-save-action';
 import { MAX_TRACK_NAME_LENGTH } from '@/lib/tracks/track-progress';
-import { useSessionStore } from '@/stores/session-store';
 import { useServices } from '@/stores/use-services';
 
-/** Only the phone that recorded a track renames it. Its author or a team admin deletes it. */
+/** Only the phone that recorded a track renames it. */
 export function TrackMenu({ track }: { track: Track }) {
   const { t } = useTranslation(['tracks', 'common']);
   const goBack = useGoBack();
   const runSave = useSaveAction();
   const { tracks } = useServices().repositories;
-  const isAdmin = useSessionStore((state) => state.membership?.role === 'teamAdmin');
-  if (track.authorId !== track.accountId && !isAdmin) return null;
+  if (!canDeleteRecord(track)) return null;
 
   function deleteTrack() {
     if (runSave(() => tracks.delete(track.id), t('delete.done'))) goBack();

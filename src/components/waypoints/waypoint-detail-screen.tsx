@@ -16,6 +16,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
+import { canDeleteRecord } from '@/db/records/permissions';
 import type { Waypoint } from '@/db/schema/waypoints';
 import { useOwnPosition } from '@/hooks/position/use-position';
 import { useLanguage } from '@/hooks/use-language';
@@ -78,11 +79,10 @@ export function WaypointDetailScreen({ waypointId }: { waypointId: string }) {
   if (!waypoint) return <NotFoundScreen listName="waypoints" />;
 
   const { isLocal, resolution, note, photos } = waypoint;
-  const isAuthor = waypoint.authorId === waypoint.accountId;
   const header = (
     <ScreenHeader
       title={t('waypoint')}
-      actions={isAuthor ? <DeleteWaypointButton waypoint={waypoint} /> : null}
+      actions={canDeleteRecord(waypoint) ? <DeleteWaypointButton waypoint={waypoint} /> : null}
     />
   );
   const footer = (

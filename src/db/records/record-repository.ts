@@ -5,6 +5,7 @@ import { stripInvalidCharacters } from '@/lib/text';
 
 import { type RepositoryContext, requireSignedInScope } from './context';
 import type { RecordDefinition, RecordTable, StoredRecord } from './definitions';
+import { canDeleteRecord } from './permissions';
 import { enqueueDelete, enqueueUpsert, findRecord, matchRecord, purgeRecord } from './record-rows';
 
 /** What a feature passes to `save`: the type's own fields, and an id if it has chosen one. */
@@ -35,7 +36,7 @@ export interface RecordRepository<Row, Input> {
   /** Queues the saved content for upload. Does nothing if it is already queued or uploaded. */
   enqueue(id: string): void;
   saveAndEnqueue(input: Input): Row;
-  /** Deletes the record from the phone, and from the server if it was ever queued. */
+  /** Needs `canDeleteRecord`. Deletes from the phone, and from the server if it was ever queued. */
   delete(id: string): void;
 }
 
@@ -166,6 +167,9 @@ export function createRecordRepository<
     delete(id) {
       const record = getRecord(id);
       if (!record) return;
+      if (!canDeleteRecord(record)) {
+        throw new Error(`The ${recordType} with id ${id} has another author`);
+      }
       database.runTransaction(() => {
         purgeRecord(context, definition, record);
         if (record.revision > 0) enqueueDelete(context, definition, record);

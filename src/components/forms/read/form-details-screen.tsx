@@ -12,6 +12,7 @@ import { ButtonRow } from '@/components/ui/button-row';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { canDeleteRecord } from '@/db/records/permissions';
 import type { FormRecord } from '@/db/schema/forms';
 import { useStoredForm } from '@/hooks/forms/use-stored-form';
 import { useLanguage } from '@/hooks/use-language';
@@ -77,7 +78,7 @@ function FormDetails({ form }: { form: FormRecord }) {
         <ScreenHeader
           title={title}
           subtitle={templateName}
-          actions={form.isLocal ? <DeleteFormButton form={form} /> : null}
+          actions={canDeleteRecord(form) ? <DeleteFormButton form={form} /> : null}
         />
       }
       footer={hasActions ? <OwnFormActions form={form} isEditable={isEditable} /> : null}

@@ -1,9 +1,14 @@
 import { trackPoints } from '@/db/schema/tracks';
 
-import { type TestServices } from '../../../../test/support/create-test-services';
+import {
+  createTestServices,
+  type TestServices,
+} from '../../../../test/support/create-test-services';
 import {
   createFakeDeployment,
+  fakeAdmin,
   type FakeDeployment,
+  fakePassword,
   syncFully,
 } from '../../../../test/support/fake-deployment';
 import {
@@ -23,15 +28,11 @@ installSimulatedTime();
 
 let deployment: FakeDeployment;
 let phone: TestServices;
+let teammate: TestServices;
 
 beforeEach(async () => {
   deployment = createFakeDeployment();
   phone = await deployment.addPhone();
-});
-
-let teammate: TestServices;
-
-beforeEach(async () => {
   teammate = await deployment.addPhone({ displayName: 'Tane Walker' });
 });
 
@@ -40,10 +41,22 @@ async function syncBoth() {
   await syncFully(phone);
 }
 
-async function deleteAsAdmin(formId: string) {
+/** Sends the mutation that the manager sends. */
+async function deleteAsAdmin(recordId: string) {
   const admin = await deployment.addAdminPhone();
-  admin.repositories.forms.delete(formId);
-  await syncFully(admin);
+  await admin.api.request((client) =>
+    client.POST('/api/v1/teams/{teamId}/mutations', {
+      params: { path: { teamId: deployment.team.id } },
+      body: { mutations: [{ recordType: 'form', recordId, revision: 1, operation: 'delete' }] },
+    }),
+  );
+}
+
+async function addSecondPhone() {
+  const secondPhone = await createTestServices({ session: 'signedOut', fetch: deployment.fetch });
+  await secondPhone.session.signIn({ email: 'member-1@example.org', password: fakePassword });
+  await syncFully(secondPhone);
+  return secondPhone;
 }
 
 describe('records of teammates', () => {
@@ -109,10 +122,34 @@ describe('records of teammates', () => {
 
     expect(phone.repositories.forms.count()).toBe(1);
   });
+});
 
-  it('come back after a delete that the server refused is dismissed', async () => {
-    const { id } = await enqueueForm(teammate);
-    await syncBoth();
+describe('deleting a record', () => {
+  it("works on another phone of the record's author", async () => {
+    const { id } = await enqueueForm(phone);
+    await syncFully(phone);
+    const secondPhone = await addSecondPhone();
+
+    secondPhone.repositories.forms.delete(id);
+    await syncFully(secondPhone);
+
+    expect(deployment.team.records.get(id)?.payload).toBeNull();
+  });
+
+  it("is refused for a teammate's record, on an admin's phone too", async () => {
+    const { id } = enqueueTrack(teammate, 2);
+    await syncFully(teammate);
+    const admin = await deployment.addAdminPhone();
+
+    expect(() => admin.repositories.tracks.delete(id)).toThrow('another author');
+  });
+
+  it('is undone when the server refuses it and the user keeps the record', async () => {
+    const { id } = await enqueueForm(phone);
+    await syncFully(phone);
+    Object.assign(deployment.team.records.get(id) ?? {}, {
+      authorId: teammate.getScope().accountId,
+    });
     phone.repositories.forms.delete(id);
     await syncFully(phone);
 
@@ -258,6 +295,15 @@ describe('removal from the team', () => {
     expect(phone.storage.files.size).toBe(1);
   });
 
+  it('keeps own records that were made on another phone', async () => {
+    const secondPhone = await addSecondPhone();
+    deployment.setMembership(phone, 'removed');
+
+    await secondPhone.teamSync.sync();
+
+    expect(secondPhone.repositories.authoredRecords.listAll().forms).toHaveLength(1);
+  });
+
   it('is not concluded from a status code', async () => {
     deployment.intercept(anyRequest, answerWithError(403, 'not_approved_member'));
 
@@ -287,6 +333,36 @@ describe('removal from the team', () => {
 
     deployment.setMembership(phone, 'approved');
     await phone.teamSync.sync();
+
+    expect([phone.repositories.forms.count(), phone.repositories.messages.count()]).toEqual([2, 1]);
+  });
+});
+
+describe("entering another team's code", () => {
+  let teammateFormId: string;
+
+  beforeEach(async () => {
+    teammateFormId = (await enqueueForm(teammate)).id;
+    enqueueMessage(teammate, 'Hello');
+    await enqueueForm(phone, { photoCount: 1 });
+    await syncBoth();
+    deployment.api.createTeam('AUS01', 'ZZ99ZZ99', { ...fakeAdmin, email: 'other@example.org' });
+    await phone.session.joinTeam('ZZ99ZZ99');
+  });
+
+  it("deletes the former teammates' records and the chat", () => {
+    expect(phone.repositories.forms.get(teammateFormId)).toBeNull();
+    expect(phone.storage.database.exec('select 1 from messages')).toEqual([]);
+  });
+
+  it('keeps own records and their photos', () => {
+    expect(phone.repositories.authoredRecords.listAll().forms).toHaveLength(1);
+    expect(phone.storage.files.size).toBe(1);
+  });
+
+  it('reads everything again after a return to the former team', async () => {
+    await phone.session.joinTeam(deployment.team.code);
+    await syncFully(phone);
 
     expect([phone.repositories.forms.count(), phone.repositories.messages.count()]).toEqual([2, 1]);
   });
