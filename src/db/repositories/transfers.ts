@@ -8,6 +8,7 @@ import {
   type StoredRecord,
 } from '@/db/records/definitions';
 import { freshAttempts } from '@/db/records/outbox-rows';
+import { listOwnAccounts } from '@/db/records/own-accounts';
 import { matchPhoto } from '@/db/records/photo-rows';
 import {
   enqueueUpsert,
@@ -17,7 +18,7 @@ import {
   matchRecord,
   matchTrackPoints,
 } from '@/db/records/record-rows';
-import { accounts, teams } from '@/db/schema/accounts';
+import { teams } from '@/db/schema/accounts';
 import { markings } from '@/db/schema/markings';
 import { outbox } from '@/db/schema/outbox';
 import { photos } from '@/db/schema/photos';
@@ -56,16 +57,10 @@ export function createTransferRepository(context: RepositoryContext): TransferRe
   const { database, ids, getScope } = context;
   const { orm, runTransaction } = database;
 
-  function listOwnAccounts() {
-    const allAccounts = orm.select().from(accounts).all();
-    const email = allAccounts.find(({ id }) => id === getScope().accountId)?.email;
-    return allAccounts.filter((account) => account.email === email);
-  }
-
   function listStrandedRecords(): TypedRecord[] {
     const { accountId, teamId } = getScope();
     if (teamId === null) return [];
-    const accountIds = listOwnAccounts().map(({ id }) => id);
+    const accountIds = listOwnAccounts(context).map(({ id }) => id);
     return movableTypes.flatMap((recordType) => {
       const definition = recordDefinitions[recordType];
       const { table, readyState } = definition;
@@ -90,7 +85,7 @@ export function createTransferRepository(context: RepositoryContext): TransferRe
       .from(teams)
       .where(and(eq(teams.accountId, accountId), eq(teams.id, teamId ?? '')))
       .get();
-    const otherAccount = listOwnAccounts().find(
+    const otherAccount = listOwnAccounts(context).find(
       ({ id }) => id === accountId && id !== getScope().accountId,
     );
     const serverUrl = otherAccount?.serverUrl ?? null;

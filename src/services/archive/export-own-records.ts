@@ -95,7 +95,10 @@ export async function exportOwnRecords(
   const records = repositories.authoredRecords.listAll();
   if (Object.values(records).every((rows) => rows.length === 0)) return { status: 'empty' };
 
-  const photos = listPhotoIds(records).map((id) => ({ id, row: repositories.photos.get(id) }));
+  const photoRows = new Map(
+    repositories.authoredRecords.listLocalPhotos().map((row) => [row.id, row]),
+  );
+  const photos = listPhotoIds(records).map((id) => ({ id, row: photoRows.get(id) }));
   const photoByteCount = photos.reduce((total, { row }) => total + (row?.byteCount ?? 0), 0);
   if (photoByteCount > MAX_PHOTO_BYTE_COUNT) return { status: 'tooLarge' };
 

@@ -5,6 +5,7 @@ import type { SharingAdapter } from '@/adapters/sharing';
 import {
   createTestServices,
   type TestServices,
+  testUser,
 } from '../../../../test/support/create-test-services';
 import { parseExport } from '../../../../test/support/parse-export';
 import {
@@ -88,6 +89,32 @@ it("leaves out teammates' records", async () => {
   services.storage.database.run("update waypoints set author_id = 'teammate'");
 
   expect(await exportOwnRecords(services, options)).toEqual({ status: 'empty' });
+});
+
+describe('after a sign-in to another account', () => {
+  function signInAs(email: string) {
+    const serverUrl = 'https://replacement.test';
+    services.repositories.accounts.signIn({ ...testUser, id: 'new-account', email, serverUrl });
+    return services.restart();
+  }
+
+  it('holds the records, photos and tracks of an earlier account with the same email', async () => {
+    const photo = await saveFormWithPhoto();
+    recordTrack(services, { pointCount: 2 });
+    services = await signInAs(testUser.email);
+
+    const { records, files } = await exportArchive();
+
+    expect(records).toMatchObject({ forms: [{}], tracks: [{}], missingFiles: [] });
+    expect(files[`photos/${photo.id}.jpg`]).toEqual(smallestJpeg);
+  });
+
+  it('leaves out the records of another email', async () => {
+    await saveFormWithPhoto();
+    services = await signInAs('tom@example.org');
+
+    expect(await exportOwnRecords(services, options)).toEqual({ status: 'empty' });
+  });
 });
 
 it('lists a photo whose file is missing instead of failing', async () => {

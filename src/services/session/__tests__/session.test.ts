@@ -199,6 +199,30 @@ describe('changing the server address', () => {
   });
 });
 
+describe('a server that was replaced without a backup', () => {
+  beforeEach(async () => {
+    await enqueueForm(phone);
+    await syncFully(phone);
+    const newApi = createFakeApi();
+    newApi.createTeam('Base', 'BASE2345', { ...fakeAdmin, ...credentials });
+    deployment.intercept(anyRequest, (request) => newApi.fetch(request));
+    await enqueueForm(phone);
+    await syncFully(phone);
+  });
+
+  it('makes the app ask for sign-in', () => {
+    expect(getSession().needsSignIn).toBe(true);
+  });
+
+  it('leaves the new account the unsent record to move, and both to export', async () => {
+    await phone.session.signIn(credentials);
+
+    const { transfers, authoredRecords } = phone.repositories;
+    expect(transfers.listStranded()).toMatchObject([{ recordCount: 1 }]);
+    expect(authoredRecords.listAll().forms).toHaveLength(2);
+  });
+});
+
 describe('the account', () => {
   it('signs new records with a changed display name', async () => {
     await phone.session.updateProfile({ displayName: 'Aroha N.' });
