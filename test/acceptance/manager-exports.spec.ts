@@ -39,6 +39,19 @@ test('both kinds of CSV keep names, formulas and negative coordinates for Excel'
   }
 });
 
+test('the CSVs of markings and chat have a row for each', async ({ sampleTeam, openManager }) => {
+  const { markings, messages } = sampleTeam.records;
+  const manager = await openManager(sampleTeam.member, '/chat');
+  await manager.getByRole('button', { name: 'Export' }).click();
+
+  for (const [name, records] of Object.entries({ Markings: markings, Chat: messages })) {
+    const { bytes } = await downloadFile(getDialog(manager).getByRole('link', { name }));
+    const { data } = Papa.parse(bytes.toString(), { header: true, skipEmptyLines: true });
+
+    expect(data).toHaveLength(records.length);
+  }
+});
+
 test('GPX and KML hold every waypoint and track point', async ({ sampleTeam, openManager }) => {
   const { tracks, waypoints } = sampleTeam.records;
   const pointTimes = tracks.flatMap(({ payload }) => payload.points.map(({ time }) => time));

@@ -5,6 +5,7 @@ import { samplePhotoSize } from '../../dev/samples/sample-source';
 import { uploadMutations, uploadSamplePhoto } from '../../dev/samples/upload-samples';
 import {
   createFormUpsert,
+  createMessageUpsert,
   createUploadTarget,
   expect,
   getTotal,
@@ -200,14 +201,34 @@ test('a chat message whose response was lost arrives once', async ({ team, openM
 
 test('chat loads earlier messages on request', async ({ team, upload, openManager }) => {
   const texts = Array.from({ length: 105 }, (_, index) => `Message ${index}.`);
-  const sentAt = new Date().toISOString();
-  const envelope = { operation: 'upsert', recordType: 'message', revision: 1 } as const;
-  await upload(
-    ...texts.map((text) => ({ ...envelope, recordId: randomUUID(), payload: { text, sentAt } })),
-  );
+  await upload(...texts.map(createMessageUpsert));
   const manager = await openManager(team.admin, '/chat');
 
   await manager.getByRole('button', { name: 'Load earlier messages' }).click();
 
   await expect(manager.getByRole('article')).toContainText(texts);
+});
+
+test('chat search finds a message that has not been loaded', async ({
+  team,
+  upload,
+  openManager,
+}) => {
+  const laterTexts = Array.from({ length: 105 }, (_, index) => `Message ${index}.`);
+  await upload(...['Gas on Kurtuluş Street', ...laterTexts].map(createMessageUpsert));
+  const manager = await openManager(team.admin, '/chat');
+
+  await manager.getByRole('searchbox').fill('kurtulus');
+
+  await expect(manager.getByRole('article')).toHaveText([/Gas on Kurtuluş Street/]);
+});
+
+test('a message sent during a chat search is shown', async ({ team, openManager }) => {
+  const manager = await openManager(team.admin, '/chat?search=gas');
+  const composer = manager.getByRole('textbox', { name: 'Message' });
+
+  await composer.fill('Report to the base');
+  await composer.press('Enter');
+
+  await expect(manager.getByRole('article')).toHaveText([/Report to the base/]);
 });

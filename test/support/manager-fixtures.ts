@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 
-import type { FormPayload, FormUpsert } from '@/api/generated/schema';
+import type { FormPayload, FormUpsert, MessageUpsert } from '@/api/generated/schema';
 import { getFormLocation } from '@/lib/forms/upload-values';
 
 import { createSampleRecords, type SampleRecords } from '../../dev/sample-records';
@@ -12,6 +12,8 @@ import { uploadSampleRecords, type UploadTarget } from '../../dev/samples/upload
 import { createTeam, type Member, type Team } from '../../dev/team-setup';
 import { expect, test as base } from './fixtures';
 import type { TestServer } from './server';
+
+const forbiddenLogPattern = /Content Security Policy|Image .* could not be loaded/;
 
 export interface SampleTeam extends Team {
   member: Member;
@@ -45,6 +47,17 @@ export function createFormUpsert(templateId: string, answers: FormPayload['value
   return { ...sample, recordId: randomUUID(), payload };
 }
 
+export function createMessageUpsert(text: string): MessageUpsert {
+  const payload = { text, sentAt: new Date().toISOString() };
+  return {
+    operation: 'upsert',
+    recordType: 'message',
+    recordId: randomUUID(),
+    revision: 1,
+    payload,
+  };
+}
+
 export async function expectNoAxeViolation(page: Page): Promise<void> {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
   const findings = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
@@ -63,7 +76,7 @@ export function getTotal(manager: Page, label: string): Locator {
 
 /**
  * Adds `sampleTeam`, which tests only read, and makes every manager page fail its test on a request
- * to another host or a violation of the content security policy.
+ * to another host, a violation of the content security policy or a missing map symbol.
  */
 export const test = base.extend<object, { sampleTeam: SampleTeam }>({
   sampleTeam: [
@@ -82,7 +95,7 @@ export const test = base.extend<object, { sampleTeam: SampleTeam }>({
         }
       });
       page.on('console', (message) => {
-        if (message.text().includes('Content Security Policy')) findings.push(message.text());
+        if (forbiddenLogPattern.test(message.text())) findings.push(message.text());
       });
       await page.goto(path);
       return page;

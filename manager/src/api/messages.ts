@@ -1,5 +1,7 @@
 import { useTeam } from '@manager/hooks/use-team';
 import {
+  infiniteQueryOptions,
+  keepPreviousData,
   queryOptions,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
@@ -13,15 +15,16 @@ import { client, readResponse } from './client';
 
 const MESSAGE_POLL_INTERVAL_MS = 3000;
 
-interface MessageRange {
+interface MessageFilter {
   receivedAfter?: string;
   receivedBefore?: string;
+  search?: string;
 }
 
-function fetchMessages(teamId: string, incidentId: string, range: MessageRange) {
+function fetchMessages(teamId: string, incidentId: string, filter: MessageFilter) {
   return readResponse(
     client.GET('/api/v1/teams/{teamId}/messages', {
-      params: { path: { teamId }, query: { incidentId, ...range } },
+      params: { path: { teamId }, query: { incidentId, ...filter } },
     }),
   );
 }
@@ -55,15 +58,29 @@ export function useRecentMessages(): UseQueryResult<MessagePage> {
   return useQuery(useRecentMessagesOptions());
 }
 
-/** Loads nothing until `fetchNextPage` is called. The data is oldest first. */
-export function useOlderMessages(receivedBefore?: string): UseInfiniteQueryResult<MessageRecord[]> {
+/** Pages into the past from `receivedBefore`, or from the newest message. The data is oldest first. */
+function useMessageHistoryOptions({ receivedBefore, search }: MessageFilter) {
   const { teamId, incident } = useTeam();
-  return useInfiniteQuery({
-    queryKey: ['teams', teamId, 'olderMessages', incident.id, receivedBefore],
-    queryFn: ({ pageParam }) => fetchMessages(teamId, incident.id, { receivedBefore: pageParam }),
+  return infiniteQueryOptions({
+    queryKey: ['teams', teamId, 'messageHistory', incident.id, receivedBefore, search],
+    queryFn: ({ pageParam }) =>
+      fetchMessages(teamId, incident.id, { receivedBefore: pageParam, search }),
     initialPageParam: receivedBefore,
     getNextPageParam: (page) => (page.hasMore ? page.messages[0]?.receivedAt : undefined),
     select: ({ pages }) => pages.toReversed().flatMap(({ messages }) => messages),
-    enabled: false,
+  });
+}
+
+/** Loads nothing until `fetchNextPage` is called. */
+export function useOlderMessages(receivedBefore?: string): UseInfiniteQueryResult<MessageRecord[]> {
+  return useInfiniteQuery({ ...useMessageHistoryOptions({ receivedBefore }), enabled: false });
+}
+
+/** Searches every message of the incident. The last matches stay while the next ones load. */
+export function useMessageSearch(search: string): UseInfiniteQueryResult<MessageRecord[]> {
+  return useInfiniteQuery({
+    ...useMessageHistoryOptions({ search }),
+    placeholderData: keepPreviousData,
+    refetchInterval: MESSAGE_POLL_INTERVAL_MS,
   });
 }

@@ -23,13 +23,13 @@ export function useUnreadMessageCount(): number {
   ).length;
 }
 
-/** Marks messages as read for as long as the calling component is mounted. */
-export function useMarkMessagesRead(): void {
+/** Marks messages as read while the calling component is mounted and `isShowingMessages`. */
+export function useMarkMessagesRead(isShowingMessages: boolean): void {
   const { membership, isPastIncident } = useTeam();
   const lastReceivedAt = useRecentMessages().data?.messages.at(-1)?.receivedAt;
   useEffect(() => {
-    if (lastReceivedAt && !isPastIncident) {
+    if (isShowingMessages && lastReceivedAt && !isPastIncident) {
       useLastReadStore.setState({ [membership.id]: lastReceivedAt });
     }
-  }, [lastReceivedAt, isPastIncident, membership.id]);
+  }, [isShowingMessages, lastReceivedAt, isPastIncident, membership.id]);
 }

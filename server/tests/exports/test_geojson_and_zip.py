@@ -87,6 +87,8 @@ def test_archives_every_table_and_the_photos_that_have_arrived(member: Member) -
         "forms/structure-triage.csv",
         "forms/victim-extrication.csv",
         "forms/worksite-report.csv",
+        "markings.csv",
+        "chat.csv",
         "records.geojson",
         photo_name,
     ]

@@ -95,3 +95,31 @@ def test_omits_a_deleted_message(member: Member) -> None:
 
 def test_rejects_an_empty_message(member: Member) -> None:
     assert member.get_outcomes(create_message("")) == ["invalid_payload"]
+
+
+def test_finds_a_message_that_is_older_than_the_newest_page(member: Member) -> None:
+    member.store_records(*map(create_message, ["Gas leak", "Lunch", "Dinner"]))
+
+    assert list_texts(member.get_json("/messages", search="gas", limit=2)) == ["Gas leak"]
+
+
+def test_search_needs_every_word_whatever_its_case_and_accents(member: Member) -> None:
+    member.store_records(create_message("Gas on Kurtuluş Street"), create_message("Gas is off"))
+
+    page = member.get_json("/messages", search="KURTULUS gas")
+
+    assert list_texts(page) == ["Gas on Kurtuluş Street"]
+
+
+def test_search_matches_a_word_with_the_name_of_the_author(team: Team, member: Member) -> None:
+    member.account.send_request("PATCH", "/users/me", json={"displayName": "Şule Kaya"})
+    member.store_records(create_message("Gas is off"), create_message("Lunch"))
+    team.admin.store_records(create_message("Gas leak"))
+
+    assert list_texts(member.get_json("/messages", search="sule gas")) == ["Gas is off"]
+
+
+def test_search_treats_a_wildcard_as_text(member: Member) -> None:
+    member.store_records(create_message("Battery at 10%"), create_message("Lunch"))
+
+    assert list_texts(member.get_json("/messages", search="%")) == ["Battery at 10%"]

@@ -47,20 +47,21 @@ function ExportGroup({ title, description, children }: ExportGroupProps) {
 }
 
 interface ServerExportLinkProps {
-  format: 'csv' | 'geojson' | 'zip';
+  /** The last segment of the export's URL. */
+  path: 'csv' | 'markings' | 'messages' | 'geojson' | 'zip';
   query: ExportQuery;
   children: string;
 }
 
 /** A plain link, so that the browser streams the file to disk. */
-function ServerExportLink({ format, query, children }: ServerExportLinkProps) {
+function ServerExportLink({ path, query, children }: ServerExportLinkProps) {
   const { teamId } = useTeam();
   const search = new URLSearchParams(
     Object.entries(query).map(([name, value]) => [name, String(value)]),
   );
   return (
     <a
-      href={`/api/v1/teams/${teamId}/exports/${format}?${search}`}
+      href={`/api/v1/teams/${teamId}/exports/${path}?${search}`}
       download
       className={getButtonClasses('secondary')}
     >
@@ -99,25 +100,34 @@ function ExportChoices({ snapshot }: { snapshot: IncidentSnapshot }) {
           onChange={(event) => setDelimiter(event.target.checked ? 'semicolon' : 'comma')}
         />
       </div>
-      <ExportGroup title="Spreadsheets" description="CSV, with one row for each worksite or form.">
+      <ExportGroup
+        title="Spreadsheets"
+        description="CSV, with one row for each worksite, form, marking or message."
+      >
         <Button icon={Download} onClick={downloadWorksites}>
           Worksites
         </Button>
         {formTables.map((table) => (
           <ServerExportLink
             key={table.label}
-            format="csv"
+            path="csv"
             query={{ ...query, ...table.query, delimiter }}
           >
             {table.label}
           </ServerExportLink>
         ))}
+        <ServerExportLink path="markings" query={{ ...query, delimiter }}>
+          Markings
+        </ServerExportLink>
+        <ServerExportLink path="messages" query={{ ...query, delimiter }}>
+          Chat
+        </ServerExportLink>
       </ExportGroup>
       <ExportGroup
         title="Maps"
         description="GeoJSON holds forms, waypoints and tracks. GPX and KML hold tracks and unresolved waypoints."
       >
-        <ServerExportLink format="geojson" query={query}>
+        <ServerExportLink path="geojson" query={query}>
           GeoJSON
         </ServerExportLink>
         {exportFormats.map((format) => (
@@ -134,7 +144,7 @@ function ExportChoices({ snapshot }: { snapshot: IncidentSnapshot }) {
         title="Handover"
         description="The form spreadsheets, the GeoJSON and all photos."
       >
-        <ServerExportLink format="zip" query={{ ...query, delimiter }}>
+        <ServerExportLink path="zip" query={{ ...query, delimiter }}>
           ZIP with photos
         </ServerExportLink>
       </ExportGroup>

@@ -4,11 +4,16 @@ import { Select, type SelectOption } from '@manager/components/ui/fields';
 import { SearchField } from '@manager/components/ui/search-field';
 import { useUrlParameters } from '@manager/hooks/use-url-parameters';
 import { formatAuthor } from '@manager/lib/format';
-import type { LucideIcon } from 'lucide-react';
-import { TriangleAlert } from 'lucide-react';
+import { type LucideIcon, TriangleAlert } from 'lucide-react';
 import type { ReactNode } from 'react';
 
-export function FilterBar({ searchLabel, children }: { searchLabel: string; children: ReactNode }) {
+export function FilterBar({
+  searchLabel,
+  children,
+}: {
+  searchLabel: string;
+  children?: ReactNode;
+}) {
   const parameters = useUrlParameters();
   return (
     <div role="search" className="flex flex-wrap items-center gap-2">

@@ -21,6 +21,7 @@ import { PRESS_RADIUS, resolvePress } from '@/lib/map/resolve-press';
 setWorkerUrl(workerUrl);
 
 const SYMBOL_RETRY_DELAY_MS = 3000;
+const transparentPixel = { width: 1, height: 1, data: new Uint8Array(4) };
 const symbolDirectory = '../../../../assets/symbols';
 const symbolUrls = import.meta.glob<string>('../../../../assets/symbols/*.png', {
   eager: true,
@@ -30,13 +31,14 @@ const symbolUrls = import.meta.glob<string>('../../../../assets/symbols/*.png', 
 
 /** Loads each symbol when a marker first needs it. A failure is retried, or the marker is unseen. */
 function loadSymbolsOnDemand(map: MapLibreMap): void {
-  const requestedNames = new Set<string>();
   let isRemoved = false;
 
   async function loadSymbol(name: string, url: string) {
     try {
       const { data } = await map.loadImage(url);
-      if (!isRemoved) map.addImage(name, data, { pixelRatio: SYMBOL_PIXEL_RATIO });
+      if (isRemoved) return;
+      map.removeImage(name);
+      map.addImage(name, data, { pixelRatio: SYMBOL_PIXEL_RATIO });
     } catch {
       if (!isRemoved) setTimeout(() => void loadSymbol(name, url), SYMBOL_RETRY_DELAY_MS);
     }
@@ -45,8 +47,9 @@ function loadSymbolsOnDemand(map: MapLibreMap): void {
   map.on('remove', () => (isRemoved = true));
   map.on('styleimagemissing', ({ id: name }) => {
     const url = symbolUrls[`${symbolDirectory}/${name}.png`];
-    if (!url || requestedNames.has(name)) return;
-    requestedNames.add(name);
+    if (!url) return;
+    // MapLibre logs a warning unless this handler adds an image synchronously.
+    map.addImage(name, transparentPixel);
     void loadSymbol(name, url);
   });
 }

@@ -1,5 +1,4 @@
 import { describeError } from '@manager/api/errors';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { CloudAlert, RotateCw } from 'lucide-react';
 import type { ReactNode } from 'react';
 
@@ -32,7 +31,7 @@ export function ErrorState({ error, onRetry }: { error: Error; onRetry: () => vo
 }
 
 interface QueryContentProps<Data> {
-  query: UseQueryResult<Data>;
+  query: { data: Data | undefined; error: Error | null; refetch(): unknown };
   children: (data: Data) => ReactNode;
 }
 

@@ -1,5 +1,6 @@
 import { client } from '@manager/api/client';
 import { useRecordList } from '@manager/api/records';
+import { ExportButton } from '@manager/components/export/export-button';
 import { Page } from '@manager/components/layout/page';
 import {
   AuthorFilter,
@@ -34,7 +35,7 @@ export function MarkingsPage() {
   );
 
   return (
-    <Page title="Markings">
+    <Page title="Markings" actions={<ExportButton />}>
       <FilterBar searchLabel="Search worksite, team or hazard">
         <SelectFilter name="kind" label="Kind" defaultLabel="All kinds" options={kindOptions} />
         <AuthorFilter />

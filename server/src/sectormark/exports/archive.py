@@ -11,6 +11,9 @@ from typing_extensions import Buffer
 from sectormark.exports.csv_format import CsvFormat
 from sectormark.exports.form_csv import list_form_tables, stream_form_csv
 from sectormark.exports.geojson import stream_geojson
+from sectormark.exports.marking_csv import MARKING_TABLE
+from sectormark.exports.message_csv import MESSAGE_TABLE
+from sectormark.exports.record_csv import stream_record_csv
 from sectormark.exports.source import ExportSource
 from sectormark.photos.storage import PhotoStorage
 
@@ -39,6 +42,8 @@ async def stream_archive(
         f"forms/{table.name}.csv": stream_form_csv(source, table, csv_format)
         for table in list_form_tables()
     }
+    for record_table in (MARKING_TABLE, MESSAGE_TABLE):
+        documents[record_table.file_name] = stream_record_csv(source, record_table, csv_format)
     documents["records.geojson"] = stream_geojson(source)
     created_at = time.localtime()[:6]
 

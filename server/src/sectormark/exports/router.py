@@ -12,6 +12,9 @@ from sectormark.exports.archive import stream_archive
 from sectormark.exports.csv_format import CsvFormat, Delimiter, Language
 from sectormark.exports.form_csv import get_form_table, stream_form_csv
 from sectormark.exports.geojson import stream_geojson
+from sectormark.exports.marking_csv import MARKING_TABLE
+from sectormark.exports.message_csv import MESSAGE_TABLE
+from sectormark.exports.record_csv import stream_record_csv
 from sectormark.exports.source import ExportSource
 from sectormark.photos.storage import MediaStorage
 from sectormark.teams.access import TEAM_PREFIX, MemberAccess, check_admin
@@ -87,6 +90,18 @@ async def export_csv(
     table = get_form_table(template_id, section)
     chunks = stream_form_csv(source, table, csv_format)
     return create_download(source, chunks, f"{table.name}.csv", CSV_MEDIA_TYPE)
+
+
+@router.get("/markings", responses=describe_download(CSV_MEDIA_TYPE))
+async def export_markings(source: Source, csv_format: RequestedCsvFormat) -> StreamingResponse:
+    chunks = stream_record_csv(source, MARKING_TABLE, csv_format)
+    return create_download(source, chunks, MARKING_TABLE.file_name, CSV_MEDIA_TYPE)
+
+
+@router.get("/messages", responses=describe_download(CSV_MEDIA_TYPE))
+async def export_messages(source: Source, csv_format: RequestedCsvFormat) -> StreamingResponse:
+    chunks = stream_record_csv(source, MESSAGE_TABLE, csv_format)
+    return create_download(source, chunks, MESSAGE_TABLE.file_name, CSV_MEDIA_TYPE)
 
 
 @router.get("/geojson", responses=describe_download(GEOJSON_MEDIA_TYPE))

@@ -5,8 +5,10 @@ from fastapi import APIRouter, Query
 from pydantic import Field, field_validator
 from sqlalchemy import select
 
+from sectormark.browse.schemas import FilterText
 from sectormark.database import DatabaseSession
 from sectormark.messages.schemas import MessagePage
+from sectormark.messages.search import build_search_condition
 from sectormark.records.models import Message
 from sectormark.records.reading import load_record_builder
 from sectormark.schemas import ApiModel, Instant
@@ -19,6 +21,9 @@ class MessageQuery(ApiModel):
     received_after: Instant | None = None
     received_before: Instant | None = None
     incident_id: UUID | None = None
+    search: Annotated[
+        FilterText, Field(description="Every word must occur in the text or the author's name.")
+    ] = ""
     limit: Annotated[int, Field(ge=1, le=500)] = 100
 
     @field_validator("received_after", "received_before", mode="before")
@@ -39,6 +44,9 @@ async def get_messages(
         statement = statement.where(Message.received_at < query.received_before)
     if query.received_after:
         statement = statement.where(Message.received_at > query.received_after)
+    if query.search:
+        condition = await build_search_condition(session, access.team_id, query.search)
+        statement = statement.where(condition)
     order = Message.received_at.asc() if query.received_after else Message.received_at.desc()
     candidates = (await session.scalars(statement.order_by(order))).all()
 
