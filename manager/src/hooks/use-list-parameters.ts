@@ -4,6 +4,8 @@ import { useUrlParameters } from './use-url-parameters';
 
 const sortDirections = ['ascending', 'descending'] as const;
 
+export type SortKeys<SortKey extends string> = readonly [SortKey, ...SortKey[]];
+
 interface SortState<SortKey extends string> {
   sort: Sort<SortKey>;
   onSortChange(sort: Sort<SortKey>): void;
@@ -11,7 +13,7 @@ interface SortState<SortKey extends string> {
 
 /** The sort in the URL. The default is the first of `sortKeys`, in `defaultDirection`. */
 export function useSortParameters<SortKey extends string>(
-  sortKeys: readonly [SortKey, ...SortKey[]],
+  sortKeys: SortKeys<SortKey>,
   defaultDirection: Sort['direction'] = 'descending',
 ): SortState<SortKey> {
   const parameters = useUrlParameters();
@@ -42,4 +44,12 @@ export function useCommonListQuery(): CommonListQuery {
     after: parameters.get('after'),
     before: parameters.get('before'),
   };
+}
+
+/** `useCommonListQuery` with the sort that `PagedTable` keeps in the URL. */
+export function useSortedListQuery<SortKey extends string>(
+  sortKeys: SortKeys<SortKey>,
+): CommonListQuery & { sort: SortKey; direction: Sort['direction'] } {
+  const { key, direction } = useSortParameters(sortKeys).sort;
+  return { ...useCommonListQuery(), sort: key, direction };
 }

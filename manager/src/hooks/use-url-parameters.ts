@@ -5,7 +5,7 @@ const pagingParameters = ['after', 'before', 'page'];
 
 type ParameterChanges = Record<string, string | undefined>;
 
-export interface UrlParameters {
+interface UrlParameters {
   /** Returns undefined for an absent or empty parameter. */
   get(name: string): string | undefined;
   /** Returns undefined unless the parameter is one of `options`, since anyone can edit a URL. */

@@ -8,7 +8,7 @@ export interface GraticuleLine {
   label: string;
 }
 
-export interface Graticule {
+interface Graticule {
   meridians: GraticuleLine[];
   parallels: GraticuleLine[];
 }

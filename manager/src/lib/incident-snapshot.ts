@@ -12,7 +12,7 @@ import type { Worksite, WorksiteEntry } from '@/lib/worksites/types';
 
 type WithId<Record> = Record & { id: string };
 
-export type IncidentForm = WithId<FormRecord> & { annotationStatus: string | null };
+type IncidentForm = WithId<FormRecord> & { annotationStatus: string | null };
 export type IncidentWorksite = Worksite<IncidentForm>;
 
 export interface WorksiteMembership {

@@ -19,7 +19,7 @@ const sortValueReaders: Record<WorksiteSortKey, (worksite: Worksite, rank: numbe
   updated: ({ lastReportedAt }) => Date.parse(lastReportedAt),
 };
 
-export interface WorksiteFilters {
+interface WorksiteFilters {
   search?: string;
   category?: string;
   status?: string;

@@ -63,7 +63,7 @@ function CursorPagination({ page, noun }: { page: ListPage<unknown>; noun: strin
   );
 }
 
-interface PagedListProps<Item> extends EmptyListProps {
+export interface PagedListProps<Item> extends EmptyListProps {
   query: UseQueryResult<ListPage<Item>>;
   children: (items: Item[]) => ReactNode;
 }

@@ -18,7 +18,7 @@ import {
   MoveRecordDialog,
 } from './record-dialogs';
 
-export type BrowsedRecordType = 'form' | 'waypoint' | 'track' | 'marking';
+type BrowsedRecordType = 'form' | 'waypoint' | 'track' | 'marking';
 
 export interface DetailItem extends RecordItem {
   record: { authorId: string; authorName: string | null; incidentId: string; receivedAt: string };

@@ -10,7 +10,7 @@ const variantClasses = {
   ghost: 'border-transparent text-foreground hover:bg-foreground/5',
 };
 
-export type ButtonVariant = keyof typeof variantClasses;
+type ButtonVariant = keyof typeof variantClasses;
 
 export function getButtonClasses(variant: ButtonVariant, isIconOnly = false): string {
   return clsx(

@@ -46,7 +46,7 @@ function FieldFrame({ label, hint, error, children }: FieldFrameProps) {
   );
 }
 
-type TextFieldProps = FieldProps & ComponentProps<'input'>;
+export type TextFieldProps = FieldProps & ComponentProps<'input'>;
 
 export function TextField({ label, hint, error, className, ...props }: TextFieldProps) {
   return (

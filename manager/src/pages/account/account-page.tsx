@@ -1,8 +1,12 @@
 import { client, readResponse } from '@manager/api/client';
 import { useSessionMutation } from '@manager/api/session';
 import { Page } from '@manager/components/layout/page';
+import {
+  CurrentPasswordField,
+  DisplayNameField,
+  NewPasswordField,
+} from '@manager/components/ui/account-fields';
 import { Card } from '@manager/components/ui/card';
-import { TextField } from '@manager/components/ui/fields';
 import { RequestForm } from '@manager/components/ui/request-form';
 import { showToast } from '@manager/components/ui/toasts';
 import { useAccountForm } from '@manager/hooks/use-account-form';
@@ -12,7 +16,6 @@ import * as z from 'zod/mini';
 
 import type { PasswordChange, ProfileUpdate } from '@/api/generated/schema';
 import { changePasswordSchema, displayNameSchema } from '@/lib/account-schemas';
-import auth from '@/translations/en/auth.json';
 
 const profileSchema = z.object({ displayName: displayNameSchema });
 
@@ -30,12 +33,7 @@ function ProfileForm() {
         updateProfile.mutate(values, { onSuccess: () => showToast('Saved your name.') }),
       )}
     >
-      <TextField
-        label={auth.displayName}
-        hint={auth.displayNameHelp}
-        autoComplete="name"
-        {...registerField('displayName')}
-      />
+      <DisplayNameField {...registerField('displayName')} />
     </RequestForm>
   );
 }
@@ -59,19 +57,8 @@ function PasswordForm() {
       request={changePassword}
       onSubmit={handleSubmit((values) => changePassword.mutate(values))}
     >
-      <TextField
-        label={auth.currentPassword}
-        type="password"
-        autoComplete="current-password"
-        {...registerField('currentPassword')}
-      />
-      <TextField
-        label={auth.newPassword}
-        hint={auth.passwordHelp}
-        type="password"
-        autoComplete="new-password"
-        {...registerField('newPassword')}
-      />
+      <CurrentPasswordField {...registerField('currentPassword')} />
+      <NewPasswordField {...registerField('newPassword')} />
     </RequestForm>
   );
 }

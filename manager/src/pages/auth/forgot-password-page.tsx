@@ -1,5 +1,6 @@
 import { client, readResponse } from '@manager/api/client';
 import { useClientConfig } from '@manager/api/session';
+import { EmailField, NewPasswordField } from '@manager/components/ui/account-fields';
 import { Button } from '@manager/components/ui/button';
 import { TextField } from '@manager/components/ui/fields';
 import { Notice } from '@manager/components/ui/notice';
@@ -31,13 +32,7 @@ function RequestCodeForm({ onSent }: { onSent: (email: string) => void }) {
       onSubmit={handleSubmit((values) => requestCode.mutate(values))}
     >
       <p className="text-muted">{auth.reset.intro}</p>
-      <TextField
-        label={auth.email}
-        type="email"
-        autoComplete="username"
-        autoFocus
-        {...registerField('email')}
-      />
+      <EmailField autoFocus {...registerField('email')} />
     </RequestForm>
   );
 }
@@ -68,13 +63,7 @@ function NewPasswordForm({ email, onRestart }: { email: string; onRestart: () =>
           autoFocus
           {...registerField('code')}
         />
-        <TextField
-          label={auth.newPassword}
-          hint={auth.passwordHelp}
-          type="password"
-          autoComplete="new-password"
-          {...registerField('newPassword')}
-        />
+        <NewPasswordField {...registerField('newPassword')} />
       </RequestForm>
       <Button onClick={onRestart}>{auth.reset.startAgain}</Button>
     </>

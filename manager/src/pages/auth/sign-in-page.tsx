@@ -1,6 +1,6 @@
 import { client, readResponse } from '@manager/api/client';
 import { useSessionMutation } from '@manager/api/session';
-import { TextField } from '@manager/components/ui/fields';
+import { CurrentPasswordField, EmailField } from '@manager/components/ui/account-fields';
 import { RequestForm } from '@manager/components/ui/request-form';
 import { useAccountForm } from '@manager/hooks/use-account-form';
 import { Link } from 'react-router';
@@ -35,19 +35,8 @@ export function SignInPage() {
         request={signIn}
         onSubmit={handleSubmit((values) => signIn.mutate(values))}
       >
-        <TextField
-          label={auth.email}
-          type="email"
-          autoComplete="username"
-          autoFocus
-          {...registerField('email')}
-        />
-        <TextField
-          label={auth.password}
-          type="password"
-          autoComplete="current-password"
-          {...registerField('password')}
-        />
+        <EmailField autoFocus {...registerField('email')} />
+        <CurrentPasswordField label={auth.password} {...registerField('password')} />
       </RequestForm>
       <Link to="/forgot-password" className="text-link self-start">
         {auth.forgotPassword}

@@ -1,6 +1,10 @@
 import { client, readResponse } from '@manager/api/client';
 import { useSessionMutation } from '@manager/api/session';
-import { TextField } from '@manager/components/ui/fields';
+import {
+  DisplayNameField,
+  EmailField,
+  NewPasswordField,
+} from '@manager/components/ui/account-fields';
 import { RequestForm } from '@manager/components/ui/request-form';
 import { useAccountForm } from '@manager/hooks/use-account-form';
 import { Link } from 'react-router';
@@ -35,26 +39,9 @@ export function SignUpPage() {
         request={signUp}
         onSubmit={handleSubmit((values) => signUp.mutate(values))}
       >
-        <TextField
-          label={auth.displayName}
-          hint={auth.displayNameHelp}
-          autoComplete="name"
-          autoFocus
-          {...registerField('displayName')}
-        />
-        <TextField
-          label={auth.email}
-          type="email"
-          autoComplete="username"
-          {...registerField('email')}
-        />
-        <TextField
-          label={auth.password}
-          hint={auth.passwordHelp}
-          type="password"
-          autoComplete="new-password"
-          {...registerField('password')}
-        />
+        <DisplayNameField autoFocus {...registerField('displayName')} />
+        <EmailField {...registerField('email')} />
+        <NewPasswordField label={auth.password} {...registerField('password')} />
       </RequestForm>
     </AuthLayout>
   );

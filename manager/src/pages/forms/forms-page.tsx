@@ -9,15 +9,15 @@ import {
   SelectFilter,
   ToggleFilter,
 } from '@manager/components/lists/filter-bar';
-import { PagedList } from '@manager/components/lists/paged-list';
+import { PagedTable } from '@manager/components/lists/paged-table';
 import { photosColumn, receivedColumn } from '@manager/components/lists/record-columns';
 import { categoryOptions } from '@manager/components/records/category-badge';
 import { RecordBadges } from '@manager/components/records/record-status';
 import { FormSymbol } from '@manager/components/records/record-symbols';
-import { type Column, Table } from '@manager/components/ui/table';
+import type { Column } from '@manager/components/ui/table';
 import { InstantText } from '@manager/components/ui/time-text';
 import { TitleCell } from '@manager/components/ui/title-cell';
-import { useCommonListQuery, useSortParameters } from '@manager/hooks/use-list-parameters';
+import { useSortedListQuery } from '@manager/hooks/use-list-parameters';
 import { useTeam } from '@manager/hooks/use-team';
 import { useUrlParameters } from '@manager/hooks/use-url-parameters';
 import { isAnnotated } from '@manager/lib/record-warnings';
@@ -94,11 +94,8 @@ const columns: Column<FormItem, (typeof sortKeys)[number]>[] = [
 export function FormsPage() {
   const { isAdmin } = useTeam();
   const parameters = useUrlParameters();
-  const sortProps = useSortParameters(sortKeys);
   const listQuery = {
-    ...useCommonListQuery(),
-    sort: sortProps.sort.key,
-    direction: sortProps.sort.direction,
+    ...useSortedListQuery(sortKeys),
     templateId: parameters.get('type'),
     triageCategory: parameters.get('category'),
     searchSensitive: isAdmin && parameters.get('identities') === 'true',
@@ -123,23 +120,15 @@ export function FormsPage() {
           <ToggleFilter name="identities" label="Search identity details too" icon={LockOpen} />
         ) : null}
       </FilterBar>
-      <PagedList
+      <PagedTable
+        label="Forms"
+        columns={columns}
+        sortKeys={sortKeys}
         query={forms}
         noun="form"
         icon={ClipboardList}
         emptyMessage="A form appears here within seconds of leaving a phone, before its photos."
-      >
-        {(items) => (
-          <Table
-            label="Forms"
-            columns={columns}
-            rows={items}
-            getRowKey={({ id }) => id}
-            isRowDimmed={isAnnotated}
-            {...sortProps}
-          />
-        )}
-      </PagedList>
+      />
     </Page>
   );
 }

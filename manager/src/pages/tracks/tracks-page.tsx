@@ -3,14 +3,14 @@ import { useRecordList } from '@manager/api/records';
 import { ExportButton } from '@manager/components/export/export-button';
 import { Page } from '@manager/components/layout/page';
 import { AuthorFilter, FilterBar, FlaggedFilter } from '@manager/components/lists/filter-bar';
-import { PagedList } from '@manager/components/lists/paged-list';
+import { PagedTable } from '@manager/components/lists/paged-table';
 import { receivedColumn } from '@manager/components/lists/record-columns';
 import { RecordBadges } from '@manager/components/records/record-status';
 import { TrackSymbol } from '@manager/components/records/record-symbols';
-import { type Column, Table } from '@manager/components/ui/table';
+import type { Column } from '@manager/components/ui/table';
 import { InstantText } from '@manager/components/ui/time-text';
 import { TitleCell } from '@manager/components/ui/title-cell';
-import { useCommonListQuery, useSortParameters } from '@manager/hooks/use-list-parameters';
+import { useSortedListQuery } from '@manager/hooks/use-list-parameters';
 import { useTeam } from '@manager/hooks/use-team';
 import { formatQuantity } from '@manager/lib/format';
 import { formatTrackDuration, getTrackTitle } from '@manager/lib/record-text';
@@ -56,12 +56,7 @@ const columns: Column<TrackItem, (typeof sortKeys)[number]>[] = [
 ];
 
 export function TracksPage() {
-  const sortProps = useSortParameters(sortKeys);
-  const listQuery = {
-    ...useCommonListQuery(),
-    sort: sortProps.sort.key,
-    direction: sortProps.sort.direction,
-  };
+  const listQuery = useSortedListQuery(sortKeys);
   const tracks = useRecordList('tracks', listQuery, (options) =>
     client.GET('/api/v1/teams/{teamId}/tracks', options),
   );
@@ -72,22 +67,15 @@ export function TracksPage() {
         <AuthorFilter />
         <FlaggedFilter />
       </FilterBar>
-      <PagedList
+      <PagedTable
+        label="Tracks"
+        columns={columns}
+        sortKeys={sortKeys}
         query={tracks}
         noun="track"
         icon={Route}
         emptyMessage="A track shows the ground that a squad has covered. It appears here once it is stopped and uploaded."
-      >
-        {(items) => (
-          <Table
-            label="Tracks"
-            columns={columns}
-            rows={items}
-            getRowKey={({ id }) => id}
-            {...sortProps}
-          />
-        )}
-      </PagedList>
+      />
     </Page>
   );
 }

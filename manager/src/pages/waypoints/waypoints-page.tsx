@@ -9,17 +9,16 @@ import {
   FlaggedFilter,
   SelectFilter,
 } from '@manager/components/lists/filter-bar';
-import { PagedList } from '@manager/components/lists/paged-list';
+import { PagedTable } from '@manager/components/lists/paged-table';
 import { photosColumn, receivedColumn } from '@manager/components/lists/record-columns';
 import { RecordBadges } from '@manager/components/records/record-status';
 import { WaypointSymbol } from '@manager/components/records/record-symbols';
-import { type Column, Table } from '@manager/components/ui/table';
+import type { Column } from '@manager/components/ui/table';
 import { TitleCell } from '@manager/components/ui/title-cell';
-import { useCommonListQuery, useSortParameters } from '@manager/hooks/use-list-parameters';
+import { useSortedListQuery } from '@manager/hooks/use-list-parameters';
 import { useTeam } from '@manager/hooks/use-team';
 import { useUrlParameters } from '@manager/hooks/use-url-parameters';
 import { getWaypointTitle } from '@manager/lib/record-text';
-import { isAnnotated } from '@manager/lib/record-warnings';
 import { MapPin } from 'lucide-react';
 
 import type { WaypointItem } from '@/api/generated/schema';
@@ -72,11 +71,8 @@ function IconFilter() {
 
 export function WaypointsPage() {
   const parameters = useUrlParameters();
-  const sortProps = useSortParameters(sortKeys);
   const listQuery = {
-    ...useCommonListQuery(),
-    sort: sortProps.sort.key,
-    direction: sortProps.sort.direction,
+    ...useSortedListQuery(sortKeys),
     iconId: parameters.get('icon'),
   };
   const waypoints = useRecordList('waypoints', listQuery, (options) =>
@@ -90,23 +86,15 @@ export function WaypointsPage() {
         <AuthorFilter />
         <FlaggedFilter />
       </FilterBar>
-      <PagedList
+      <PagedTable
+        label="Waypoints"
+        columns={columns}
+        sortKeys={sortKeys}
         query={waypoints}
         noun="waypoint"
         icon={MapPin}
         emptyMessage="Hazards, victims and facilities that your team marks in the app appear here."
-      >
-        {(items) => (
-          <Table
-            label="Waypoints"
-            columns={columns}
-            rows={items}
-            getRowKey={({ id }) => id}
-            isRowDimmed={isAnnotated}
-            {...sortProps}
-          />
-        )}
-      </PagedList>
+      />
     </Page>
   );
 }
