@@ -2,17 +2,17 @@ import type * as Api from '@/api/generated/schema';
 
 import { readJson } from './read-json';
 import {
+  FakeApiError,
   type FakeRequest,
   type FakeRoute,
   type FakeSession,
   type FakeState,
   type FakeUser,
-  Refusal,
 } from './state';
 
 export function addUser(state: FakeState, request: Api.SignUpRequest): FakeUser {
   const email = request.email.trim().toLowerCase();
-  if (state.users.some((user) => user.email === email)) throw new Refusal(409, 'email_taken');
+  if (state.users.some((user) => user.email === email)) throw new FakeApiError(409, 'email_taken');
   const user = { ...request, email, id: crypto.randomUUID(), createdAt: new Date().toISOString() };
   state.users.push(user);
   return user;
@@ -22,7 +22,7 @@ export function requireUser({ state, request }: FakeRequest): FakeUser {
   const accessToken = request.headers.get('authorization')?.replace('Bearer ', '') ?? '';
   const session = state.sessions.find(({ id }) => id === state.accessTokens.get(accessToken));
   const user = state.users.find(({ id }) => id === session?.userId);
-  if (!user) throw new Refusal(401, 'not_authenticated');
+  if (!user) throw new FakeApiError(401, 'not_authenticated');
   return user;
 }
 
@@ -53,7 +53,7 @@ async function readRefreshToken(request: Request) {
 }
 
 function requirePassword(user: FakeUser, password: string) {
-  if (user.password !== password) throw new Refusal(400, 'wrong_password');
+  if (user.password !== password) throw new FakeApiError(400, 'wrong_password');
 }
 
 export const accountRoutes: Record<string, FakeRoute> = {
@@ -64,7 +64,7 @@ export const accountRoutes: Record<string, FakeRoute> = {
   async 'POST /auth/sign-in'({ state, request }) {
     const { email, password } = await readJson<Api.SignInRequest>(request);
     const user = state.users.find((candidate) => candidate.email === email.trim().toLowerCase());
-    if (user?.password !== password) throw new Refusal(401, 'invalid_credentials');
+    if (user?.password !== password) throw new FakeApiError(401, 'invalid_credentials');
     return openSession(state, user);
   },
   async 'POST /auth/refresh'({ state, request }) {
@@ -72,7 +72,7 @@ export const accountRoutes: Record<string, FakeRoute> = {
     const session = state.sessions.find(({ id }) => id === sessionId);
     const user = state.users.find(({ id }) => id === session?.userId);
     if (!session || !user || generation < session.oldestGeneration) {
-      throw new Refusal(401, 'invalid_refresh_token');
+      throw new FakeApiError(401, 'invalid_refresh_token');
     }
     session.oldestGeneration = generation;
     return issueTokens(state, session, user);

@@ -6,10 +6,10 @@ import { feedRoutes } from './feed-routes';
 import { mutationRoutes } from './mutation-routes';
 import {
   createErrorResponse,
+  FakeApiError,
   type FakeRoute,
   type FakeState,
   type FakeTeam,
-  Refusal,
 } from './state';
 import { requestMembership, teamRoutes } from './team-routes';
 
@@ -58,7 +58,7 @@ async function answerRequest(state: FakeState, request: Request): Promise<Respon
       if (result instanceof Response) return result;
       return result === undefined ? new Response(null, { status: 204 }) : Response.json(result);
     } catch (error) {
-      if (error instanceof Refusal) return createErrorResponse(error.status, error.code);
+      if (error instanceof FakeApiError) return createErrorResponse(error.status, error.code);
       throw error;
     }
   }

@@ -1,5 +1,11 @@
 import { getRemotePath } from './mutation-routes';
-import { type FakeRecord, type FakeRoute, type FakeState, type FakeTeam, Refusal } from './state';
+import {
+  FakeApiError,
+  type FakeRecord,
+  type FakeRoute,
+  type FakeState,
+  type FakeTeam,
+} from './state';
 import { requireApprovedMember } from './team-routes';
 
 const DEFAULT_PAGE_SIZE = 100;
@@ -68,7 +74,7 @@ export const feedRoutes: Record<string, FakeRoute> = {
   'GET /teams/{teamId}/tracks/{trackId}/points'(fakeRequest) {
     const { team } = requireApprovedMember(fakeRequest);
     const points = team.records.get(fakeRequest.pathParams.trackId ?? '')?.payload?.points;
-    if (!points) throw new Refusal(404, 'record_not_found');
+    if (!points) throw new FakeApiError(404, 'record_not_found');
     return { points };
   },
 };

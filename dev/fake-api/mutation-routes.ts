@@ -1,7 +1,7 @@
 import type * as Api from '@/api/generated/schema';
 
 import { readJson } from './read-json';
-import { type FakeRecord, type FakeRoute, type FakeTeam, Refusal } from './state';
+import { FakeApiError,type FakeRecord, type FakeRoute, type FakeTeam } from './state';
 import { requireApprovedMember, type TeamAccess } from './team-routes';
 
 type Mutation = Api.MutationBatch['mutations'][number];
@@ -55,7 +55,7 @@ function requirePhotoOwner(team: FakeTeam, photoId: string): FakeRecord {
   const owner = [...team.records.values()].find(({ payload }) =>
     payload?.photos?.some(({ id }) => id === photoId),
   );
-  if (!owner) throw new Refusal(404, 'photo_not_found');
+  if (!owner) throw new FakeApiError(404, 'photo_not_found');
   return owner;
 }
 
@@ -73,7 +73,7 @@ export const mutationRoutes: Record<string, FakeRoute> = {
         recordId: mutation.recordId,
         revision: mutation.revision,
         status: code ? 'rejected' : 'accepted',
-        error: code && new Refusal(422, code).toBody(),
+        error: code && new FakeApiError(422, code).toBody(),
       };
     });
     return { results };
@@ -84,8 +84,8 @@ export const mutationRoutes: Record<string, FakeRoute> = {
     const form = (await fakeRequest.request.formData()) as unknown as { get(name: string): Blob };
     const bytes = new Uint8Array(await form.get('file').arrayBuffer());
     const owner = requirePhotoOwner(team, photoId);
-    if (owner.authorId !== membership.userId) throw new Refusal(403, 'not_record_author');
-    if (bytes[0] !== 0xff || bytes[1] !== 0xd8) throw new Refusal(415, 'invalid_photo');
+    if (owner.authorId !== membership.userId) throw new FakeApiError(403, 'not_record_author');
+    if (bytes[0] !== 0xff || bytes[1] !== 0xd8) throw new FakeApiError(415, 'invalid_photo');
     if (!team.photoFiles.has(photoId)) {
       team.photoFiles.set(photoId, bytes);
       owner.changeSequence = ++team.changeSequence;
@@ -97,7 +97,7 @@ export const mutationRoutes: Record<string, FakeRoute> = {
     const { team } = requireApprovedMember(fakeRequest);
     requirePhotoOwner(team, photoId);
     const bytes = team.photoFiles.get(photoId);
-    if (!bytes) throw new Refusal(404, 'photo_pending');
+    if (!bytes) throw new FakeApiError(404, 'photo_pending');
     return new Response(bytes, { headers: { 'content-type': 'image/jpeg' } });
   },
 };

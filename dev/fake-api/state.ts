@@ -61,12 +61,12 @@ export interface FakeRequest {
 /** Returns the JSON body, a whole response, or nothing for 204. */
 export type FakeRoute = (request: FakeRequest) => unknown;
 
-export class Refusal extends Error {
+export class FakeApiError extends Error {
   constructor(
     readonly status: number,
     readonly code: Api.ErrorCode,
   ) {
-    super(`The fake API refused with ${code}`);
+    super(`The fake API responded with ${code}`);
   }
 
   toBody(): Api.ErrorBody {
@@ -79,5 +79,5 @@ export function createErrorResponse(
   code: Api.ErrorCode,
   headers?: Record<string, string>,
 ): Response {
-  return Response.json(new Refusal(status, code).toBody(), { status, headers });
+  return Response.json(new FakeApiError(status, code).toBody(), { status, headers });
 }

@@ -3,12 +3,12 @@ import type * as Api from '@/api/generated/schema';
 import { requireUser } from './account-routes';
 import { readJson } from './read-json';
 import {
+  FakeApiError,
   type FakeMembership,
   type FakeRequest,
   type FakeRoute,
   type FakeState,
   type FakeTeam,
-  Refusal,
 } from './state';
 
 export interface TeamAccess {
@@ -23,13 +23,13 @@ export function requireApprovedMember(fakeRequest: FakeRequest): TeamAccess {
   const membership = state.memberships.find(
     ({ userId, teamId }) => userId === user.id && teamId === team?.id,
   );
-  if (!team || membership?.state !== 'approved') throw new Refusal(403, 'not_approved_member');
+  if (!team || membership?.state !== 'approved') throw new FakeApiError(403, 'not_approved_member');
   return { team, membership };
 }
 
 function requireAdmin(fakeRequest: FakeRequest): TeamAccess {
   const access = requireApprovedMember(fakeRequest);
-  if (access.membership.role !== 'teamAdmin') throw new Refusal(403, 'admin_required');
+  if (access.membership.role !== 'teamAdmin') throw new FakeApiError(403, 'admin_required');
   return access;
 }
 
@@ -57,7 +57,7 @@ export function requestMembership(
 
 function describeMembership(state: FakeState, membership?: FakeMembership): Api.CurrentMembership {
   const team = state.teams.find(({ id }) => id === membership?.teamId);
-  if (!membership || !team) throw new Refusal(404, 'membership_not_found');
+  if (!membership || !team) throw new FakeApiError(404, 'membership_not_found');
   const { userId, teamId, ...fields } = membership;
   return {
     ...fields,
@@ -87,7 +87,7 @@ export const teamRoutes: Record<string, FakeRoute> = {
     const team = state.teams.find(
       ({ code }) => code === teamCode.replace(/[\s-]/g, '').toUpperCase(),
     );
-    if (!team) throw new Refusal(404, 'unknown_team_code');
+    if (!team) throw new FakeApiError(404, 'unknown_team_code');
     return describeMembership(state, requestMembership(state, user.id, team.id));
   },
   'GET /memberships/current'(fakeRequest) {
@@ -111,7 +111,7 @@ export const teamRoutes: Record<string, FakeRoute> = {
     const membership = state.memberships.find(
       ({ id, teamId }) => id === pathParams.membershipId && teamId === team.id,
     );
-    if (!membership) throw new Refusal(404, 'membership_not_found');
+    if (!membership) throw new FakeApiError(404, 'membership_not_found');
     const update = await readJson<Api.MembershipUpdate>(request);
     Object.assign(membership, update, { updatedAt: new Date().toISOString() });
     return describeMember(state, membership);

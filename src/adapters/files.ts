@@ -1,6 +1,3 @@
-/** A path with this prefix is in the cache directory, which the OS may empty. */
-export const cachePathPrefix = 'cache/';
-
 export interface ByteRange {
   offset: number;
   length: number;

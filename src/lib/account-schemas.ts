@@ -5,8 +5,8 @@ import { normalizeDigits } from './text';
 // The rules of the account forms, for the app and the manager. Each message is a key under
 // `validation` in the `auth` translations.
 
-export const MAX_DISPLAY_NAME_LENGTH = 80;
-export const MIN_PASSWORD_LENGTH = 8;
+const MAX_DISPLAY_NAME_LENGTH = 80;
+const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 256;
 
 /** Removes the spaces and dashes that people put in a code, and folds its case and digits. */

@@ -1,5 +1,5 @@
-import { useEffect, useImperativeHandle, useMemo, useState } from 'react';
-import { AppState, StyleSheet } from 'react-native';
+import { useImperativeHandle, useMemo, useState, useSyncExternalStore } from 'react';
+import { StyleSheet } from 'react-native';
 import {
   Camera,
   CommonResolutions,
@@ -10,20 +10,13 @@ import {
 
 import type { CameraAdapter, CameraPreviewProps } from '@/adapters/camera';
 
-function useIsAppInForeground(): boolean {
-  const [isInForeground, setIsInForeground] = useState(AppState.currentState !== 'background');
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setIsInForeground(state !== 'background'),
-    );
-    return () => subscription.remove();
-  }, []);
-  return isInForeground;
-}
+import { createNativeLifecycleAdapter } from './lifecycle';
+
+const lifecycle = createNativeLifecycleAdapter();
 
 function CameraPreview({ ref, isTorchOn, onReady, onError }: CameraPreviewProps) {
   const device = useCameraDevice('back');
-  const isInForeground = useIsAppInForeground();
+  const isInForeground = useSyncExternalStore(lifecycle.subscribe, lifecycle.isActive);
   const [isStarted, setIsStarted] = useState(false);
   const photoOutput = usePhotoOutput({
     // The smallest common size above the stored one, which keeps the time to a durable file short.

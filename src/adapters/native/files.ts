@@ -1,11 +1,9 @@
 import { File, FileMode, Paths } from 'expo-file-system';
 
-import { type ByteRange, cachePathPrefix, type FilesAdapter } from '@/adapters/files';
+import type { ByteRange, FilesAdapter } from '@/adapters/files';
 
 export function resolveFile(path: string): File {
-  return path.startsWith(cachePathPrefix)
-    ? new File(Paths.cache, path.slice(cachePathPrefix.length))
-    : new File(Paths.document, path);
+  return new File(Paths.document, path);
 }
 
 export function prepareDestination(path: string): File {

@@ -3,9 +3,10 @@ import { shareAsync } from 'expo-sharing';
 
 import { type SharedFileInfo, sharedFileTypes, type SharingAdapter } from '@/adapters/sharing';
 import { createSafeFileName } from '@/lib/export/file-name';
+import { DAY_MS } from '@/lib/time';
 
 /** A receiving app may read a file long after the share sheet has closed. */
-const RETENTION_MS = 24 * 60 * 60 * 1000;
+const RETENTION_MS = DAY_MS;
 
 function deleteExpiredFiles(directory: Directory): void {
   for (const entry of directory.list()) {

@@ -18,6 +18,15 @@ export function matchTeamItems({ accountId, teamId }: TeamKey): SQL | undefined 
   return and(eq(outbox.accountId, accountId), eq(outbox.teamId, teamId));
 }
 
+/** Joins an outbox item to the photos that its revision lists. */
+export function matchListedPhotos(): SQL | undefined {
+  return and(
+    eq(photos.accountId, outbox.accountId),
+    eq(photos.ownerId, outbox.recordId),
+    eq(photos.isListed, true),
+  );
+}
+
 /** Changes the matching outbox items and the state that their records show. */
 export function updateOutboxItems(
   context: RepositoryContext,

@@ -3,6 +3,7 @@ import { and, asc, count, eq, inArray, isNull, or } from 'drizzle-orm';
 import type { RecordType } from '@/api/generated/schema';
 import type { RepositoryContext } from '@/db/records/context';
 import { recordDefinitions } from '@/db/records/definitions';
+import { matchListedPhotos } from '@/db/records/outbox-rows';
 import { findOutboxItem } from '@/db/records/record-rows';
 import { outbox, type OutboxItem } from '@/db/schema/outbox';
 import { type Photo, photos } from '@/db/schema/photos';
@@ -82,9 +83,7 @@ export function createOutboxRepository(context: RepositoryContext): OutboxReposi
           and(
             matchPending(),
             recordId === undefined ? undefined : eq(outbox.recordId, recordId),
-            eq(photos.accountId, outbox.accountId),
-            eq(photos.ownerId, outbox.recordId),
-            eq(photos.isListed, true),
+            matchListedPhotos(),
           ),
         )
         .all()

@@ -5,6 +5,7 @@ import type { RepositoryContext, TeamKey } from '@/db/records/context';
 import {
   completeAcceptedItem,
   freshAttempts,
+  matchListedPhotos,
   matchTeamItems,
   updateOutboxItems,
 } from '@/db/records/outbox-rows';
@@ -22,7 +23,7 @@ import { type Photo, photos } from '@/db/schema/photos';
 export type Mutation = UpsertMutation | Omit<DeleteMutation, 'payload'>;
 
 /** Records the outcome of sending one outbox item or one photo. */
-export interface UploadLedger<Upload> {
+export interface UploadOutcomeRepository<Upload> {
   /** Counts a failed attempt and returns the number of attempts so far. */
   countAttempt(upload: Upload, errorCode: UploadErrorCode): number;
   /** Marks the upload `failed` because its attempts are used up. */
@@ -33,8 +34,8 @@ export interface UploadLedger<Upload> {
 
 /** The upload queue's view of the database. */
 export interface QueueRepository {
-  items: UploadLedger<OutboxItem> & { accept(item: OutboxItem): void };
-  photos: UploadLedger<Photo> & {
+  items: UploadOutcomeRepository<OutboxItem> & { accept(item: OutboxItem): void };
+  photos: UploadOutcomeRepository<Photo> & {
     accept(photo: Photo, remotePath: string): void;
     setUploading(photo: Photo, isUploading: boolean): void;
   };
@@ -157,9 +158,7 @@ export function createQueueRepository(context: RepositoryContext): QueueReposito
           and(
             matchTeamItems(team),
             eq(outbox.state, 'accepted'),
-            eq(photos.accountId, outbox.accountId),
-            eq(photos.ownerId, outbox.recordId),
-            eq(photos.isListed, true),
+            matchListedPhotos(),
             inArray(photos.state, ['local', 'uploading']),
           ),
         )

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useViewedIncident } from '@/hooks/use-viewed-incident';
+import { joinDetails } from '@/lib/text';
 
 import { useApprovedTeam } from './use-membership';
 
@@ -14,5 +15,5 @@ export function useIncidentLabel(): string | null {
     ...(incident.isExercise ? [t('exercise')] : []),
     ...(incident.id === currentIncidentId ? [] : [t('pastIncident')]),
   ];
-  return warnings.length > 0 ? [...warnings, incident.name].join(' · ') : null;
+  return warnings.length > 0 ? joinDetails(...warnings, incident.name) : null;
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useTimeLabel } from '@/hooks/use-time-label';
+import { joinDetails } from '@/lib/text';
 
 interface AuthoredRecord {
   authorName: string | null;
@@ -12,5 +13,5 @@ export function useAuthorshipLabel(): (record: AuthoredRecord) => string {
   const { t } = useTranslation();
   const getTimeLabel = useTimeLabel();
   return ({ authorName, createdAt }) =>
-    `${authorName ?? t('formerMember')} · ${getTimeLabel(createdAt)}`;
+    joinDetails(authorName ?? t('formerMember'), getTimeLabel(createdAt));
 }

@@ -1,5 +1,6 @@
 import { LatLon } from 'geodesy/mgrs.js';
 
+import { catchRangeError } from './catch-range-error';
 import type { Coordinates } from './coordinates';
 
 export const coordinateFormats = ['decimal', 'dms', 'ddm', 'utm', 'mgrs'] as const;
@@ -50,17 +51,14 @@ export function formatGridReference(
   { lat, lon }: Coordinates,
   format: 'utm' | 'mgrs',
 ): string | null {
-  try {
+  return catchRangeError(() => {
     const utm = new LatLon(lat, lon).toUtm();
     const mgrs = utm.toMgrs();
     if (format === 'mgrs') return mgrs.toString();
     // Band S is in the northern hemisphere, and many programs read the letter as south.
     const letter = mgrs.band === 'S' ? 'N' : mgrs.band;
     return `${utm.zone}${letter} ${Math.floor(utm.easting)} ${Math.floor(utm.northing)}`;
-  } catch (error) {
-    if (error instanceof RangeError) return null;
-    throw error;
-  }
+  });
 }
 
 /**

@@ -1,5 +1,6 @@
 import Mgrs, { Utm } from 'geodesy/mgrs.js';
 
+import { catchRangeError } from './catch-range-error';
 import { type Coordinates, wrapLongitude } from './coordinates';
 
 const latitudeBands = 'CDEFGHJKLMNPQRSTUVWX';
@@ -14,16 +15,6 @@ const utmNumberPatterns = [
   /^(0?\d{6}(?:\.\d+)?) ?M? ?E?[ ,;/]+(\d{1,8}(?:\.\d+)?) ?M? ?N?$/,
   /^E[: ]*(0?\d{6}(?:\.\d+)?)[ ,;/]+N[: ]*(\d{1,8}(?:\.\d+)?)$/,
 ];
-
-/** Returns null where geodesy rejects a zone, a square or a northing. */
-function catchRangeError<Result>(compute: () => Result): Result | null {
-  try {
-    return compute();
-  } catch (error) {
-    if (error instanceof RangeError) return null;
-    throw error;
-  }
-}
 
 function convertUtm(
   zone: number,

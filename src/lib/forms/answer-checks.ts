@@ -1,5 +1,7 @@
 import { parseISO } from 'date-fns/parseISO';
 
+import { areCoordinatesInRange, type Position } from '@/lib/coordinates/coordinates';
+
 import type { FieldType, FormValues, TemplateField } from './template';
 
 // Checks of one answer against its field's type and bounds. Mirrors the server's answer_checks.py.
@@ -20,12 +22,6 @@ export type FieldErrorCode =
   | 'tooManyRows'
   | 'categoryMismatch'
   | 'liveContactsRemain';
-
-export interface PositionAnswer {
-  lat: number;
-  lon: number;
-  accuracyM?: number;
-}
 
 const instantPattern =
   /^[1-9]\d{3}-\d\d-\d\dT([01]\d|2[0-3]):[0-5]\d(:[0-5]\d(\.\d{1,6})?)?(Z|[+-]([01]\d|2[0-3]):[0-5]\d)$/;
@@ -53,10 +49,10 @@ export function isStringArray(value: unknown): value is string[] {
   return Array.isArray(value) && value.every((item) => typeof item === 'string');
 }
 
-export function isPosition(value: unknown): value is PositionAnswer {
+export function isPosition(value: unknown): value is Position {
   if (!isObject(value)) return false;
   const { lat, lon } = value;
-  return isNumber(lat) && isNumber(lon) && Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  return isNumber(lat) && isNumber(lon) && areCoordinatesInRange({ lat, lon });
 }
 
 /** Whether `value` is an ISO 8601 date and time with a UTC offset, on a day that exists. */

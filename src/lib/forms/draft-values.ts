@@ -13,7 +13,7 @@ import {
 type Fields = readonly TemplateField<unknown>[];
 
 /** Returns the answered values of `fields`. Hidden answers stay, as a draft keeps them. */
-export function selectAnswers(fields: Fields, values: FormValues): FormValues {
+function selectAnswers(fields: Fields, values: FormValues): FormValues {
   return Object.fromEntries(
     fields.filter(({ key }) => isAnswered(values[key])).map(({ key }) => [key, values[key]]),
   );

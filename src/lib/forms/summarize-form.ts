@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { joinDetails } from '@/lib/text';
 import { readCategory, readCount, readText } from '@/lib/worksites/answers';
 import type { TriageCategory } from '@/lib/worksites/types';
 import type { Language } from '@/translations/languages';
@@ -24,7 +25,6 @@ export interface FormSummary {
 type Translate = TFunction<'forms'>;
 type DetailPart = string | false;
 
-const SEPARATOR = ' · ';
 const asrLevelPattern = /^asr(\d)$/;
 
 function describeTriage(values: FormValues, t: Translate): DetailPart[] {
@@ -82,7 +82,7 @@ function createTitle({ templateId, values }: FormContent, t: Translate): string 
   const victimNumber = readCount(values, 'victimNumber');
   return victimNumber === null
     ? worksiteId
-    : worksiteId + SEPARATOR + t('summary.victimNumber', { victimNumber });
+    : joinDetails(worksiteId, t('summary.victimNumber', { victimNumber }));
 }
 
 /** Returns the words that stand for a form in a list. It accepts any template and any values. */
@@ -94,7 +94,7 @@ export function summarizeForm(form: FormContent, language: Language): FormSummar
     title: createTitle(form, t),
     templateName:
       getClosestTemplate(templateId, templateVersion)?.name[language] ?? humanizeKey(templateId),
-    detail: detailParts.filter(Boolean).join(SEPARATOR),
+    detail: joinDetails(...detailParts),
     category: readCategory(values),
     time: [values.assessedAt, values.reportedAt, values.extricatedAt].find(isInstant) ?? null,
   };

@@ -11,7 +11,7 @@ import {
 } from '@/lib/drawing';
 
 /** The side of every symbol's view box. */
-export const SYMBOL_SIZE = 48;
+const SYMBOL_SIZE = 48;
 const CENTER = SYMBOL_SIZE / 2;
 
 /** Symbols are standardized, so their colors are the same in both themes. */

@@ -130,7 +130,7 @@ function createSymbolLayer(source: MapSourceId, size: number): MapLayer {
   };
 }
 
-export const clusterLayerId = 'markersCluster';
+const clusterLayerId = 'markersCluster';
 
 const clusterLayer: MapLayer = {
   id: clusterLayerId,

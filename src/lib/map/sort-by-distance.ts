@@ -1,12 +1,12 @@
 import type { Coordinates } from '@/lib/coordinates/coordinates';
 
-const radiansPerDegree = Math.PI / 180;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Returns the haversine of the angle between two points, which grows with their distance. */
 function computeHaversine(from: Coordinates, to: Coordinates): number {
-  const latTerm = Math.sin(((to.lat - from.lat) * radiansPerDegree) / 2) ** 2;
-  const lonTerm = Math.sin(((to.lon - from.lon) * radiansPerDegree) / 2) ** 2;
-  const latFactor = Math.cos(from.lat * radiansPerDegree) * Math.cos(to.lat * radiansPerDegree);
+  const latTerm = Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const lonTerm = Math.sin(((to.lon - from.lon) * RADIANS_PER_DEGREE) / 2) ** 2;
+  const latFactor = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
   return latTerm + latFactor * lonTerm;
 }
 

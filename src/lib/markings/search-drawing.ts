@@ -78,7 +78,7 @@ function createCompletionShape(isComplete: boolean, palette: MarkingPalette): Sh
   );
 }
 
-export function getSearchedAreaText({ searchedArea, complete }: SearchMarking): string {
+function getSearchedAreaText({ searchedArea, complete }: SearchMarking): string {
   return searchedArea.trim().toUpperCase() || (complete ? 'ALL' : 'PARTIAL');
 }
 

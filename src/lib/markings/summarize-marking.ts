@@ -1,5 +1,7 @@
 import type { TFunction } from 'i18next';
 
+import { joinDetails } from '@/lib/text';
+
 import type { MarkingContent } from './types';
 
 type Translate = TFunction<'markings'>;
@@ -46,5 +48,5 @@ function listParts(marking: MarkingContent, t: Translate): SummaryPart[] {
 
 /** What a marking tells the next team, in the reader's language: `Searched · 2 live · 1 dead`. */
 export function summarizeMarking(marking: MarkingContent, t: Translate): string {
-  return listParts(marking, t).filter(Boolean).join(' · ');
+  return joinDetails(...listParts(marking, t));
 }

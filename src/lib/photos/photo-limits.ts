@@ -1,5 +1,5 @@
 export const MAX_PHOTO_COUNT = 10;
-export const MAX_PHOTO_SIDE_PX = 2048;
+const MAX_PHOTO_SIDE_PX = 2048;
 export const PHOTO_JPEG_QUALITY = 0.8;
 
 export interface ImageSize {

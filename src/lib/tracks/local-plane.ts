@@ -1,3 +1,5 @@
+import { wrapLongitude } from '@/lib/coordinates/coordinates';
+
 import type { LinePosition } from './track-points';
 
 const METERS_PER_DEGREE = 111_320;
@@ -17,7 +19,7 @@ export function createLocalProjection([originLon, originLat]: LinePosition): (
 ) => PlanePoint {
   const metersPerLonDegree = METERS_PER_DEGREE * Math.cos((originLat * Math.PI) / 180);
   return (position) => ({
-    x: (((position[0] - originLon + 540) % 360) - 180) * metersPerLonDegree,
+    x: wrapLongitude(position[0] - originLon) * metersPerLonDegree,
     y: (position[1] - originLat) * METERS_PER_DEGREE,
   });
 }

@@ -1,4 +1,5 @@
 import { formatDistance } from '@/lib/coordinates/format-distance';
+import { joinDetails } from '@/lib/text';
 import { formatDuration } from '@/lib/time';
 import type { Language } from '@/translations/languages';
 
@@ -14,5 +15,5 @@ export function computeTrackDurationMs({ startedAt, endedAt }: TrackInterval): n
 
 /** Returns text such as `1.24 km · 38 min`. */
 export function summarizeTrack(distanceM: number, durationMs: number, language: Language): string {
-  return `${formatDistance(distanceM, language)} · ${formatDuration(durationMs)}`;
+  return joinDetails(formatDistance(distanceM, language), formatDuration(durationMs));
 }

@@ -1,3 +1,5 @@
+import { isNumber, isPosition } from '@/lib/forms/answer-checks';
+
 import type { AnswerSource, TriageCategory, WorksiteForm, WorksitePosition } from './types';
 
 type Values = WorksiteForm['values'];
@@ -13,7 +15,7 @@ export function readText(values: Values, key: string): string | null {
 
 export function readCount(values: Values, key: string): number | null {
   const value = values[key];
-  return typeof value === 'number' && Number.isFinite(value) && value >= 0 ? value : null;
+  return isNumber(value) && value >= 0 ? value : null;
 }
 
 export function readOptions(values: Values, key: string): string[] {
@@ -21,12 +23,8 @@ export function readOptions(values: Values, key: string): string[] {
   return Array.isArray(value) ? value.filter((option) => typeof option === 'string') : [];
 }
 
-export function readPosition(values: Values): WorksitePosition | null {
-  const { position } = values;
-  if (typeof position !== 'object' || position === null) return null;
-  const { lat, lon } = position as Record<string, unknown>;
-  if (typeof lat !== 'number' || typeof lon !== 'number') return null;
-  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat, lon } : null;
+export function readPosition({ position }: Values): WorksitePosition | null {
+  return isPosition(position) ? { lat: position.lat, lon: position.lon } : null;
 }
 
 export function readCategory(values: Values): TriageCategory | null {

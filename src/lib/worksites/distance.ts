@@ -1,3 +1,5 @@
+import { wrapLongitude } from '@/lib/coordinates/coordinates';
+
 import type { WorksitePosition } from './types';
 
 /** Two triages with one ID stay separate worksites beyond this distance. */
@@ -18,7 +20,7 @@ export function estimateDistanceM(from: WorksitePosition, to: WorksitePosition):
   const curvatureTerm = 1 - WGS84_ECCENTRICITY_SQUARED * Math.sin(meanLatitude) ** 2;
   const primeVerticalRadiusM = WGS84_SEMI_MAJOR_AXIS_M / Math.sqrt(curvatureTerm);
   const meridianRadiusM = (primeVerticalRadiusM * (1 - WGS84_ECCENTRICITY_SQUARED)) / curvatureTerm;
-  const longitudeDelta = ((to.lon - from.lon + 540) % 360) - 180;
+  const longitudeDelta = wrapLongitude(to.lon - from.lon);
   return Math.hypot(
     (to.lat - from.lat) * RADIANS_PER_DEGREE * meridianRadiusM,
     longitudeDelta * RADIANS_PER_DEGREE * primeVerticalRadiusM * Math.cos(meanLatitude),

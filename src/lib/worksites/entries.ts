@@ -1,10 +1,12 @@
+import { templateIds } from '@/lib/forms/template-registry';
+
 import { readCount, readPosition, readText } from './answers';
 import type { WorksiteEntry, WorksiteForm, WorksiteFormKind } from './types';
 
 export const worksiteTemplateIds = {
-  triage: 'structure-triage',
-  report: 'worksite-report',
-  extrication: 'victim-extrication',
+  triage: templateIds.triage,
+  report: templateIds.report,
+  extrication: templateIds.extrication,
 } as const satisfies Record<WorksiteFormKind, string>;
 
 const timeKeys: Record<WorksiteFormKind, string> = {

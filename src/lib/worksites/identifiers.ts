@@ -4,14 +4,14 @@ import { readText } from './answers';
 import type { WorksiteForm } from './types';
 
 /** Almost every ID is written like this, and needs none of the slower Unicode folding. */
-const tidyIdentifierPattern = /^[A-Za-z0-9]+(?:-[A-Za-z0-9]+)*$/;
+const asciiIdentifierPattern = /^[A-Za-z0-9]+(?:-[A-Za-z0-9]+)*$/;
 const separatorPattern = /[\s\u2010-\u2015\u2212-]+/g;
 const invisiblePattern = /[\u00AD\u200B-\u200F\u2060]/g;
 const currentFormatPattern = /^(?:.+-)?([a-z]{3}\d{2}-\d{4})$/;
 const plainNumberPattern = /^\d+$/;
 
 function foldIdentifier(text: string): string {
-  if (tidyIdentifierPattern.test(text)) return text.toLowerCase();
+  if (asciiIdentifierPattern.test(text)) return text.toLowerCase();
   // Upper case first, so that the dotless i and the sharp s fold as well.
   const foldedText = normalizeDigits(text).normalize('NFKC').toUpperCase().toLowerCase();
   return foldedText

@@ -63,7 +63,7 @@ function collectHazards(triages: WorksiteEntry[], reports: WorksiteEntry[]): Wor
   };
 }
 
-export function readReportStatus(report: WorksiteForm | undefined): WorksiteStatus {
+function readReportStatus(report: WorksiteForm | undefined): WorksiteStatus {
   if (!report) return 'notStarted';
   if (report.values.isAssignmentComplete !== true) return 'inProgress';
   return report.values.isFurtherWorkRequired === false ? 'noFurtherWork' : 'assignmentComplete';

@@ -5,7 +5,7 @@ import { yieldToEventLoop } from '@/services/yield-to-event-loop';
 /** fflate keeps each entry's compressor, whose buffer grows to the largest piece that it got. */
 const PIECE_BYTE_COUNT = 64 * 1024;
 /** ZIP dates begin in 1980, and a phone whose clock was reset reports 1970. */
-const earliestEntryTimeMs = Date.UTC(1981, 0);
+const EARLIEST_ENTRY_TIME_MS = Date.UTC(1981, 0);
 
 export interface ZipWriter {
   addText(path: string, text: string): Promise<void>;
@@ -22,7 +22,7 @@ export function createZipWriter(appendBytes: (bytes: Uint8Array) => void): ZipWr
   });
 
   async function addEntry(entry: ZipDeflate | ZipPassThrough, bytes: Uint8Array): Promise<void> {
-    entry.mtime = Math.max(Date.now(), earliestEntryTimeMs);
+    entry.mtime = Math.max(Date.now(), EARLIEST_ENTRY_TIME_MS);
     zip.add(entry);
     let offset = 0;
     do {

@@ -1,13 +1,16 @@
 import type { LocationAccess, LocationFix } from '@/adapters/location';
 import { type Position, roundCoordinates } from '@/lib/coordinates/coordinates';
 
-export type PositionStatus =
+type AccessProblem =
   /** The user has not been asked for permission yet. */
   | 'undetermined'
   | 'denied'
   | 'servicesOff'
   /** The permission covers only a location that is kilometers wide. */
-  | 'approximate'
+  | 'approximate';
+
+export type PositionStatus =
+  | AccessProblem
   | 'searching'
   /** No current fix for 30 s. The search goes on. */
   | 'noFix'
@@ -27,7 +30,7 @@ export interface PositionState {
 export const POOR_ACCURACY_M = 50;
 
 /** Returns what stands between the app and a precise fix, or null when nothing does. */
-export function findAccessProblem(access: LocationAccess): PositionStatus | null {
+export function findAccessProblem(access: LocationAccess): AccessProblem | null {
   // iOS also reports `denied` while location services are off.
   if (!access.areServicesEnabled) return 'servicesOff';
   if (access.permission !== 'granted') return access.permission;

@@ -54,20 +54,20 @@ export async function sendBatch(
   link: TeamLink,
   items: OutboxItem[],
 ): Promise<SendOutcome> {
-  const ledger = context.queue.items;
+  const outcomes = context.queue.items;
   try {
     const results = await postTracked(context, link, items);
     recordOutcome(context, items, () =>
       items.forEach((item, index) => {
         const { status, error } = results[index] ?? {};
-        if (status === 'accepted') ledger.accept(item);
-        else ledger.reject(item, error?.code ?? 'invalid_mutation');
+        if (status === 'accepted') outcomes.accept(item);
+        else outcomes.reject(item, error?.code ?? 'invalid_mutation');
       }),
     );
     return 'continue';
   } catch (error) {
     if (items.length === 1 || !isItemFault(error)) {
-      return handleUploadFailure(context, ledger, items, error);
+      return handleUploadFailure(context, outcomes, items, error);
     }
     const middle = Math.ceil(items.length / 2);
     const outcome = await sendBatch(context, link, items.slice(0, middle));

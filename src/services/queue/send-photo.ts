@@ -16,17 +16,17 @@ export async function sendPhoto(
   photo: Photo,
 ): Promise<SendOutcome> {
   const { adapters, store, monitor } = context;
-  const ledger = context.queue.photos;
+  const outcomes = context.queue.photos;
   const path = photo.localPath;
   if (!path || !adapters.files.exists(path)) {
-    recordOutcome(context, [photo], () => ledger.reject(photo, 'file_missing'));
+    recordOutcome(context, [photo], () => outcomes.reject(photo, 'file_missing'));
     return 'continue';
   }
 
   const hasStarted = () => photo.id in store.getState().photoProgress;
 
   function reportProgress({ transferredBytes, totalBytes }: TransferProgress) {
-    if (!hasStarted()) recordOutcome(context, [], () => ledger.setUploading(photo, true));
+    if (!hasStarted()) recordOutcome(context, [], () => outcomes.setUploading(photo, true));
     const fraction = totalBytes ? transferredBytes / totalBytes : 0;
     store.setState((state) => ({
       photoProgress: { ...state.photoProgress, [photo.id]: fraction },
@@ -38,12 +38,12 @@ export async function sendPhoto(
     const remotePath = await monitor.observeRequest(
       link.connection.runAuthorized((options) => uploadPhoto(options, transfer)),
     );
-    recordOutcome(context, [photo], () => ledger.accept(photo, remotePath));
+    recordOutcome(context, [photo], () => outcomes.accept(photo, remotePath));
     store.setState(({ sentPhotoCount }) => ({ sentPhotoCount: sentPhotoCount + 1 }));
     return 'continue';
   } catch (error) {
-    if (hasStarted()) recordOutcome(context, [], () => ledger.setUploading(photo, false));
-    return handleUploadFailure(context, ledger, [photo], error);
+    if (hasStarted()) recordOutcome(context, [], () => outcomes.setUploading(photo, false));
+    return handleUploadFailure(context, outcomes, [photo], error);
   } finally {
     const { [photo.id]: _fraction, ...photoProgress } = store.getState().photoProgress;
     store.setState({ photoProgress });

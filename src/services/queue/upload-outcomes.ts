@@ -1,7 +1,7 @@
 import { ApiError, hasErrorCode } from '@/api/api-error';
 import type { OutboxItem, UploadErrorCode } from '@/db/schema/outbox';
 import type { Photo } from '@/db/schema/photos';
-import type { UploadLedger } from '@/db/sync/queue-repository';
+import type { UploadOutcomeRepository } from '@/db/sync/queue-repository';
 import { MINUTE_MS } from '@/lib/time';
 import { reportSyncFailure, type SyncContext } from '@/services/sync/sync-context';
 
@@ -46,14 +46,14 @@ export function recordOutcome(context: QueueContext, uploads: Upload[], write: (
 
 function countAttempts<Item extends Upload>(
   { schedule }: QueueContext,
-  ledger: UploadLedger<Item>,
+  outcomes: UploadOutcomeRepository<Item>,
   uploads: Item[],
   errorCode: UploadErrorCode,
 ) {
   // A message that was sent early, to keep the chat in order, keeps its wait and its count.
   for (const upload of uploads.filter((item) => !schedule.isWaiting(getRetryKey(item)))) {
-    const delayMs = computeRetryDelayMs(ledger.countAttempt(upload, errorCode));
-    if (delayMs === null) ledger.exhaust(upload);
+    const delayMs = computeRetryDelayMs(outcomes.countAttempt(upload, errorCode));
+    if (delayMs === null) outcomes.exhaust(upload);
     else schedule.postpone([getRetryKey(upload)], delayMs);
   }
 }
@@ -61,7 +61,7 @@ function countAttempts<Item extends Upload>(
 /** Applies the effect of a failed request to the uploads in it. See docs/sync-protocol.md. */
 export function handleUploadFailure<Item extends Upload>(
   context: QueueContext,
-  ledger: UploadLedger<Item>,
+  outcomes: UploadOutcomeRepository<Item>,
   uploads: Item[],
   error: unknown,
 ): SendOutcome {
@@ -83,8 +83,8 @@ export function handleUploadFailure<Item extends Upload>(
     return 'halt';
   }
   recordOutcome(context, uploads, () => {
-    if (status !== null && status < 500) uploads.forEach((upload) => ledger.reject(upload, code));
-    else countAttempts(context, ledger, uploads, code);
+    if (status !== null && status < 500) uploads.forEach((upload) => outcomes.reject(upload, code));
+    else countAttempts(context, outcomes, uploads, code);
   });
   return 'continue';
 }

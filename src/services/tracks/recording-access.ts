@@ -1,4 +1,5 @@
 import type { AppAdapters } from '@/adapters/app-adapters';
+import { findAccessProblem } from '@/services/position/position-state';
 
 const blockingAccessLevels = ['denied', 'approximate', 'servicesOff'] as const;
 
@@ -13,10 +14,8 @@ export function blocksRecording(access: RecordingAccess): access is BlockingAcce
 }
 
 export async function readRecordingAccess(adapters: LocationAdapters): Promise<RecordingAccess> {
-  const { permission, isPrecise, areServicesEnabled } = await adapters.location.getAccess();
-  if (!areServicesEnabled) return 'servicesOff';
-  if (permission !== 'granted') return permission;
-  if (!isPrecise) return 'approximate';
+  const problem = findAccessProblem(await adapters.location.getAccess());
+  if (problem) return problem;
   return (await adapters.backgroundLocation.hasPermission()) ? 'always' : 'whileUsing';
 }
 

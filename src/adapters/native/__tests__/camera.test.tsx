@@ -52,6 +52,10 @@ it.each([
   },
 );
 
+beforeEach(() => {
+  AppState.currentState = 'active';
+});
+
 it('returns the captured file as a URI', async () => {
   const { ref } = renderPreview({ hasTorch: true });
   expect(await ref.current?.capturePhoto()).toBe('file:///cache/shot.jpg');
@@ -79,6 +83,7 @@ it('releases the camera in the background', () => {
   renderPreview({ hasTorch: true });
   const listener: (state: AppStateStatus) => void = (AppState.addEventListener as jest.Mock).mock
     .lastCall[1];
+  AppState.currentState = 'background';
   act(() => listener('background'));
   expect(getCameraProps().isActive).toBe(false);
 });
