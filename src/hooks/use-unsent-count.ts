@@ -7,7 +7,7 @@ export function useUnsentCount(): number {
     tables: ['outbox', 'forms', 'waypoints', 'markings', 'tracks', 'messages'],
     read: ({ outbox, transfers }) =>
       transfers
-        .listStranded()
+        .listTransferable()
         .reduce((sum, { recordCount }) => sum + recordCount, outbox.countUnsent()),
   });
 }

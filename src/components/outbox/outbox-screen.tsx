@@ -10,7 +10,11 @@ import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
-import { useOutboxSections, useOutboxStatus, useStrandedGroups } from '@/hooks/outbox/use-outbox';
+import {
+  useOutboxSections,
+  useOutboxStatus,
+  useTransferableGroups,
+} from '@/hooks/outbox/use-outbox';
 import { useLanguage } from '@/hooks/use-language';
 import { useSaveAction } from '@/hooks/use-save-action';
 import { formatInstant } from '@/lib/time';
@@ -22,7 +26,7 @@ import { useServices } from '@/stores/use-services';
 import { getRecordRepository } from './get-record-repository';
 import { OutboxList } from './outbox-list';
 import { StatusCard } from './status-card';
-import { StrandedGroupCard } from './stranded-group-card';
+import { TransferableGroupCard } from './transferable-group-card';
 
 /** `unqueuedCount` counts the records that await Upload, which Send now leaves on the phone. */
 function SendNowButton({ unqueuedCount }: { unqueuedCount: number }) {
@@ -96,7 +100,7 @@ export function OutboxScreen() {
   const { t } = useTranslation('outbox');
   const sections = useOutboxSections();
   const { failed, ready, waiting } = sections;
-  const strandedGroups = useStrandedGroups();
+  const transferableGroups = useTransferableGroups();
   const status = useOutboxStatus(waiting);
   const isStorageFull = useSyncStore((state) => state.isStorageFull);
   const hasQueuedEntries = failed.length + waiting.length > 0;
@@ -110,8 +114,8 @@ export function OutboxScreen() {
   const notices = [
     isStorageFull && <Notice key="storage" tone="danger" message={t('storageFull')} />,
     showsStatus && <StatusCard key="status" status={status} unsentPhotos={unsentPhotos} />,
-    ...strandedGroups.map((group) => (
-      <StrandedGroupCard key={`${group.accountId}/${group.teamId}`} group={group} />
+    ...transferableGroups.map((group) => (
+      <TransferableGroupCard key={`${group.accountId}/${group.teamId}`} group={group} />
     )),
   ].filter(Boolean);
 
@@ -135,7 +139,7 @@ export function OutboxScreen() {
       ) : (
         <>
           {notices}
-          {strandedGroups.length === 0 ? <EmptyOutbox /> : null}
+          {transferableGroups.length === 0 ? <EmptyOutbox /> : null}
         </>
       )}
     </Screen>

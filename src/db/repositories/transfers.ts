@@ -25,7 +25,7 @@ import { photos } from '@/db/schema/photos';
 import { trackPoints } from '@/db/schema/tracks';
 
 /** Unsent records that were made for another team, or by the same email on another server. */
-export interface StrandedGroup {
+export interface TransferableGroup {
   accountId: string;
   teamId: string | null;
   teamName: string | null;
@@ -37,8 +37,8 @@ export interface StrandedGroup {
 /** Sends records somewhere that they were not made for. Only the user's choice may call it. */
 export interface TransferRepository {
   /** Empty while no team has approved the account. */
-  listStranded(): StrandedGroup[];
-  moveToCurrentTeam(group: StrandedGroup): void;
+  listTransferable(): TransferableGroup[];
+  moveToCurrentTeam(group: TransferableGroup): void;
   /** Replaces a record that the server refuses under its id with a new one. Returns the new id. */
   saveAsNew(recordType: RecordType, recordId: string): string;
   /** Drops a delete that the server refused. The record comes back with the next sync. */
@@ -57,7 +57,7 @@ export function createTransferRepository(context: RepositoryContext): TransferRe
   const { database, ids, getScope } = context;
   const { orm, runTransaction } = database;
 
-  function listStrandedRecords(): TypedRecord[] {
+  function listTransferableRecords(): TypedRecord[] {
     const { accountId, teamId } = getScope();
     if (teamId === null) return [];
     const accountIds = listOwnAccounts(context).map(({ id }) => id);
@@ -79,7 +79,7 @@ export function createTransferRepository(context: RepositoryContext): TransferRe
     });
   }
 
-  function describeGroup({ accountId, teamId }: StoredRecord): StrandedGroup {
+  function describeGroup({ accountId, teamId }: StoredRecord): TransferableGroup {
     const team = orm
       .select()
       .from(teams)
@@ -154,9 +154,9 @@ export function createTransferRepository(context: RepositoryContext): TransferRe
   }
 
   return {
-    listStranded() {
-      const groups = new Map<string, StrandedGroup>();
-      for (const { record } of listStrandedRecords()) {
+    listTransferable() {
+      const groups = new Map<string, TransferableGroup>();
+      for (const { record } of listTransferableRecords()) {
         const key = `${record.accountId}/${record.teamId}`;
         const group = groups.get(key) ?? describeGroup(record);
         groups.set(key, { ...group, recordCount: group.recordCount + 1 });
@@ -166,7 +166,7 @@ export function createTransferRepository(context: RepositoryContext): TransferRe
     moveToCurrentTeam: ({ accountId, teamId }) =>
       runTransaction(() =>
         // Forms come first, so that a marking is queued with its form's new id.
-        listStrandedRecords()
+        listTransferableRecords()
           .filter(({ record }) => record.accountId === accountId && record.teamId === teamId)
           .forEach(transferRecord),
       ),

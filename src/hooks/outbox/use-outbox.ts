@@ -1,4 +1,4 @@
-import type { StrandedGroup } from '@/db/repositories/transfers';
+import type { TransferableGroup } from '@/db/repositories/transfers';
 import { useLocalQuery } from '@/hooks/use-local-query';
 import {
   type OutboxEntry,
@@ -20,11 +20,11 @@ export function useOutboxSections(): OutboxSections {
   });
 }
 
-export function useStrandedGroups(): StrandedGroup[] {
+export function useTransferableGroups(): TransferableGroup[] {
   return useLocalQuery({
-    key: ['outbox', 'stranded'],
+    key: ['outbox', 'transferable'],
     tables: [...recordTables, 'messages'],
-    read: ({ transfers }) => transfers.listStranded(),
+    read: ({ transfers }) => transfers.listTransferable(),
   });
 }
 

@@ -38,7 +38,7 @@ describe('records made for another team', () => {
     const otherTeam = await switchTeam();
 
     expect(otherTeam.records.size).toBe(0);
-    expect(phone.repositories.transfers.listStranded()).toMatchObject([
+    expect(phone.repositories.transfers.listTransferable()).toMatchObject([
       { teamName: 'NZL01 Heavy USAR', serverUrl: null, recordCount: 1 },
     ]);
   });
@@ -51,7 +51,7 @@ describe('records made for another team', () => {
     enqueueTrack(phone, 2);
     const otherTeam = await switchTeam();
 
-    transfers.listStranded().forEach(transfers.moveToCurrentTeam);
+    transfers.listTransferable().forEach(transfers.moveToCurrentTeam);
     await syncFully(phone);
 
     expect([...otherTeam.records.values()]).toMatchObject([
@@ -67,7 +67,7 @@ describe('records made for another team', () => {
     forms.save({ ...createFormInput(), state: 'draft' });
     const otherTeam = await switchTeam();
 
-    transfers.listStranded().forEach(transfers.moveToCurrentTeam);
+    transfers.listTransferable().forEach(transfers.moveToCurrentTeam);
 
     expect(forms.list()).toMatchObject([{ state: 'draft', teamId: otherTeam.id }]);
   });

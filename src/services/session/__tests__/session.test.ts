@@ -118,7 +118,7 @@ describe('sign-out', () => {
     await syncFully(phone);
 
     expect(phone.repositories.forms.list()).toEqual([]);
-    expect(phone.repositories.transfers.listStranded()).toEqual([]);
+    expect(phone.repositories.transfers.listTransferable()).toEqual([]);
     expect(deployment.team.records.size).toBe(0);
   });
 
@@ -188,7 +188,7 @@ describe('changing the server address', () => {
     deployment.intercept(anyRequest, (request) => otherApi.fetch(request));
     await phone.session.signIn(credentials);
     await syncFully(phone);
-    const groups = phone.repositories.transfers.listStranded();
+    const groups = phone.repositories.transfers.listTransferable();
     expect(groups).toMatchObject([{ serverUrl: 'https://sectormark.test', recordCount: 1 }]);
     expect(otherTeam.records.size).toBe(0);
 
@@ -218,7 +218,7 @@ describe('a server that was replaced without a backup', () => {
     await phone.session.signIn(credentials);
 
     const { transfers, authoredRecords } = phone.repositories;
-    expect(transfers.listStranded()).toMatchObject([{ recordCount: 1 }]);
+    expect(transfers.listTransferable()).toMatchObject([{ recordCount: 1 }]);
     expect(authoredRecords.listAll().forms).toHaveLength(2);
   });
 });

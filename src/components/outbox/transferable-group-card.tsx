@@ -8,13 +8,13 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { IconTile } from '@/components/ui/icon-tile';
 import { RecordRow } from '@/components/ui/record-row';
 import { Text } from '@/components/ui/text';
-import type { StrandedGroup } from '@/db/repositories/transfers';
+import type { TransferableGroup } from '@/db/repositories/transfers';
 import { useSaveAction } from '@/hooks/use-save-action';
 import { useSessionStore } from '@/stores/session-store';
 import { useServices } from '@/stores/use-services';
 
 /** Records that were made for another team or server, which go to this team only on request. */
-export function StrandedGroupCard({ group }: { group: StrandedGroup }) {
+export function TransferableGroupCard({ group }: { group: TransferableGroup }) {
   const { t } = useTranslation('outbox');
   const { repositories } = useServices();
   const runSave = useSaveAction();
@@ -26,30 +26,30 @@ export function StrandedGroupCard({ group }: { group: StrandedGroup }) {
     <Card className="gap-2.5">
       <RecordRow
         leading={<IconTile icon={ArrowRightLeft} tone="warning" />}
-        title={t('stranded.title', { count })}
+        title={t('transferable.title', { count })}
         details={[
-          group.teamName && t('stranded.madeFor', { teamName: group.teamName }),
-          group.serverUrl && t('stranded.onServer', { address: group.serverUrl }),
+          group.teamName && t('transferable.madeFor', { teamName: group.teamName }),
+          group.serverUrl && t('transferable.onServer', { address: group.serverUrl }),
         ]}
       />
       <Text color="muted" className="text-label">
-        {t('stranded.explanation', { count })}
+        {t('transferable.explanation', { count })}
       </Text>
       <Button
         variant="secondary"
-        label={t('stranded.move', { teamName })}
+        label={t('transferable.move', { teamName })}
         onPress={() => setIsConfirming(true)}
       />
       <ConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={t('stranded.confirmTitle', { count, teamName })}
-        message={t('stranded.confirmMessage')}
-        confirmLabel={t('stranded.confirm')}
+        title={t('transferable.confirmTitle', { count, teamName })}
+        message={t('transferable.confirmMessage')}
+        confirmLabel={t('transferable.confirm')}
         onConfirm={() =>
           runSave(
             () => repositories.transfers.moveToCurrentTeam(group),
-            t('stranded.moved', { teamName }),
+            t('transferable.moved', { teamName }),
           )
         }
       />
