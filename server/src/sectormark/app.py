@@ -12,7 +12,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from sectormark.api import create_api
 from sectormark.database import open_database
 from sectormark.logs import configure_logging
-from sectormark.maintenance.jobs import run_scheduler
+from sectormark.maintenance.scheduler import run_scheduler
 from sectormark.middleware.error_responses import add_error_handlers
 from sectormark.middleware.request_body import RequestBodyMiddleware
 from sectormark.middleware.request_log import RequestLogMiddleware

@@ -2,13 +2,22 @@
 
 from typing import TypeVar
 
-from sqlalchemy import ColumnElement, Select, and_, exists, func, literal_column, or_, select, true
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy import (
+    ColumnElement,
+    Select,
+    SQLColumnExpression,
+    and_,
+    literal_column,
+    or_,
+    select,
+    true,
+    union_all,
+)
 
 from sectormark.browse import schemas
 from sectormark.browse.paging import RowT, SortColumn
 from sectormark.photos.models import Photo
-from sectormark.records.models import Form, Marking, StoredRecord, Track, Waypoint
+from sectormark.records.models import Form, Marking, SearchableRecord, StoredRecord, Track, Waypoint
 from sectormark.teams.access import TeamAccess, check_admin
 from sectormark.text import fold_text
 
@@ -29,15 +38,21 @@ TRACK_SORT_COLUMNS: dict[str, SortColumn] = {
     "distanceM": Track.distance_m,
 }
 
-# An icon's id spells its English name, which is all that an unnamed waypoint is known by.
-WAYPOINT_SEARCH_TEXT = Waypoint.search_text + "\n" + Waypoint.icon_id
 
-
-def match_words(
-    folded_text: ColumnElement[str] | InstrumentedAttribute[str], search: str
-) -> ColumnElement[bool]:
+def match_words(folded_text: SQLColumnExpression[str | None], search: str) -> ColumnElement[bool]:
     words = fold_text(search).split()
     return and_(true(), *(folded_text.contains(word, autoescape=True) for word in words))
+
+
+def match_search(
+    model: type[SearchableRecord], search: str, *other_texts: SQLColumnExpression[str | None]
+) -> ColumnElement[bool]:
+    """True if `search_text`, or one of `other_texts`, holds every word of `search`."""
+    if not search:
+        return true()
+    is_match = or_(*(match_words(text, search) for text in (model.search_text, *other_texts)))
+    # Each half names the condition of one partial index, so that the planner can combine the two.
+    return or_(and_(model.is_search_indexed, is_match), and_(~model.is_search_indexed, is_match))
 
 
 def select_in_incident(
@@ -69,27 +84,26 @@ def select_forms(access: TeamAccess, query: schemas.FormListQuery) -> Select[For
     if query.search_sensitive:
         # Even without the answer itself, a match reveals that a form holds a name.
         check_admin(access)
-        complete_text = func.coalesce(Form.restricted_search_text, Form.search_text)
-        return statement.where(match_words(complete_text, query.search))
-    return statement.where(match_words(Form.search_text, query.search))
+        return statement.where(match_search(Form, query.search, Form.restricted_search_text))
+    return statement.where(match_search(Form, query.search))
 
 
 def select_waypoints(access: TeamAccess, query: schemas.WaypointListQuery) -> Select[Waypoint]:
     statement = select_records(Waypoint, access, query)
     if query.icon_id:
         statement = statement.where(Waypoint.icon_id == query.icon_id)
-    return statement.where(match_words(WAYPOINT_SEARCH_TEXT, query.search))
+    return statement.where(match_search(Waypoint, query.search))
 
 
 def select_tracks(access: TeamAccess, query: schemas.TrackListQuery) -> Select[Track]:
-    return select_records(Track, access, query).where(match_words(Track.search_text, query.search))
+    return select_records(Track, access, query).where(match_search(Track, query.search))
 
 
 def select_markings(access: TeamAccess, query: schemas.MarkingListQuery) -> Select[Marking]:
     statement = select_records(Marking, access, query)
     if query.kind:
         statement = statement.where(Marking.content["kind"].astext == query.kind)
-    return statement.where(match_words(Marking.search_text, query.search))
+    return statement.where(match_search(Marking, query.search))
 
 
 def select_photos(access: TeamAccess, query: schemas.PhotoListQuery) -> Select[Photo]:
@@ -100,12 +114,8 @@ def select_photos(access: TeamAccess, query: schemas.PhotoListQuery) -> Select[P
         statement = statement.where(Photo.file_id.is_(None))
     if not query.search:
         return statement
-    owner_matches = (
-        exists().where(
-            model.id == Photo.owner_id,
-            model.team_id == access.team_id,
-            match_words(search_text, query.search),
-        )
-        for model, search_text in ((Form, Form.search_text), (Waypoint, WAYPOINT_SEARCH_TEXT))
+    owner_ids = (
+        select(model.id).where(model.team_id == access.team_id, match_search(model, query.search))
+        for model in (Form, Waypoint)
     )
-    return statement.where(or_(*owner_matches))
+    return statement.where(Photo.owner_id.in_(union_all(*owner_ids)))

@@ -39,7 +39,8 @@ def build_content_columns(payload: Payload) -> dict[str, Any]:
             is_known_icon = payload.icon_id in load_known_icon_ids()
             return {
                 **payload.model_dump(by_alias=False, exclude={"photos"}),
-                "search_text": fold_text(f"{payload.name}\n{payload.note}"),
+                # The icon's id spells its English name, by which an unnamed waypoint is known.
+                "search_text": fold_text(f"{payload.name}\n{payload.note}\n{payload.icon_id}"),
                 "flags": [] if is_known_icon else [RecordFlag.UNKNOWN_ICON],
             }
         case payloads.TrackPayload():

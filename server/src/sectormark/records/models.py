@@ -56,7 +56,37 @@ class StoredRecord(Base):
     device_clock_offset_seconds: Mapped[int | None] = mapped_column(BigInteger)
 
 
-class Form(StoredRecord):
+class SearchableRecord(StoredRecord):
+    """A record that the manager finds by any part of its text.
+
+    Adding a row to a trigram index costs more than the rest of its upload, so the index holds only
+    the rows that `index_pending_records` has marked. A search scans the few others.
+    """
+
+    __abstract__ = True
+
+    search_text: Mapped[str]
+    is_search_indexed: Mapped[bool]
+
+
+def create_search_indexes(table_name: str, *text_columns: str) -> tuple[Index, Index]:
+    return (
+        Index(
+            f"ix_{table_name}_search",
+            *text_columns,
+            postgresql_using="gin",
+            postgresql_ops=dict.fromkeys(text_columns, "gin_trgm_ops"),
+            postgresql_where=text("is_search_indexed"),
+        ),
+        Index(
+            f"ix_{table_name}_search_pending",
+            "incident_id",
+            postgresql_where=text("NOT is_search_indexed"),
+        ),
+    )
+
+
+class Form(SearchableRecord):
     """`shared_values` is what every member may read, and the only source of `search_text`."""
 
     __tablename__ = "forms"
@@ -71,6 +101,9 @@ class Form(StoredRecord):
             "id",
             postgresql_where=text("flags <> '{}'"),
         ),
+        *create_search_indexes("forms", "search_text", "restricted_search_text"),
+        # A full form passes the default of 2 kB, above which PostgreSQL compresses each row.
+        {"postgresql_with": {"toast_tuple_target": 4080}},
     )
 
     template_id: Mapped[str]
@@ -80,7 +113,6 @@ class Form(StoredRecord):
     restricted_values: Mapped[dict[str, Any] | None] = mapped_column(JSONB(none_as_null=True))
     # The template rules that the answers break, as {path, code}.
     violations: Mapped[list[dict[str, str]]] = mapped_column(JSONB)
-    search_text: Mapped[str]
     # The text of `restricted_values`, for an admin who asks to search it.
     restricted_search_text: Mapped[str | None]
     worksite_sort_key: Mapped[str]
@@ -91,17 +123,17 @@ class Form(StoredRecord):
     updated_at: Mapped[datetime]
 
 
-class Waypoint(StoredRecord):
+class Waypoint(SearchableRecord):
     __tablename__ = "waypoints"
     __table_args__ = (
         Index(None, "incident_id", "received_at", "id"),
         Index(None, "incident_id", "name", "id"),
+        *create_search_indexes("waypoints", "search_text"),
     )
 
     icon_id: Mapped[str]
     name: Mapped[str]
     note: Mapped[str]
-    search_text: Mapped[str]
     lat: Mapped[float]
     lon: Mapped[float]
     accuracy_m: Mapped[float | None]
@@ -109,12 +141,14 @@ class Waypoint(StoredRecord):
     updated_at: Mapped[datetime]
 
 
-class Track(StoredRecord):
+class Track(SearchableRecord):
     __tablename__ = "tracks"
-    __table_args__ = (Index(None, "incident_id", "received_at", "id"),)
+    __table_args__ = (
+        Index(None, "incident_id", "received_at", "id"),
+        *create_search_indexes("tracks", "search_text"),
+    )
 
     name: Mapped[str]
-    search_text: Mapped[str]
     started_at: Mapped[datetime]
     ended_at: Mapped[datetime]
     distance_m: Mapped[float]
@@ -124,26 +158,29 @@ class Track(StoredRecord):
     points: Mapped[list[Any]] = mapped_column(JSON, deferred=True, deferred_raiseload=True)
 
 
-class Marking(StoredRecord):
+class Marking(SearchableRecord):
     __tablename__ = "markings"
-    __table_args__ = (Index(None, "incident_id", "received_at", "id"), Index(None, "form_id"))
+    __table_args__ = (
+        Index(None, "incident_id", "received_at", "id"),
+        Index(None, "form_id"),
+        *create_search_indexes("markings", "search_text"),
+    )
 
     # Not a foreign key: it can name a draft that the server has never seen.
     form_id: Mapped[UUID | None]
-    search_text: Mapped[str]
     # The payload as JSON, since each kind has its own fields.
     content: Mapped[dict[str, Any]] = mapped_column(JSONB)
 
 
-class Message(StoredRecord):
+class Message(SearchableRecord):
     __tablename__ = "messages"
     __table_args__ = (
         Index(None, "team_id", "received_at", unique=True),
         Index(None, "incident_id", "received_at", "id"),
+        *create_search_indexes("messages", "search_text"),
     )
 
     text: Mapped[str]
-    search_text: Mapped[str]
     sent_at: Mapped[datetime]
 
 

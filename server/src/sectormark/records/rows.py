@@ -73,6 +73,7 @@ class RowBuilder:
             "received_at": self.received_at,
             "revised_at": self.received_at,
             "flags": flags,
+            "is_search_indexed": False,
             "device_clock_offset_seconds": self.clock_offset_seconds,
         }
 

@@ -7,8 +7,40 @@ from sqlalchemy.dialects import postgresql
 revision = "0001"
 down_revision = None
 
+SEARCH_COLUMNS_BY_TABLE = {
+    "forms": ["search_text", "restricted_search_text"],
+    "markings": ["search_text"],
+    "messages": ["search_text"],
+    "tracks": ["search_text"],
+    "waypoints": ["search_text"],
+}
+
 
 def upgrade() -> None:
+    create_tables()
+    create_search_indexes()
+
+
+def create_search_indexes() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    for table_name, columns in SEARCH_COLUMNS_BY_TABLE.items():
+        op.create_index(
+            f"ix_{table_name}_search",
+            table_name,
+            columns,
+            postgresql_using="gin",
+            postgresql_ops=dict.fromkeys(columns, "gin_trgm_ops"),
+            postgresql_where=sa.text("is_search_indexed"),
+        )
+        op.create_index(
+            f"ix_{table_name}_search_pending",
+            table_name,
+            ["incident_id"],
+            postgresql_where=sa.text("NOT is_search_indexed"),
+        )
+
+
+def create_tables() -> None:
     op.create_table(
         "addresses",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
@@ -272,6 +304,7 @@ def upgrade() -> None:
         ),
         sa.Column("violations", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("is_search_indexed", sa.Boolean(), nullable=False),
         sa.Column("restricted_search_text", sa.Text(), nullable=True),
         sa.Column("worksite_sort_key", sa.Text(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=True),
@@ -291,6 +324,7 @@ def upgrade() -> None:
             ["incident_id"], ["incidents.id"], name=op.f("fk_forms_incident_id")
         ),
         sa.PrimaryKeyConstraint("id", "team_id", name=op.f("pk_forms")),
+        postgresql_with={"toast_tuple_target": 4080},
     )
     op.create_index(
         "ix_forms_flagged",
@@ -323,6 +357,7 @@ def upgrade() -> None:
         sa.Column("team_id", sa.Uuid(), nullable=False),
         sa.Column("form_id", sa.Uuid(), nullable=True),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("is_search_indexed", sa.Boolean(), nullable=False),
         sa.Column("content", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("incident_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
@@ -350,6 +385,7 @@ def upgrade() -> None:
         sa.Column("team_id", sa.Uuid(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("is_search_indexed", sa.Boolean(), nullable=False),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("incident_id", sa.Uuid(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
@@ -395,6 +431,7 @@ def upgrade() -> None:
         sa.Column("team_id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("is_search_indexed", sa.Boolean(), nullable=False),
         sa.Column("started_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("distance_m", sa.Double(), nullable=False),
@@ -428,6 +465,7 @@ def upgrade() -> None:
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column("is_search_indexed", sa.Boolean(), nullable=False),
         sa.Column("lat", sa.Double(), nullable=False),
         sa.Column("lon", sa.Double(), nullable=False),
         sa.Column("accuracy_m", sa.Double(), nullable=True),

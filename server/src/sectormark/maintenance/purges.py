@@ -1,15 +1,13 @@
-"""Periodic purges. Every worker schedules them, and an advisory lock lets one run at a time."""
+"""Purges of expired rows and orphaned files. An advisory lock lets one worker run them."""
 
 import asyncio
 import time
-from collections.abc import Iterator
-from contextlib import contextmanager, suppress
-from datetime import UTC, timedelta
+from contextlib import suppress
+from datetime import timedelta
 from pathlib import Path
 from uuid import UUID
 
 import structlog
-from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from sqlalchemy import delete, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,33 +18,12 @@ from sectormark.photos.models import Photo
 from sectormark.photos.storage import PhotoStorage
 
 PURGE_LOCK_ID = 1
-PURGE_INTERVAL_SECONDS = 3600
 # Covers an upload that has yet to commit, and leaves time to notice a restore of the wrong dump.
 ORPHAN_GRACE_PERIOD = timedelta(days=7)
 # An empty file beside an orphan. Its modification time is when the orphan was first found.
 MARKER_SUFFIX = ".orphan"
 
 logger = structlog.get_logger(__name__)
-
-
-@contextmanager
-def run_scheduler(session_factory: SessionFactory, storage: PhotoStorage) -> Iterator[None]:
-    scheduler = AsyncIOScheduler(timezone=UTC)
-    scheduler.add_job(
-        run_purges,
-        "interval",
-        args=(session_factory, storage),
-        seconds=PURGE_INTERVAL_SECONDS,
-        jitter=PURGE_INTERVAL_SECONDS // 10,
-        # A laptop that was asleep runs the job once when it wakes.
-        coalesce=True,
-        misfire_grace_time=None,
-    )
-    scheduler.start()
-    try:
-        yield
-    finally:
-        scheduler.shutdown(wait=False)
 
 
 async def run_purges(session_factory: SessionFactory, storage: PhotoStorage) -> None:

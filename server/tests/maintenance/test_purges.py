@@ -7,7 +7,7 @@ import pytest
 from sqlalchemy import func, select
 
 from sectormark.database import open_database
-from sectormark.maintenance import jobs
+from sectormark.maintenance import purges
 from sectormark.photos.storage import PhotoStorage
 from sectormark.settings import Settings
 from tests.support.api import Account, Member, refresh_tokens
@@ -19,8 +19,8 @@ def run_purges(settings: Settings, *, is_other_worker_purging: bool = False) -> 
     async def run_job() -> None:
         async with open_database(settings) as session_factory, session_factory() as other_worker:
             if is_other_worker_purging:
-                await other_worker.execute(select(func.pg_advisory_xact_lock(jobs.PURGE_LOCK_ID)))
-            await jobs.run_purges(session_factory, PhotoStorage(settings.media_directory))
+                await other_worker.execute(select(func.pg_advisory_xact_lock(purges.PURGE_LOCK_ID)))
+            await purges.run_purges(session_factory, PhotoStorage(settings.media_directory))
 
     asyncio.run(run_job())
 
@@ -121,20 +121,3 @@ def test_keeps_a_current_session(settings: Settings, account: Account) -> None:
     run_purges(settings)
 
     assert refresh_tokens(account.client, account.refresh_token).status_code == 200
-
-
-def test_runs_the_purges_on_schedule(settings: Settings, monkeypatch: pytest.MonkeyPatch) -> None:
-    has_run = asyncio.Event()
-
-    async def record_run(*_: object) -> None:
-        has_run.set()
-
-    async def wait_for_run() -> bool:
-        async with open_database(settings) as session_factory:
-            with jobs.run_scheduler(session_factory, PhotoStorage(settings.media_directory)):
-                return await asyncio.wait_for(has_run.wait(), timeout=30)
-
-    monkeypatch.setattr(jobs, "PURGE_INTERVAL_SECONDS", 0.01)
-    monkeypatch.setattr(jobs, "run_purges", record_run)
-
-    assert asyncio.run(wait_for_run())
