@@ -7,6 +7,7 @@ from sqlalchemy import (
     Select,
     SQLColumnExpression,
     and_,
+    exists,
     literal_column,
     or_,
     select,
@@ -39,20 +40,21 @@ TRACK_SORT_COLUMNS: dict[str, SortColumn] = {
 }
 
 
-def match_words(folded_text: SQLColumnExpression[str | None], search: str) -> ColumnElement[bool]:
-    words = fold_text(search).split()
-    return and_(true(), *(folded_text.contains(word, autoescape=True) for word in words))
-
-
-def match_search(
-    model: type[SearchableRecord], search: str, *other_texts: SQLColumnExpression[str | None]
+def match_words(
+    folded_text: SQLColumnExpression[str | None],
+    is_indexed: SQLColumnExpression[bool],
+    search: str,
 ) -> ColumnElement[bool]:
-    """True if `search_text`, or one of `other_texts`, holds every word of `search`."""
-    if not search:
+    words = fold_text(search).split()
+    if not words:
         return true()
-    is_match = or_(*(match_words(text, search) for text in (model.search_text, *other_texts)))
+    has_words = and_(*(folded_text.contains(word, autoescape=True) for word in words))
     # Each half names the condition of one partial index, so that the planner can combine the two.
-    return or_(and_(model.is_search_indexed, is_match), and_(~model.is_search_indexed, is_match))
+    return or_(and_(is_indexed, has_words), and_(~is_indexed, has_words))
+
+
+def match_search(model: type[SearchableRecord], search: str) -> ColumnElement[bool]:
+    return match_words(model.search_text, model.is_search_indexed, search)
 
 
 def select_in_incident(
@@ -84,7 +86,10 @@ def select_forms(access: TeamAccess, query: schemas.FormListQuery) -> Select[For
     if query.search_sensitive:
         # Even without the answer itself, a match reveals that a form holds a name.
         check_admin(access)
-        return statement.where(match_search(Form, query.search, Form.restricted_search_text))
+        is_restricted_match = match_words(
+            Form.restricted_search_text, Form.is_search_indexed, query.search
+        )
+        return statement.where(or_(match_search(Form, query.search), is_restricted_match))
     return statement.where(match_search(Form, query.search))
 
 
@@ -114,8 +119,17 @@ def select_photos(access: TeamAccess, query: schemas.PhotoListQuery) -> Select[P
         statement = statement.where(Photo.file_id.is_(None))
     if not query.search:
         return statement
-    owner_ids = (
-        select(model.id).where(model.team_id == access.team_id, match_search(model, query.search))
-        for model in (Form, Waypoint)
+    # With the conditions outside the union, the planner can start from either photos or owners.
+    owners = union_all(
+        *(
+            select(model.id, model.team_id, model.search_text, model.is_search_indexed)
+            for model in (Form, Waypoint)
+        )
+    ).subquery()
+    return statement.where(
+        exists().where(
+            owners.c.id == Photo.owner_id,
+            owners.c.team_id == access.team_id,
+            match_words(owners.c.search_text, owners.c.is_search_indexed, query.search),
+        )
     )
-    return statement.where(Photo.owner_id.in_(union_all(*owner_ids)))
