@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, or_, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from sectormark.browse.statements import match_search
 from sectormark.records.models import Message
 from sectormark.text import fold_text
 from sectormark.users.models import User
@@ -27,8 +28,6 @@ async def build_search_condition(
 
     def match_word(word: str) -> ColumnElement[bool]:
         author_ids = [author_id for author_id, name in names_by_id.items() if word in name]
-        return or_(
-            Message.search_text.contains(word, autoescape=True), Message.author_id.in_(author_ids)
-        )
+        return or_(match_search(Message, word), Message.author_id.in_(author_ids))
 
     return and_(true(), *map(match_word, fold_text(search).split()))

@@ -16,9 +16,9 @@ class Photo(Base):
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
     team_id: Mapped[UUID] = mapped_column(primary_key=True)
-    owner_type: Mapped[RecordType]
+    owner_type: Mapped[RecordType] = mapped_column(index=True)
     owner_id: Mapped[UUID]
-    author_id: Mapped[UUID]
+    author_id: Mapped[UUID] = mapped_column(index=True)
     incident_id: Mapped[UUID]
     list_index: Mapped[int]
     width: Mapped[int]

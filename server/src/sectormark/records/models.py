@@ -45,7 +45,7 @@ class StoredRecord(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-2)
     team_id: Mapped[UUID] = mapped_column(primary_key=True, sort_order=-1)
     incident_id: Mapped[UUID] = mapped_column(ForeignKey("incidents.id"))
-    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     revision: Mapped[int]
     # The arrival of the first revision, and of the latest.
     received_at: Mapped[datetime]
@@ -101,6 +101,7 @@ class Form(SearchableRecord):
             "id",
             postgresql_where=text("flags <> '{}'"),
         ),
+        Index("ix_forms_triage_category", text("(shared_values ->> 'triageCategory')")),
         *create_search_indexes("forms", "search_text", "restricted_search_text"),
         # A full form passes the default of 2 kB, above which PostgreSQL compresses each row.
         {"postgresql_with": {"toast_tuple_target": 4080}},
@@ -131,7 +132,7 @@ class Waypoint(SearchableRecord):
         *create_search_indexes("waypoints", "search_text"),
     )
 
-    icon_id: Mapped[str]
+    icon_id: Mapped[str] = mapped_column(index=True)
     name: Mapped[str]
     note: Mapped[str]
     lat: Mapped[float]

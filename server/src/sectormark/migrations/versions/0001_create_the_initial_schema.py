@@ -18,7 +18,26 @@ SEARCH_COLUMNS_BY_TABLE = {
 
 def upgrade() -> None:
     create_tables()
+    create_filter_indexes()
     create_search_indexes()
+
+
+def create_filter_indexes() -> None:
+    for table_name in (
+        "annotations",
+        "forms",
+        "markings",
+        "messages",
+        "photos",
+        "tracks",
+        "waypoints",
+    ):
+        op.create_index(f"ix_{table_name}_author_id", table_name, ["author_id"])
+    op.create_index("ix_photos_owner_type", "photos", ["owner_type"])
+    op.create_index("ix_waypoints_icon_id", "waypoints", ["icon_id"])
+    op.create_index(
+        "ix_forms_triage_category", "forms", [sa.text("(shared_values ->> 'triageCategory')")]
+    )
 
 
 def create_search_indexes() -> None:
