@@ -12,11 +12,8 @@ import {
   LOCAL_POSTGRES_URL,
   replaceDatabaseName,
 } from '../../dev/runner/postgres';
-import {
-  runServerCommand,
-  type ServerEnvironment,
-  startServerProcess,
-} from '../../dev/runner/server-cli';
+import { type ServerEnvironment, startServerProcess } from '../../dev/runner/server-cli';
+import { startCommandWorker } from './command-worker';
 
 export interface TestServer {
   url: string;
@@ -74,8 +71,23 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   }
 
   await ensureDatabase(databaseUrl);
-  await runServerCommand(['migrate'], environment);
-  await startProcess();
+  const commandWorker = startCommandWorker(environment);
+
+  async function stop() {
+    commandWorker.stop();
+    await stopProcess('SIGTERM');
+    await dropDatabase(databaseUrl);
+    closeSync(logDescriptor);
+    rmSync(directory, { recursive: true });
+  }
+
+  try {
+    await commandWorker.runCommand('migrate');
+    await startProcess();
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 
   return {
     url: `http://127.0.0.1:${port}`,
@@ -83,14 +95,9 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     mediaDirectory,
     getProcessId: () => child?.pid,
     readLog: () => readFileSync(logPath, 'utf8'),
-    runCommand: (...commandArguments) => runServerCommand(commandArguments, environment),
+    runCommand: commandWorker.runCommand,
     killProcess: () => stopProcess('SIGKILL'),
     startProcess,
-    async stop() {
-      await stopProcess('SIGTERM');
-      await dropDatabase(databaseUrl);
-      closeSync(logDescriptor);
-      rmSync(directory, { recursive: true });
-    },
+    stop,
   };
 }
