@@ -1,5 +1,6 @@
 """One database and one app serve the whole run. Each test works in a new team of its own."""
 
+import gc
 from collections.abc import Iterator
 
 import pytest
@@ -7,8 +8,9 @@ from aiosmtpd.controller import Controller
 from fastapi.testclient import TestClient
 from typer.testing import CliRunner
 
-from sectormark.app import create_app
+from sectormark.app import GC_ALLOCATION_THRESHOLD, create_app
 from sectormark.auth.passwords import CRYPT_CONTEXT
+from sectormark.logs import configure_logging
 from sectormark.settings import Settings
 from tests.support.api import Account, Member, Team, create_test_team, sign_up
 from tests.support.cli import build_environment
@@ -22,6 +24,19 @@ from tests.support.smtp import Inbox
 def use_cheap_password_hashes() -> None:
     """Nearly every test signs users up, and hashing at full cost would be half of its time."""
     CRYPT_CONTEXT.update(argon2__memory_cost=8, argon2__rounds=1)
+
+
+@pytest.fixture(scope="session", autouse=True)
+def use_production_logging() -> None:
+    """structlog's default renderer takes seconds to print the local variables of a traceback."""
+    configure_logging("INFO")
+
+
+@pytest.fixture(scope="session", autouse=True)
+def use_production_garbage_collection() -> None:
+    """As in `serve`, the collector skips the imported modules and runs less often."""
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
 
 
 @pytest.fixture(scope="session")
