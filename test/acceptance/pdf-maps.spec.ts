@@ -49,6 +49,8 @@ async function getViewerCenter(phone: Page) {
 }
 
 async function pinchOpen(phone: Page, factor: number) {
+  // Unlike a raw touch, a hover waits until the loading state no longer covers the viewer.
+  await getViewer(phone).hover();
   const { x, y } = await getViewerCenter(phone);
   const session = await phone.context().newCDPSession(phone);
   const createTouches = (radius: number) => [
