@@ -1,20 +1,19 @@
-import { readFile } from 'node:fs/promises';
-
 import sharp from 'sharp';
 
 import { expect, test } from '../support/fixtures';
 import { submitTriage } from '../support/form-steps';
 import {
   getMarkingPicture,
-  getTextBox,
   pickTime,
   readSearchRegions,
   storeMarking,
 } from '../support/marking-steps';
 import {
+  getTextbox,
   getVisibleText,
   openRoute,
   pressButton,
+  readSharedFile,
   restartApp,
   setDeviceState,
   syncPhone,
@@ -30,11 +29,11 @@ test(
     await openRoute(phone, `/forms/${formId}`);
     await pressButton(phone, 'Add marking');
 
-    await getTextBox(phone, 'Live inside').fill('2');
+    await getTextbox(phone, 'Live inside').fill('2');
     await pressButton(phone, 'Increase: Dead inside');
-    await getTextBox(phone, 'Hazards').fill('gas');
+    await getTextbox(phone, 'Hazards').fill('gas');
     await phone.getByRole('switch', { name: 'Searched completely' }).click();
-    await getTextBox(phone, 'Team ID').fill('NZL01');
+    await getTextbox(phone, 'Team ID').fill('NZL01');
     await pickTime(phone, 'Time in', '13:35');
     await pickTime(phone, 'Time out', '14:20');
 
@@ -76,7 +75,7 @@ test('a marking saved at UTC+05:45 keeps its local time when edited three times 
 
   for (const liveCount of ['1', '2', '3']) {
     await pressButton(phone, 'Edit');
-    await getTextBox(phone, 'Live inside').fill(liveCount);
+    await getTextbox(phone, 'Live inside').fill(liveCount);
     await pressButton(phone, 'Save marking');
     await expect(getVisibleText(phone, `Searched · ${liveCount} live`)).toBeVisible();
   }
@@ -90,7 +89,7 @@ test('a marking saved at UTC+05:45 keeps its local time when edited three times 
 test('an unsaved marking survives full storage and a restart', async ({ phone }) => {
   await openRoute(phone, '/markings/new');
   await phone.getByRole('tab', { name: 'Victim' }).click();
-  await getTextBox(phone, 'Confirmed live').fill('2');
+  await getTextbox(phone, 'Confirmed live').fill('2');
   await pressButton(phone, 'One removed');
   await setDeviceState(phone, { isStorageFull: true });
   await pressButton(phone, 'Save marking');
@@ -110,10 +109,9 @@ test('a marking is shared as an opaque PNG with its strokes', async ({ phone }) 
   const markingId = await storeMarking(phone, { kind: 'victim', liveCounts: [2], deadCounts: [] });
   await openRoute(phone, `/markings/${markingId}`);
   await expect(getMarkingPicture(phone, 'Victim marking')).toBeVisible();
-  const download = phone.waitForEvent('download');
-  await pressButton(phone, 'Share');
+  const { content } = await readSharedFile(phone, 'Share');
 
-  const image = sharp(await readFile(await (await download).path()));
+  const image = sharp(content);
   const { channels } = await image.stats();
   expect(await image.metadata()).toMatchObject({ format: 'png', width: 960 });
   // Orange paint is low in blue, and the white background is opaque.

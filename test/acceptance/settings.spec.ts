@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-
 import type { Page } from '@playwright/test';
 import { strFromU8, unzipSync } from 'fflate';
 
@@ -9,6 +7,7 @@ import {
   getVisibleText,
   openTab,
   pressButton,
+  readSharedFile,
   setDeviceState,
   signInWithoutScreen,
   syncPhone,
@@ -33,10 +32,8 @@ test("a removed member loses the team's data and exports their unsent records", 
 
   await openTab(phone, 'Home');
   await pressButton(phone, 'Settings');
-  const download = phone.waitForEvent('download');
-  await pressButton(phone, /^Export my records/);
-  const files = unzipSync(readFileSync(await (await download).path()));
-  const archiveText = Object.values(files)
+  const { content } = await readSharedFile(phone, /^Export my records/);
+  const archiveText = Object.values(unzipSync(content))
     .map((bytes) => strFromU8(bytes))
     .join();
   expect(archiveText).toContain('Voice in the stairwell');

@@ -11,6 +11,7 @@ import {
   getVisibleText,
   openRoute,
   pressButton,
+  readSharedFile,
   restartApp,
   setDeviceState,
   syncPhone,
@@ -19,7 +20,6 @@ import { waypointInput } from '../support/record-inputs';
 import {
   deleteFromMenu,
   moveTo,
-  readSharedFile,
   renameFromMenu,
   skipTime,
   startTrackFromHome,

@@ -4,6 +4,7 @@ import { expect, test } from '../support/fixtures';
 import { getTableRows } from '../support/manager-steps';
 import { listRenderedMarkers, tapMap } from '../support/map-steps';
 import {
+  getTextbox,
   getVisibleText,
   openRoute,
   openTab,
@@ -15,7 +16,6 @@ import {
 } from '../support/phone-steps';
 import { attachPhotos, getThumbnails } from '../support/photo-steps';
 import {
-  getTextbox,
   getWaypointCard,
   markWaypoint,
   openWaypoint,

@@ -1,8 +1,9 @@
 import type { MarkingContent } from '@/lib/markings/types';
 
 import { expect, test } from '../support/fixtures';
-import { getMarkingPicture, getTextBox, pickTime, storeMarking } from '../support/marking-steps';
+import { getMarkingPicture, pickTime, storeMarking } from '../support/marking-steps';
 import {
+  getTextbox,
   getVisibleText,
   openRoute,
   pressButton,
@@ -56,15 +57,15 @@ test('the generator', async ({ server, team, phone }) => {
   await openRoute(phone, '/markings/new?worksiteKey=nzl01-0056');
   await pressButton(phone, 'Save to form');
   await captureScreen(phone, 'markings/search-errors');
-  await getTextBox(phone, 'Team ID').fill('NZL01');
+  await getTextbox(phone, 'Team ID').fill('NZL01');
   await pickTime(phone, 'Time in', '13:35');
   await pickTime(phone, 'Time out', '14:20');
-  await getTextBox(phone, 'Live inside').fill('2');
-  await getTextBox(phone, 'Dead inside').fill('1');
+  await getTextbox(phone, 'Live inside').fill('2');
+  await getTextbox(phone, 'Dead inside').fill('1');
   await showPicture();
   await captureScreen(phone, 'markings/search-incomplete');
   await phone.getByRole('switch').click();
-  await getTextBox(phone, 'Area searched').scrollIntoViewIfNeeded();
+  await getTextbox(phone, 'Area searched').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'markings/search-fields');
   await showPicture();
   await captureScreen(phone, 'markings/search-complete');
@@ -82,9 +83,9 @@ test('the generator', async ({ server, team, phone }) => {
   await captureScreen(phone, 'markings/worksite-fields');
 
   await selectTab('Victim');
-  await getTextBox(phone, 'Confirmed live').fill('2');
+  await getTextbox(phone, 'Confirmed live').fill('2');
   await pressButton(phone, 'One removed');
-  await getTextBox(phone, 'Confirmed dead').fill('1');
+  await getTextbox(phone, 'Confirmed dead').fill('1');
   await showPicture();
   await captureScreen(phone, 'markings/victim');
 

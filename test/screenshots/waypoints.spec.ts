@@ -8,6 +8,7 @@ import { expect, test } from '../support/fixtures';
 import { tapMap } from '../support/map-steps';
 import { refuseMutations, storeWaypoint } from '../support/outbox-steps';
 import {
+  getTextbox,
   getVisibleText,
   openRoute,
   openTab,
@@ -19,7 +20,6 @@ import {
 import { captureScreen } from '../support/screenshots';
 import {
   getIconPicker,
-  getTextbox,
   markWaypoint,
   openWaypoint,
   openWaypointEditor,

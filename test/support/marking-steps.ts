@@ -8,10 +8,6 @@ export function getMarkingPicture(page: Page, title = 'Search marking'): Locator
   return page.getByRole('img', { name: new RegExp(`^${title}`) });
 }
 
-export function getTextBox(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
 /** Groups the texts of a rendered search marking by where the browser has put them around the X. */
 export function readSearchRegions(picture: Locator): Promise<Record<SearchRegion, string[]>> {
   return picture.evaluate((svg) => {

@@ -1,4 +1,6 @@
-import { expect, type Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
+
+import { expect, type Locator, type Page } from '@playwright/test';
 
 import type { DeviceState } from '../../dev/device-state';
 import type { Account } from '../../dev/team-setup';
@@ -10,6 +12,10 @@ type TabName = 'Home' | 'Forms' | 'Map' | 'Chat' | 'Outbox';
 /** Finds text on the screen in front. Screens under it stay in the page, hidden. */
 export function getVisibleText(page: Page, text: string | RegExp, options?: { exact: boolean }) {
   return page.getByText(text, options).filter({ visible: true });
+}
+
+export function getTextbox(page: Page, name: string): Locator {
+  return page.getByRole('textbox', { name, exact: true });
 }
 
 export async function waitForApp(phone: Page) {
@@ -55,4 +61,13 @@ export async function openTab(phone: Page, name: TabName) {
 
 export async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Presses a button that opens the share sheet, which the preview replaces with a download. */
+export async function readSharedFile(phone: Page, buttonName: string | RegExp) {
+  const [download] = await Promise.all([
+    phone.waitForEvent('download'),
+    pressButton(phone, buttonName),
+  ]);
+  return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }

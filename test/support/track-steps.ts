@@ -1,5 +1,3 @@
-import { readFile } from 'node:fs/promises';
-
 import { expect, type Page } from '@playwright/test';
 
 import type { Coordinates } from '@/lib/coordinates/coordinates';
@@ -23,15 +21,6 @@ export async function skipTime(phone: Page, durationMs: number) {
 
 export async function moveTo(phone: Page, { lat, lon }: Coordinates) {
   await setDeviceState(phone, { gpsPosition: { lat, lon, accuracyM: 4, altitudeM: 89 } });
-}
-
-/** Presses a button that opens the share sheet, which the preview replaces with a download. */
-export async function readSharedFile(phone: Page, buttonName: string | RegExp) {
-  const [download] = await Promise.all([
-    phone.waitForEvent('download'),
-    pressButton(phone, buttonName),
-  ]);
-  return { name: download.suggestedFilename(), content: await readFile(await download.path()) };
 }
 
 export async function renameFromMenu(phone: Page, menuName: string | RegExp, name: string) {

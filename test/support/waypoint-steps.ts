@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
-import { openRoute, openTab, pressButton } from './phone-steps';
+import { getTextbox, openRoute, openTab, pressButton } from './phone-steps';
 import { attachPhotos } from './photo-steps';
 
 export interface WaypointOptions {
@@ -14,10 +14,6 @@ export interface WaypointOptions {
 
 export function getIconPicker(phone: Page): Locator {
   return phone.getByRole('dialog', { name: 'Choose an icon' });
-}
-
-export function getTextbox(phone: Page, name: string): Locator {
-  return phone.getByRole('textbox', { name, exact: true });
 }
 
 /** Opens the editor from Home. */
