@@ -13,7 +13,14 @@ export default defineConfig({
   use: {
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--enable-unsafe-swiftshader'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--enable-unsafe-swiftshader',
+        // A page closes within seconds, before V8's optimizing compilers repay their CPU time.
+        '--js-flags=--no-maglev --no-turbofan --no-wasm-tier-up --no-wasm-dynamic-tiering',
+      ],
+    },
   },
   projects: [
     { name: 'acceptance', testDir: 'test/acceptance' },
