@@ -2,6 +2,7 @@ import type { Feature, FeatureCollection, Point } from 'geojson';
 
 import type { Coordinates, Position } from '@/lib/coordinates/coordinates';
 import { computeDestination } from '@/lib/coordinates/geodesic';
+import { getTriageSymbolName } from '@/lib/icons/map-symbols';
 
 export type MapFeatureKind = 'waypoint' | 'worksite' | 'form' | 'track';
 
@@ -63,9 +64,25 @@ function createPoint({ lat, lon }: Coordinates, properties: object): Feature<Poi
   return { type: 'Feature', geometry: { type: 'Point', coordinates: [lon, lat] }, properties };
 }
 
+const worksiteSymbolsByPriority = [null, 'D', 'C', 'B', 'A'].map(getTriageSymbolName);
+
+/** Where markers overlap, the one with the highest key is on top. */
+function getSortKey({ kind, symbolId, isDimmed }: MapMarker): number {
+  if (isDimmed) return 0;
+  if (kind === 'worksite') return 3 + worksiteSymbolsByPriority.indexOf(symbolId);
+  return kind === 'waypoint' ? 2 : 1;
+}
+
 function createMarkerFeature(marker: MapMarker): Feature<Point> {
   const { kind, id, rowIndex, symbolId, isDimmed } = marker;
-  return createPoint(marker, { kind, id, rowIndex, symbolId, isDimmed });
+  return createPoint(marker, {
+    kind,
+    id,
+    rowIndex,
+    symbolId,
+    isDimmed,
+    sortKey: getSortKey(marker),
+  });
 }
 
 /** Splits markers between the clustered source and the source that is never clustered. */

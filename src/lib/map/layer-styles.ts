@@ -30,13 +30,6 @@ const isPoint: ExpressionSpecification = ['==', ['geometry-type'], 'Point'];
 const isPolygon: ExpressionSpecification = ['==', ['geometry-type'], 'Polygon'];
 const trackColor: ExpressionSpecification = ['case', ['get', 'isOwn'], accent, info];
 
-const stackingOrder: ExpressionSpecification = [
-  'case',
-  ['get', 'isDimmed'],
-  0,
-  ['match', ['get', 'kind'], 'worksite', 3, 'waypoint', 2, 1],
-];
-
 // Collision detection would drop a marker that touches another.
 const alwaysDrawn = { 'icon-allow-overlap': true, 'icon-ignore-placement': true };
 
@@ -124,7 +117,7 @@ function createSymbolLayer(source: MapSourceId, size: number): MapLayer {
       ...alwaysDrawn,
       'icon-image': ['get', 'symbolId'],
       'icon-size': size,
-      'symbol-sort-key': stackingOrder,
+      'symbol-sort-key': ['get', 'sortKey'],
     },
     paint: { 'icon-opacity': ['case', ['get', 'isDimmed'], 0.45, 1] },
   };

@@ -20,6 +20,24 @@ const marker: MapMarker = {
 };
 
 describe('buildMarkerData', () => {
+  it('stacks worksites by category, above waypoints, forms and dimmed markers', () => {
+    const bottomToTop: Partial<MapMarker>[] = [
+      { kind: 'worksite', symbolId: 'triage-a', isDimmed: true },
+      { kind: 'form' },
+      { kind: 'waypoint' },
+      ...['none', 'd', 'c', 'b', 'a'].map((category) => ({
+        kind: 'worksite' as const,
+        symbolId: `triage-${category}`,
+      })),
+    ];
+
+    const { markers } = buildMarkerData(bottomToTop.map((fields) => ({ ...marker, ...fields })));
+
+    expect(markers.features.map(({ properties }) => properties?.sortKey)).toEqual([
+      0, 1, 2, 3, 4, 5, 6, 7,
+    ]);
+  });
+
   it('keeps a live-victim marker out of the clustered source', () => {
     const data = buildMarkerData([marker, { ...marker, id: 'victim', hasLiveVictims: true }]);
     expect(data).toMatchObject({
