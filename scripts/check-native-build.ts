@@ -53,7 +53,9 @@ function checkBundle(platform: string): void {
   );
 
   const { size } = statSync(bundlePath);
-  console.log(`${platform}: ${formatByteCount(size)}, ${sources.length} modules, none from dev/`);
+  console.log(
+    `${platform}: ${formatByteCount(size, 'en')}, ${sources.length} modules, none from dev/`,
+  );
   assert(size <= MAX_BUNDLE_BYTE_COUNT, `${bundlePath} exceeds ${MAX_BUNDLE_BYTE_COUNT} bytes`);
 }
 

@@ -1,3 +1,5 @@
+import type { Language } from '@/translations/languages';
+
 // With the `u` flag a valid pair is one code point, so the range matches only lone surrogates.
 const invalidCharacterPattern = /[\0\uD800-\uDFFF]/gu;
 
@@ -27,11 +29,19 @@ export function foldText(text: string): string {
     .replace(/ı/g, 'i');
 }
 
-/** Returns a size in decimal units, such as `850 kB` or `1.1 MB`. */
-export function formatByteCount(byteCount: number): string {
-  if (byteCount < 999_500) return `${Math.ceil(byteCount / 1e3)} kB`;
-  if (byteCount < 999_950_000) return `${(byteCount / 1e6).toFixed(1)} MB`;
-  return `${(byteCount / 1e9).toFixed(1)} GB`;
+/** Replaces the decimal point of `numberText` with a comma in Spanish and French. */
+export function localizeDecimalPoint(numberText: string, language: Language): string {
+  return language === 'en' ? numberText : numberText.replace('.', ',');
+}
+
+export const byteSymbols: Record<Language, string> = { en: 'B', es: 'B', fr: 'o' };
+
+/** Returns a size in decimal units, such as `850 kB` or `1.1 MB`; in French `1,1 Mo`. */
+export function formatByteCount(byteCount: number, language: Language): string {
+  const symbol = byteSymbols[language];
+  if (byteCount < 999_500) return `${Math.ceil(byteCount / 1e3)} k${symbol}`;
+  const [divisor, prefix] = byteCount < 999_950_000 ? [1e6, 'M'] : [1e9, 'G'];
+  return `${localizeDecimalPoint((byteCount / divisor).toFixed(1), language)} ${prefix}${symbol}`;
 }
 
 /** Joins the details that are present into one line, such as `In progress · AUS01`. */

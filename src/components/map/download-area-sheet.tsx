@@ -82,7 +82,7 @@ function DownloadAreaForm({ bounds, onClose }: { bounds: Bounds; onClose: () => 
         <StatTile label={t('download.area')} value={formatAreaSize(bounds, language)} />
         <StatTile
           label={t('download.estimate')}
-          value={formatEstimate(byteCount)}
+          value={formatEstimate(byteCount, language)}
           color={isTooLarge ? 'danger' : undefined}
         />
       </View>

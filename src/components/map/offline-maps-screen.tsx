@@ -12,6 +12,7 @@ import { LoadingState } from '@/components/ui/loading-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useTilePacks } from '@/hooks/map/use-tile-packs';
+import { useLanguage } from '@/hooks/use-language';
 import type { TilePack } from '@/lib/map/tile-packs';
 import { formatByteCount } from '@/lib/text';
 import { useTilePackStore } from '@/stores/tile-pack-store';
@@ -22,6 +23,7 @@ import { TilePackCard } from './tile-pack-card';
 
 export function OfflineMapsScreen() {
   const { t } = useTranslation(['map', 'common']);
+  const language = useLanguage();
   const router = useRouter();
   const { adapters, tilePackLibrary } = useServices();
   const packs = useTilePacks();
@@ -34,7 +36,7 @@ export function OfflineMapsScreen() {
       .catch(() => showToast({ tone: 'error', message: t('packs.deleteFailed') }));
   }
 
-  const size = formatByteCount(totalByteCount);
+  const size = formatByteCount(totalByteCount, language);
   return (
     <Screen
       header={

@@ -53,7 +53,7 @@ export function TilePackCard({ pack, onDelete }: TilePackCardProps) {
     );
   }
 
-  const sizeText = byteCount > 0 ? `${formatByteCount(byteCount)} · ` : '';
+  const sizeText = byteCount > 0 ? `${formatByteCount(byteCount, language)} · ` : '';
   return (
     <Card className="gap-2 pb-1">
       <RecordRow

@@ -20,6 +20,7 @@ import { Text } from '@/components/ui/text';
 import type { Tone } from '@/components/ui/tones';
 import type { Photo } from '@/db/schema/photos';
 import { useRetryCountdown } from '@/hooks/outbox/use-retry-countdown';
+import { useLanguage } from '@/hooks/use-language';
 import { formatByteCount } from '@/lib/text';
 import { computePhotoProgress, type OutboxStatus } from '@/services/outbox/outbox-status';
 import { throttleKey } from '@/services/queue/retry-schedule';
@@ -49,6 +50,7 @@ const statusStyles: Record<ShownStatus, { icon: LucideIcon; tone: Tone }> = {
 
 function PhotoProgressRow({ unsentPhotos }: { unsentPhotos: Photo[] }) {
   const { t } = useTranslation('outbox');
+  const language = useLanguage();
   const photoProgress = useSyncStore((state) => state.photoProgress);
   const sentPhotoCount = useSyncStore((state) => state.sentPhotoCount);
   const progress = computePhotoProgress(unsentPhotos, { photoProgress, sentPhotoCount });
@@ -61,7 +63,7 @@ function PhotoProgressRow({ unsentPhotos }: { unsentPhotos: Photo[] }) {
           {label}
         </Text>
         <Text variant="caption" isNumeric>
-          {t('bytesLeft', { size: formatByteCount(progress.remainingByteCount) })}
+          {t('bytesLeft', { size: formatByteCount(progress.remainingByteCount, language) })}
         </Text>
       </View>
     </>

@@ -7,6 +7,7 @@ import { Button } from '@/components/ui/button';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
+import { useLanguage } from '@/hooks/use-language';
 import { useThemeColors } from '@/hooks/use-theme';
 import { PDF_SIZE_LIMIT_BYTES } from '@/lib/pdf/pdf-source';
 import { formatByteCount } from '@/lib/text';
@@ -19,8 +20,9 @@ const LIMIT_MB = PDF_SIZE_LIMIT_BYTES / 1e6;
 
 function DownloadProgress({ receivedByteCount, totalByteCount }: PdfDownloadProgress) {
   const { t } = useTranslation('pdfMaps');
+  const language = useLanguage();
   const colors = useThemeColors();
-  const received = formatByteCount(receivedByteCount);
+  const received = formatByteCount(receivedByteCount, language);
 
   if (totalByteCount === null) {
     return (
@@ -41,7 +43,10 @@ function DownloadProgress({ receivedByteCount, totalByteCount }: PdfDownloadProg
         label={t('download.progressLabel')}
       />
       <Text variant="caption" isNumeric>
-        {t('download.receivedOfTotal', { received, total: formatByteCount(totalByteCount) })}
+        {t('download.receivedOfTotal', {
+          received,
+          total: formatByteCount(totalByteCount, language),
+        })}
       </Text>
     </View>
   );

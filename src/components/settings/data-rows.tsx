@@ -70,6 +70,7 @@ export function HoldPhotosRow() {
 
 export function StorageRow() {
   const { t } = useTranslation('settings');
+  const language = useLanguage();
   const { database } = useServices();
   const { recordByteCount, photoByteCount, pdfMapByteCount } = useLocalQuery({
     key: ['storageUsage'],
@@ -80,12 +81,12 @@ export function StorageRow() {
     <ListRow
       icon={HardDrive}
       label={t('storage', {
-        size: formatByteCount(recordByteCount + photoByteCount + pdfMapByteCount),
+        size: formatByteCount(recordByteCount + photoByteCount + pdfMapByteCount, language),
       })}
       description={t('storageDetail', {
-        records: formatByteCount(recordByteCount),
-        photos: formatByteCount(photoByteCount),
-        pdfMaps: formatByteCount(pdfMapByteCount),
+        records: formatByteCount(recordByteCount, language),
+        photos: formatByteCount(photoByteCount, language),
+        pdfMaps: formatByteCount(pdfMapByteCount, language),
       })}
     />
   );

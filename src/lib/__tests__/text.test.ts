@@ -29,5 +29,12 @@ it.each([
   [1_100_000, '1.1 MB'],
   [2_500_000_000, '2.5 GB'],
 ])('formatByteCount writes %d as %s', (byteCount, expected) => {
-  expect(formatByteCount(byteCount)).toBe(expected);
+  expect(formatByteCount(byteCount, 'en')).toBe(expected);
+});
+
+it.each([
+  ['es', '28,7 MB'],
+  ['fr', '28,7 Mo'],
+] as const)('formatByteCount in %s writes %s', (language, expected) => {
+  expect(formatByteCount(28_700_000, language)).toBe(expected);
 });

@@ -1,3 +1,4 @@
+import { localizeDecimalPoint } from '@/lib/text';
 import type { Language } from '@/translations/languages';
 
 import type { Coordinates } from './coordinates';
@@ -17,7 +18,7 @@ export function formatDistance(distanceM: number, language: Language): string {
   if (distanceM < 999.5) return `${Math.round(distanceM)} m`;
   const distanceKm = distanceM / 1000;
   const digits = distanceKm < 99.95 ? distanceKm.toPrecision(3) : distanceKm.toFixed(0);
-  return `${language === 'en' ? digits : digits.replace('.', ',')} km`;
+  return `${localizeDecimalPoint(digits, language)} km`;
 }
 
 /** Returns the nearest of the eight compass points, such as `NE`. */

@@ -1,5 +1,6 @@
 import { type CoordinateFormat, formatCoordinates } from '@/lib/coordinates/format-coordinates';
 import { formatAccuracy } from '@/lib/coordinates/format-distance';
+import { localizeDecimalPoint } from '@/lib/text';
 import { formatDuration, formatInstant, MINUTE_MS } from '@/lib/time';
 import type { Language } from '@/translations/languages';
 
@@ -14,7 +15,7 @@ export function humanizeKey(key: string): string {
 }
 
 export function formatNumber(value: number, language: Language): string {
-  return language === 'en' ? String(value) : String(value).replace('.', ',');
+  return localizeDecimalPoint(String(value), language);
 }
 
 /**

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@/lib/coordinates/coordinates';
 import { computeDistanceM } from '@/lib/coordinates/geodesic';
+import { byteSymbols } from '@/lib/text';
 import type { Language } from '@/translations/languages';
 
 import type { BaseMap } from './base-maps';
@@ -50,9 +51,12 @@ export function estimateTilePackByteCount({ baseMap, bounds }: TilePackArea): nu
 }
 
 /** Returns `≈ 30 MB`, rounded up to 5 MB since it is a rough figure, or `> 500 MB` past the limit. */
-export function formatEstimate(byteCount: number): string {
-  if (byteCount > MAXIMUM_TILE_PACK_BYTE_COUNT) return `> ${MAXIMUM_TILE_PACK_BYTE_COUNT / 1e6} MB`;
-  return `≈ ${Math.ceil(byteCount / 5e6) * 5} MB`;
+export function formatEstimate(byteCount: number, language: Language): string {
+  const unit = `M${byteSymbols[language]}`;
+  if (byteCount > MAXIMUM_TILE_PACK_BYTE_COUNT) {
+    return `> ${MAXIMUM_TILE_PACK_BYTE_COUNT / 1e6} ${unit}`;
+  }
+  return `≈ ${Math.ceil(byteCount / 5e6) * 5} ${unit}`;
 }
 
 /** Returns the width and height of an area, such as `1.2 × 2.4 km`. */
