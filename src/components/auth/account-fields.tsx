@@ -11,12 +11,15 @@ import type { en } from '@/translations/en';
 interface AccountFieldProps<Values extends FieldValues> extends TextFieldProps {
   control: Control<Values>;
   name: FieldPath<Values>;
+  /** Makes the keyboard's return key "Next", which calls this and keeps the keyboard open. */
+  onNext?: () => void;
 }
 
 /** A text field of a form whose rules are in `lib/account-schemas`. */
 export function AccountField<Values extends FieldValues>({
   control,
   name,
+  onNext,
   ...props
 }: AccountFieldProps<Values>) {
   const { t } = useTranslation('auth');
@@ -34,6 +37,7 @@ export function AccountField<Values extends FieldValues>({
       error={messageKey && t(`validation.${messageKey}`)}
       autoCapitalize="none"
       autoCorrect={false}
+      {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
       {...props}
     />
   );
@@ -44,6 +48,21 @@ export function EmailField<Values extends FieldValues>(
 ) {
   const { t } = useTranslation('auth');
   return <AccountField label={t('email')} inputMode="email" autoComplete="email" {...props} />;
+}
+
+export function DisplayNameField<Values extends FieldValues>(
+  props: Omit<AccountFieldProps<Values>, 'label'>,
+) {
+  const { t } = useTranslation('auth');
+  return (
+    <AccountField
+      label={t('displayName')}
+      helpText={t('displayNameHelp')}
+      autoCapitalize="words"
+      autoComplete="name"
+      {...props}
+    />
+  );
 }
 
 export function PasswordField<Values extends FieldValues>({

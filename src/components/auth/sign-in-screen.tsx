@@ -63,13 +63,7 @@ export function SignInScreen() {
     >
       {signedInUser ? <Notice tone="info" message={t('signInAgainMessage')} /> : null}
       <Card className="gap-4 p-4 pb-1">
-        <EmailField
-          control={control}
-          name="email"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('password')}
-        />
+        <EmailField control={control} name="email" onNext={() => setFocus('password')} />
         <PasswordField
           control={control}
           name="password"

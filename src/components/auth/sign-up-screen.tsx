@@ -9,7 +9,7 @@ import { useRequestForm } from '@/hooks/auth/use-request-form';
 import { signUpSchema } from '@/lib/account-schemas';
 import { useServices } from '@/stores/use-services';
 
-import { AccountField, EmailField, PasswordField } from './account-fields';
+import { DisplayNameField, EmailField, PasswordField } from './account-fields';
 import { ServerRow } from './server-row';
 
 export function SignUpScreen() {
@@ -27,24 +27,8 @@ export function SignUpScreen() {
       footer={<Button label={t('signUp')} isLoading={isSubmitting} onPress={submitForm} />}
     >
       <Card className="gap-4 p-4">
-        <AccountField
-          control={control}
-          name="displayName"
-          label={t('displayName')}
-          helpText={t('displayNameHelp')}
-          autoCapitalize="words"
-          autoComplete="name"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('email')}
-        />
-        <EmailField
-          control={control}
-          name="email"
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('password')}
-        />
+        <DisplayNameField control={control} name="displayName" onNext={() => setFocus('email')} />
+        <EmailField control={control} name="email" onNext={() => setFocus('password')} />
         <PasswordField
           isNew
           control={control}

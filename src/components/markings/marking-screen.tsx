@@ -90,9 +90,7 @@ function MarkingDetails({ marking }: { marking: Marking }) {
           actions={
             canDeleteRecord(marking) ? (
               <DeleteRecordButton
-                label={t('delete.action')}
-                title={t('delete.title')}
-                successMessage={t('delete.done')}
+                namespace="markings"
                 revision={marking.revision}
                 onDelete={() => markings.delete(id)}
               />

@@ -8,9 +8,8 @@ import { useGoBack } from '@/hooks/use-go-back';
 import { useSaveAction } from '@/hooks/use-save-action';
 
 interface DeleteRecordButtonProps {
-  label: string;
-  title: string;
-  successMessage: string;
+  /** The translation namespace whose `delete` keys name the record. */
+  namespace: 'forms' | 'waypoints' | 'markings';
   /** The record's revision, which is 0 until it is first queued. */
   revision: number;
   /** Added to the question when the team loses the record too. */
@@ -21,8 +20,8 @@ interface DeleteRecordButtonProps {
 
 /** The header button of a record's screen. It asks, deletes, and leaves the screen. */
 export function DeleteRecordButton(props: DeleteRecordButtonProps) {
-  const { label, title, successMessage, revision, teamNote = '', onDelete } = props;
-  const { t } = useTranslation();
+  const { namespace, revision, teamNote = '', onDelete } = props;
+  const { t } = useTranslation(['common', namespace]);
   const goBack = useGoBack();
   const runSave = useSaveAction();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -30,17 +29,21 @@ export function DeleteRecordButton(props: DeleteRecordButtonProps) {
     revision > 0 ? `${t('deletion.forTeam')} ${teamNote}`.trim() : t('deletion.onlyCopy');
 
   function deleteRecord() {
-    if (runSave(onDelete, successMessage)) goBack();
+    if (runSave(onDelete, t(`${namespace}:delete.done`))) goBack();
   }
 
   return (
     <>
-      <IconButton icon={Trash} label={label} onPress={() => setIsConfirming(true)} />
+      <IconButton
+        icon={Trash}
+        label={t(`${namespace}:delete.action`)}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         isDestructive
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
-        title={title}
+        title={t(`${namespace}:delete.title`)}
         message={message}
         confirmLabel={t('delete')}
         onConfirm={deleteRecord}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { AccountField } from '@/components/auth/account-fields';
+import { AccountField, DisplayNameField } from '@/components/auth/account-fields';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
@@ -14,7 +14,7 @@ import { useSettingsStore } from '@/stores/settings-store';
 import { useServices } from '@/stores/use-services';
 
 export function ProfileScreen() {
-  const { t } = useTranslation(['settings', 'auth', 'common']);
+  const { t } = useTranslation(['settings', 'common']);
   const { session } = useServices();
   const goBack = useGoBack();
   const updateSettings = useUpdateSettings();
@@ -37,14 +37,7 @@ export function ProfileScreen() {
       footer={<Button label={t('common:save')} isLoading={isSubmitting} onPress={submitForm} />}
     >
       <Card className="gap-4 p-4">
-        <AccountField
-          control={control}
-          name="displayName"
-          label={t('auth:displayName')}
-          helpText={t('auth:displayNameHelp')}
-          autoCapitalize="words"
-          autoComplete="name"
-        />
+        <DisplayNameField control={control} name="displayName" />
         <AccountField
           control={control}
           name="title"

@@ -61,10 +61,8 @@ function DeleteWaypointButton({ waypoint }: { waypoint: Waypoint }) {
   const { repositories } = useServices();
   return (
     <DeleteRecordButton
-      label={t('delete.action')}
-      title={t('delete.title')}
+      namespace="waypoints"
       teamNote={t('delete.teamNote')}
-      successMessage={t('delete.done')}
       revision={waypoint.revision}
       onDelete={() => deleteWaypoint(repositories, waypoint.id)}
     />

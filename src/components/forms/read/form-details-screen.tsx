@@ -30,10 +30,8 @@ function DeleteFormButton({ form }: { form: FormRecord }) {
   const { forms } = useServices().repositories;
   return (
     <DeleteRecordButton
-      label={t('delete.action')}
-      title={t('delete.title')}
+      namespace="forms"
       teamNote={t('delete.teamNote')}
-      successMessage={t('delete.done')}
       revision={form.revision}
       onDelete={() => forms.delete(form.id)}
     />
