@@ -93,6 +93,6 @@ test.describe('deleting the account', () => {
     const phone = await openPhone({ account: team.admin });
     await submitDeletion(phone, team.admin.password);
 
-    await expect(phone.getByRole('alert')).toContainText("You are your team's only admin");
+    await expect(phone.getByRole('alert')).toContainText('You are your team’s only admin');
   });
 });

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Input } from '@/components/ui/input';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useApprovedTeam } from '@/hooks/auth/use-membership';
 import { useSaveAction } from '@/hooks/use-save-action';
 import { MAX_MESSAGE_LENGTH } from '@/lib/chat-rows';
@@ -20,6 +21,7 @@ const COUNTER_THRESHOLD = 0.8 * MAX_MESSAGE_LENGTH;
 export function MessageComposer({ onSent }: { onSent: () => void }) {
   const { t } = useTranslation(['chat', 'common']);
   const { messages, preferences } = useServices().repositories;
+  const isLargeText = useIsLargeText();
   const team = useApprovedTeam();
   const runSave = useSaveAction();
   const [draft, setDraft] = useState(() => preferences.get<string>(DRAFT_KEY) ?? '');
@@ -37,7 +39,7 @@ export function MessageComposer({ onSent }: { onSent: () => void }) {
     }
   }
 
-  function findRefusal() {
+  function findRefusalMessage() {
     if (!team) return t('refusals.noTeam');
     if (!text) return t('refusals.empty');
     return isTooLong ? t('refusals.tooLong', { max: MAX_MESSAGE_LENGTH }) : null;
@@ -46,7 +48,7 @@ export function MessageComposer({ onSent }: { onSent: () => void }) {
   function sendMessage() {
     // A refusal of the emptied box would read as if the message just sent had failed.
     if (!text && performance.now() - lastSentAtMsRef.current < DOUBLE_TAP_MS) return;
-    const refusal = findRefusal();
+    const refusal = findRefusalMessage();
     if (refusal) {
       showToast({ tone: 'error', message: refusal });
       return;
@@ -65,7 +67,7 @@ export function MessageComposer({ onSent }: { onSent: () => void }) {
           multiline
           numberOfLines={draft ? undefined : 1}
           aria-label={t('message')}
-          placeholder={t('placeholder')}
+          placeholder={t(isLargeText ? 'message' : 'placeholder')}
           value={draft}
           onChangeText={changeDraft}
           isInvalid={isTooLong}

@@ -67,30 +67,33 @@ export function DateTimeField({ value, onChange, ...fieldProps }: DateTimeFieldP
           isInvalid={Boolean(error)}
           onPress={() => togglePicker('date')}
         />
-        <ValueButton
-          label={t('dateTime.timeOf', { label })}
-          text={pickerDate && formatTime(pickerDate)}
-          placeholder={t('dateTime.time')}
-          icon={Clock}
-          isExpanded={openMode === 'time'}
-          isInvalid={Boolean(error)}
-          onPress={() => togglePicker('time')}
-        />
-        {value && !isRequired ? (
-          <IconButton
-            icon={X}
-            color="muted"
-            label={t('editor.clear', { label })}
-            onPress={() => replaceValue(undefined)}
+        {/* Grouped, so that the last button never wraps to a line of its own. */}
+        <View className="max-w-full grow flex-row flex-wrap items-center gap-2">
+          <ValueButton
+            label={t('dateTime.timeOf', { label })}
+            text={pickerDate && formatTime(pickerDate)}
+            placeholder={t('dateTime.time')}
+            icon={Clock}
+            isExpanded={openMode === 'time'}
+            isInvalid={Boolean(error)}
+            onPress={() => togglePicker('time')}
           />
-        ) : (
-          <Button
-            variant="link"
-            label={t('dateTime.now')}
-            accessibilityLabel={t('dateTime.nowOf', { label })}
-            onPress={() => replaceValue(toOffsetIsoString(new Date()))}
-          />
-        )}
+          {value && !isRequired ? (
+            <IconButton
+              icon={X}
+              color="muted"
+              label={t('editor.clear', { label })}
+              onPress={() => replaceValue(undefined)}
+            />
+          ) : (
+            <Button
+              variant="link"
+              label={t('dateTime.now')}
+              accessibilityLabel={t('dateTime.nowOf', { label })}
+              onPress={() => replaceValue(toOffsetIsoString(new Date()))}
+            />
+          )}
+        </View>
       </View>
       {foreignOffset ? (
         <Text variant="caption">{t('dateTime.siteOffset', { offset: foreignOffset })}</Text>

@@ -47,7 +47,7 @@ export function FormListItem({ form, annotationStatus }: FormListItemProps) {
   return (
     <Card
       onPress={() => router.navigate({ pathname, params: { id: form.id } })}
-      className={annotationStatus ? 'border-dashed border-outline bg-background' : undefined}
+      className={annotationStatus ? 'border-dashed border-outline' : undefined}
     >
       <RecordRow
         leading={<FormIcon form={annotationStatus ? { ...form, values: {} } : form} />}

@@ -18,21 +18,19 @@ export function TemplateChooser({ onSelect }: { onSelect: (templateId: string) =
   return (
     <Screen header={<ScreenHeader title={t('chooser.title')} subtitle={t('chooser.subtitle')} />}>
       {listLatestTemplates().map(({ id, name, description }) => (
-        <Card
-          key={id}
-          onPress={() => onSelect(id)}
-          className="min-h-26 flex-row items-center gap-4 p-4"
-        >
-          <View className="size-14 items-center justify-center rounded-card bg-accent-soft">
-            <Icon as={getTemplateIcon(id)} size={28} color="accentText" />
-          </View>
-          <View className="flex-1 gap-0.5">
-            <Text variant="heading">{name[language]}</Text>
-            <Text color="muted" className="text-label">
-              {description[language]}
+        <Card key={id} onPress={() => onSelect(id)} className="gap-2 p-4">
+          <View className="flex-row items-center gap-3">
+            <View className="size-12 items-center justify-center rounded-card bg-accent-soft">
+              <Icon as={getTemplateIcon(id)} size={26} color="accentText" />
+            </View>
+            <Text variant="heading" className="flex-1">
+              {name[language]}
             </Text>
+            <Icon as={ChevronRight} size={20} color="muted" />
           </View>
-          <Icon as={ChevronRight} size={20} color="muted" />
+          <Text color="muted" className="text-label">
+            {description[language]}
+          </Text>
         </Card>
       ))}
     </Screen>

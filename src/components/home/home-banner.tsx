@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LightStatusBar } from '@/components/shell/light-status-bar';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useApprovedTeam } from '@/hooks/auth/use-membership';
 import { useViewedIncident } from '@/hooks/use-viewed-incident';
 import { useSessionStore } from '@/stores/session-store';
@@ -18,6 +19,7 @@ export function HomeBanner() {
   const { t } = useTranslation(['home', 'team', 'settings']);
   const router = useRouter();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const team = useApprovedTeam();
   const incident = useViewedIncident();
   const displayName = useSessionStore((state) => state.user?.displayName);
@@ -30,7 +32,12 @@ export function HomeBanner() {
           <Text variant="caption" color="onBannerMuted" numberOfLines={1}>
             {incident?.name ?? displayName}
           </Text>
-          <Text role="heading" variant="title" color="onBanner" numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={isLargeText ? 'heading' : 'title'}
+            color="onBanner"
+            numberOfLines={2}
+          >
             {team?.name ?? t('noTeam')}
           </Text>
         </View>

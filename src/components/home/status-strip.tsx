@@ -6,7 +6,7 @@ import Cloud from 'lucide-react-native/icons/cloud';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
@@ -35,11 +35,11 @@ function StatusPill({ label, tone, icon, href }: StatusPillProps) {
     <Pressable
       role="link"
       onPress={() => router.navigate(href)}
-      className="min-h-12 justify-center"
+      className="min-h-12 max-w-full justify-center"
     >
       <View className="min-h-8 flex-row items-center gap-1.5 rounded-full bg-banner-inset px-3">
         {icon ? <Icon as={icon} size={15} color={toneColors[tone]} /> : null}
-        <Text variant="caption" color={toneColors[tone]} className="font-semibold" isNumeric>
+        <Text variant="caption" color={toneColors[tone]} className="shrink font-semibold" isNumeric>
           {label}
         </Text>
       </View>
@@ -63,11 +63,7 @@ export function StatusStrip() {
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      contentContainerClassName="gap-2 px-4 pt-1"
-    >
+    <View className="flex-row flex-wrap gap-x-2 px-4 pt-1">
       {isOnline ? (
         <StatusPill label={t('online')} tone="good" icon={Cloud} href="/outbox" />
       ) : (
@@ -81,6 +77,6 @@ export function StatusStrip() {
           href="/outbox"
         />
       ) : null}
-    </ScrollView>
+    </View>
   );
 }

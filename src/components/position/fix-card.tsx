@@ -10,9 +10,9 @@ import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useLanguage } from '@/hooks/use-language';
 import { useNow } from '@/hooks/use-now';
-import { useTextScale } from '@/hooks/use-text-scale';
 import { formatLatitude, formatLongitude } from '@/lib/coordinates/format-coordinates';
 import { formatAccuracy } from '@/lib/coordinates/format-distance';
 import { formatAge, SECOND_MS } from '@/lib/time';
@@ -42,7 +42,7 @@ export function FixCard({ fix, status }: FixCardProps) {
   const language = useLanguage();
   const nowMs = useNow(SECOND_MS);
   // At large text sizes the display size would push the hemisphere onto a line of its own.
-  const figureVariant = useTextScale() > 1.3 ? 'heading' : 'display';
+  const figureVariant = useIsLargeText() ? 'heading' : 'display';
   const quality = rateFix({ fix, status });
   const axes = [
     { label: t('panel.latitude'), text: formatLatitude(fix.lat, 'decimal') },

@@ -34,7 +34,7 @@ export function PositionValue({
   const coordinateFormat = useSettingsStore((state) => state.coordinateFormat);
   return (
     <View
-      className={`min-h-15 flex-row items-center gap-3 rounded-card border py-1 ps-3 ${isInvalid ? 'border-danger bg-danger-soft/40' : 'border-border bg-inset'}`}
+      className={`min-h-15 flex-row items-center gap-2 rounded-card border py-1 ps-3 ${isInvalid ? 'border-danger bg-danger-soft/40' : 'border-border bg-inset'}`}
     >
       <Icon as={MapPin} color={position ? 'accentText' : 'muted'} />
       {position ? (

@@ -2,7 +2,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
   const { t } = useTranslation();
   return (
-    <View className="flex-1 bg-background">
+    <ScrollView className="bg-background" contentContainerClassName="grow py-16">
       <EmptyState
         tone="danger"
         icon={TriangleAlert}
@@ -19,6 +19,6 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
       >
         <Button label={t('crash.action')} icon={RotateCw} onPress={resetErrorBoundary} />
       </EmptyState>
-    </View>
+    </ScrollView>
   );
 }

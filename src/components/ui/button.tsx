@@ -10,9 +10,9 @@ import { Pressable } from './pressable';
 import { Text } from './text';
 
 const variantStyles = {
-  primary: { className: 'min-h-[54px] bg-accent', color: 'onAccent' },
+  primary: { className: 'min-h-[54px] border border-accent bg-accent', color: 'onAccent' },
   secondary: { className: 'min-h-[54px] border border-outline bg-surface', color: 'foreground' },
-  danger: { className: 'min-h-[54px] bg-danger-fill', color: 'onAccent' },
+  danger: { className: 'min-h-[54px] border border-danger-fill bg-danger-fill', color: 'onAccent' },
   link: { className: 'min-h-12 px-2', color: 'accentText' },
   dangerLink: { className: 'min-h-12 px-2', color: 'danger' },
 } satisfies Record<string, { className: string; color: ColorToken }>;

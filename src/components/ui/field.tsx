@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from './icon';
+import { LineIcon } from './line-icon';
 import { Text } from './text';
 
 export interface FieldProps {
@@ -40,8 +40,8 @@ export function Field({
       </View>
       {children}
       {error ? (
-        <View role="alert" className="flex-row items-center gap-1.5">
-          <Icon as={CircleAlert} size={16} color="danger" />
+        <View role="alert" className="flex-row gap-1.5">
+          <LineIcon as={CircleAlert} size={16} color="danger" />
           <Text color="danger" className="flex-1 text-label">
             {error}
           </Text>

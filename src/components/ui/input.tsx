@@ -5,6 +5,7 @@ import { useThemeColors, useThemeName } from '@/hooks/use-theme';
 import { stripInvalidCharacters } from '@/lib/text';
 
 import { mergeClasses } from './merge-classes';
+import { MAX_TEXT_SCALE } from './text';
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -44,7 +45,7 @@ export function Input({
         placeholderTextColor={colors.muted}
         selectionColor={colors.accentText}
         keyboardAppearance={themeName}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         // A line height shifts the text of a single-line input on iOS, so only the size is set.
         className={mergeClasses(

@@ -5,7 +5,7 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 
-import { Icon } from './icon';
+import { LineIcon } from './line-icon';
 import { mergeClasses } from './merge-classes';
 import { Pressable } from './pressable';
 import { Text } from './text';
@@ -35,7 +35,7 @@ export function Notice({ tone, title, message, icon, action, className }: Notice
       aria-live="polite"
       className={mergeClasses('flex-row gap-2.5 rounded-card p-3', backgroundClass, className)}
     >
-      <Icon as={icon ?? toneIcons[tone]} size={20} color={color} />
+      <LineIcon as={icon ?? toneIcons[tone]} size={20} color={color} />
       <View className="flex-1 gap-0.5">
         {title ? (
           <Text variant="label" color={color}>

@@ -8,6 +8,11 @@ import { useGoBack } from '@/hooks/use-go-back';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
+
+// The header never scrolls away, so its title grows less than the text below it.
+const tabTitleVariants = { regular: 'title', large: 'heading' } as const;
+const stackTitleVariants = { regular: 'heading', large: 'label' } as const;
 
 interface ScreenHeaderProps {
   title: string;
@@ -33,6 +38,8 @@ export function ScreenHeader({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const goBack = useGoBack();
+  const textSize = useIsLargeText() ? 'large' : 'regular';
+  const titleVariants = isTab ? tabTitleVariants : stackTitleVariants;
   return (
     <View className="border-b border-border bg-surface" style={{ paddingTop: insets.top }}>
       <View className={`min-h-15 flex-row items-center py-1.5 pe-2 ${isTab ? 'ps-4' : 'ps-1'}`}>
@@ -40,7 +47,12 @@ export function ScreenHeader({
           <IconButton icon={ChevronLeft} label={t('back')} onPress={onBack ?? goBack} />
         )}
         <View className="flex-1">
-          <Text role="heading" variant={isTab ? 'title' : 'heading'} numberOfLines={2}>
+          <Text
+            role="heading"
+            variant={titleVariants[textSize]}
+            className="font-bold"
+            numberOfLines={2}
+          >
             {title}
           </Text>
           {subtitle ? (

@@ -8,10 +8,14 @@ import {
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from './use-is-large-text';
+
 export type ScreenScrollView = KeyboardAwareScrollViewRef;
 
 // Leaves room for a field's error line between the caret and the footer.
 const CARET_MARGIN = 48;
+// At large text, a taller footer would leave no room for a field above the keyboard.
+const MAX_STICKY_FOOTER_HEIGHT = 150;
 
 interface ScreenProps {
   /** A `ScreenHeader`. */
@@ -32,11 +36,13 @@ export function Screen({
   children,
 }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   const segments: string[] = useSegments();
   // Read once: the segments follow the focused route, and this screen stays mounted under it.
   const [isAboveTabBar] = useState(segments.includes('(tabs)'));
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = isAboveTabBar ? 0 : insets.bottom;
+  const isFooterSticky = !isLargeText || footerHeight - bottomInset <= MAX_STICKY_FOOTER_HEIGHT;
 
   return (
     <View className="flex-1 bg-background">
@@ -45,7 +51,7 @@ export function Screen({
         {isScrollable ? (
           <KeyboardAwareScrollView
             ref={scrollViewRef}
-            bottomOffset={footerHeight + CARET_MARGIN}
+            bottomOffset={(isFooterSticky ? footerHeight : 0) + CARET_MARGIN}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={{ flexGrow: 1, gap: 12, padding: 16 }}
           >
@@ -56,7 +62,7 @@ export function Screen({
         )}
       </View>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView enabled={isFooterSticky} offset={{ opened: bottomInset }}>
           <View
             className="gap-2 border-t border-border bg-surface px-4 pt-3"
             style={{ paddingBottom: bottomInset + 12 }}

@@ -6,23 +6,25 @@ import { View } from 'react-native';
 import { Icon } from './icon';
 import { IconButton } from './icon-button';
 import { Input } from './input';
+import { useIsLargeText } from './use-is-large-text';
 
 const MAX_QUERY_LENGTH = 100;
 
 interface SearchFieldProps {
   value: string;
   onChangeText: (text: string) => void;
-  /** Also the label for screen readers. */
+  /** Also the label for screen readers. Large text shows "Search", as a placeholder cannot wrap. */
   placeholder: string;
 }
 
 export function SearchField({ value, onChangeText, placeholder }: SearchFieldProps) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   return (
     <Input
       role="searchbox"
       aria-label={placeholder}
-      placeholder={placeholder}
+      placeholder={isLargeText ? t('search') : placeholder}
       value={value}
       onChangeText={onChangeText}
       maxLength={MAX_QUERY_LENGTH}

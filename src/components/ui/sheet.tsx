@@ -15,6 +15,7 @@ import { useThemeColors } from '@/hooks/use-theme';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 import { useWindowInsets } from './window-insets';
 
 const TOP_MARGIN = 16;
@@ -37,12 +38,14 @@ export function Sheet({ isOpen, ...props }: SheetProps) {
   return isOpen ? <OpenSheet {...props} /> : null;
 }
 
-function renderBackdrop(props: BottomSheetBackdropProps) {
+function Backdrop(props: BottomSheetBackdropProps) {
+  const colors = useThemeColors();
   return (
     <BottomSheetBackdrop
       {...props}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
+      style={[props.style, { backgroundColor: colors.scrim }]}
       opacity={0.55}
       accessible={false}
     />
@@ -52,6 +55,7 @@ function renderBackdrop(props: BottomSheetBackdropProps) {
 function OpenSheet({ onClose, title, isFullHeight = false, children }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const colors = useThemeColors();
+  const isLargeText = useIsLargeText();
   const insets = useWindowInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const modalRef = useRef<BottomSheetModal>(null);
@@ -77,8 +81,12 @@ function OpenSheet({ onClose, title, isFullHeight = false, children }: Omit<Shee
       className={isFullHeight ? 'flex-1' : undefined}
       style={{ paddingBottom: Math.max(keyboardHeight, insets.bottom) }}
     >
-      <View className="flex-row items-center pe-2 ps-4">
-        <Text role="heading" variant={isFullHeight ? 'title' : 'heading'} className="flex-1">
+      <View className="flex-row items-start pe-2 ps-4">
+        <Text
+          role="heading"
+          variant={isFullHeight && !isLargeText ? 'title' : 'heading'}
+          className="flex-1 self-center py-2"
+        >
           {title}
         </Text>
         <IconButton icon={X} label={t('close')} onPress={onClose} />
@@ -98,7 +106,7 @@ function OpenSheet({ onClose, title, isFullHeight = false, children }: Omit<Shee
       snapPoints={isFullHeight ? fullHeightSnapPoints : undefined}
       enableDynamicSizing={!isFullHeight}
       enableContentPanningGesture={!isFullHeight}
-      backdropComponent={renderBackdrop}
+      backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: colors.surface, borderRadius: 20 }}
       handleIndicatorStyle={{ backgroundColor: colors.outline, width: 40 }}
     >

@@ -5,6 +5,9 @@ import { useThemeColors } from '@/hooks/use-theme';
 
 import { mergeClasses } from './merge-classes';
 
+/** Text follows the user's text size up to this factor. */
+export const MAX_TEXT_SCALE = 2;
+
 const variantClasses = {
   display: 'font-bold text-display',
   title: 'font-bold text-title',
@@ -37,7 +40,7 @@ export function Text({
     <NativeText
       className={mergeClasses(variantClasses[variant], className)}
       style={[{ color: colors[colorToken] }, isNumeric && { fontVariant: ['tabular-nums'] }, style]}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
       {...props}
     />
   );

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
+import { LineIcon } from '@/components/ui/line-icon';
 import { Text } from '@/components/ui/text';
 import { useLanguage } from '@/hooks/use-language';
 import { formatHazardTypes } from '@/lib/worksites/describe-worksite';
@@ -29,7 +29,7 @@ export function HazardNotice({ hazards, isCompact = false }: HazardNoticeProps) 
       aria-label={t('hazardsLabel', { hazards: [types, notes].filter(Boolean).join('. ') })}
       className={`flex-row bg-warning-soft ${isCompact ? 'gap-2 rounded-lg px-2.5 py-2' : 'gap-2.5 rounded-card p-3'}`}
     >
-      <Icon as={TriangleAlert} size={isCompact ? 18 : 22} color="warning" />
+      <LineIcon as={TriangleAlert} size={isCompact ? 18 : 20} color="warning" />
       <View className="flex-1 gap-0.5">
         {types ? (
           <Text variant={isCompact ? 'label' : 'strong'} color="warning">

@@ -54,7 +54,7 @@ export function ChoiceButtons<Value extends string | boolean>({
             onPress={() => selectOption(option.value)}
             className={mergeClasses(
               'min-h-13 max-w-full flex-row items-center gap-2 rounded-card border border-outline bg-surface px-3 py-2',
-              isStacked ? 'justify-between' : 'min-w-20 grow justify-center',
+              isStacked ? 'justify-between' : 'min-w-16 grow justify-center px-2',
               isInvalid && 'border-2 border-danger bg-danger-soft/40',
               isSelected && 'bg-selected',
               isSelected && !isInvalid && 'border-selected',

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Sheet } from '@/components/ui/sheet';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useDeleteDraft } from '@/hooks/forms/use-delete-draft';
 import { useGoBack } from '@/hooks/use-go-back';
 import { useSaveAction } from '@/hooks/use-save-action';
@@ -25,6 +26,7 @@ export function EditorHeader({ mode, children }: { mode: EditorMode; children: R
   const { forms } = useServices().repositories;
   const { editor, template } = useEditorContext();
   const goBack = useGoBack();
+  const isLargeText = useIsLargeText();
   const runSave = useSaveAction();
   const deleteDraft = useDeleteDraft();
   const saveState = useEditorState((state) => state.saveState);
@@ -54,7 +56,7 @@ export function EditorHeader({ mode, children }: { mode: EditorMode; children: R
   return (
     <ScreenHeader
       title={template.name}
-      subtitle={worksiteId ? `${worksiteId} · ${status}` : status}
+      subtitle={worksiteId && !isLargeText ? `${worksiteId} · ${status}` : status}
       actions={
         <IconButton
           icon={EllipsisVertical}

@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/button';
 import { Chip } from '@/components/ui/chip';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Fab, FAB_CLEARANCE } from '@/components/ui/fab';
+import { HeaderAction } from '@/components/ui/header-action';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
@@ -101,12 +102,10 @@ export function FormsScreen() {
       title={t('title')}
       actions={
         <>
-          <Button
-            variant="link"
+          <HeaderAction
             icon={Building}
             label={t('list.worksites')}
             onPress={() => router.navigate('/worksites')}
-            className="max-w-[45%]"
           />
           <IconButton
             icon={SlidersHorizontal}

@@ -25,7 +25,7 @@ export function FormSummaryCard({ form }: { form: FormRecord }) {
   const { title, detail, time } = summarizeForm(form, language);
   return (
     <>
-      {worksite ? <HazardNotice hazards={worksite.hazards} isCompact /> : null}
+      {worksite ? <HazardNotice hazards={worksite.hazards} /> : null}
       <Card className="p-0">
         <View className="p-3">
           <RecordRow
