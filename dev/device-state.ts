@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 export const gpsModes = ['fix', 'walk', 'none', 'approximate', 'servicesOff'] as const;
-export const locationPermissions = ['always', 'whileUsing', 'denied'] as const;
+export const locationPermissions = ['always', 'whileUsing', 'undetermined', 'denied'] as const;
 export const mediaPermissions = ['granted', 'denied'] as const;
 export const networkTypes = ['wifi', 'cellular'] as const;
 /** `real` is the Python server; every other mode is the in-memory fake API. */
@@ -19,6 +19,8 @@ export interface DeviceState {
   cameraPermission: (typeof mediaPermissions)[number];
   photoLibraryPermission: (typeof mediaPermissions)[number];
   hasMapboxToken: boolean;
+  /** Fails every base map load while the phone has a network link. */
+  isMapServerDown: boolean;
   isStorageFull: boolean;
   /** The phone's text size setting, where 1 is the default. */
   textScale: number;
@@ -34,6 +36,7 @@ export const deviceStore = createStore<DeviceState>(() => ({
   cameraPermission: 'granted',
   photoLibraryPermission: 'granted',
   hasMapboxToken: true,
+  isMapServerDown: false,
   isStorageFull: false,
   textScale: 1,
 }));

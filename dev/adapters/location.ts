@@ -5,18 +5,24 @@ import { deviceStore } from '../device-state';
 const FIX_INTERVAL_MS = 1000;
 const APPROXIMATE_ACCURACY_M = 2000;
 
+function getPermission(): LocationAccess['permission'] {
+  const { locationPermission } = deviceStore.getState();
+  const isGranted = locationPermission === 'always' || locationPermission === 'whileUsing';
+  return isGranted ? 'granted' : locationPermission;
+}
+
 async function getAccess(): Promise<LocationAccess> {
-  const { gpsMode, locationPermission } = deviceStore.getState();
+  const { gpsMode } = deviceStore.getState();
   return {
-    permission: locationPermission === 'denied' ? 'denied' : 'granted',
+    permission: getPermission(),
     isPrecise: gpsMode !== 'approximate',
     areServicesEnabled: gpsMode !== 'servicesOff',
   };
 }
 
 function readFix(): LocationFix | null {
-  const { gpsMode, gpsPosition, locationPermission } = deviceStore.getState();
-  if (locationPermission === 'denied' || gpsMode === 'none' || gpsMode === 'servicesOff') {
+  const { gpsMode, gpsPosition } = deviceStore.getState();
+  if (getPermission() !== 'granted' || gpsMode === 'none' || gpsMode === 'servicesOff') {
     return null;
   }
   const fix = { ...gpsPosition, timestampMs: Date.now() };
@@ -34,6 +40,7 @@ function readFix(): LocationFix | null {
 export function createFakeLocationAdapter(): LocationAdapter {
   return {
     getAccess,
+    // The simulated user dismisses the prompt and keeps the permission that the dev panel sets.
     requestAccess: getAccess,
 
     async watchFixes(onFix) {

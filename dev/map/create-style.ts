@@ -9,9 +9,14 @@ import { deviceStore } from '../device-state';
 import { drawGeneratedTile, tileSize } from './generated-tile';
 import { readStoredTilePacks } from './stored-tile-packs';
 
-/** In airplane mode a base map loads only from a tile pack, as on a phone with an empty cache. */
+function isMapServerReachable(): boolean {
+  const { isAirplaneMode, isMapServerDown } = deviceStore.getState();
+  return !isAirplaneMode && !isMapServerDown;
+}
+
+/** Without its server a base map loads only from a tile pack, as on a phone with an empty cache. */
 export function isBaseMapReachable(baseMap: BaseMap): boolean {
-  return !deviceStore.getState().isAirplaneMode || findTilePack(baseMap) !== undefined;
+  return isMapServerReachable() || findTilePack(baseMap) !== undefined;
 }
 
 function findTilePack(baseMap: BaseMap) {
@@ -24,7 +29,7 @@ function addBaseMap(style: StyleSpecification, baseMap: BaseMap, themeName: Them
     const [zoom = 0, x = 0, y = 0] = url.split('/').slice(-3).map(Number);
     return { data: drawGeneratedTile({ zoom, x, y }, baseMap, themeName) };
   });
-  const bounds = deviceStore.getState().isAirplaneMode ? findTilePack(baseMap)?.bounds : undefined;
+  const bounds = isMapServerReachable() ? undefined : findTilePack(baseMap)?.bounds;
   style.sources.baseMap = {
     type: 'raster',
     tiles: [`${protocol}://tiles/{z}/{x}/{y}`],

@@ -16,6 +16,7 @@ import { devPanelStore } from './panel-store';
 const switches = [
   { key: 'isAirplaneMode', label: 'Airplane mode' },
   { key: 'hasMapboxToken', label: 'Mapbox token' },
+  { key: 'isMapServerDown', label: 'Map server down' },
   { key: 'isStorageFull', label: 'Storage full' },
 ] satisfies { key: keyof DeviceState; label: string }[];
 

@@ -1,5 +1,6 @@
 import { postMessages, sendChatMessage } from '../support/chat-steps';
 import { expect, test } from '../support/fixtures';
+import { refuseMutations } from '../support/outbox-steps';
 import { getVisibleText, openTab, setDeviceState } from '../support/phone-steps';
 import { captureScreen } from '../support/screenshots';
 
@@ -16,4 +17,12 @@ test('chat', async ({ phone, team }) => {
   await setDeviceState(phone, { isAirplaneMode: true });
   await sendChatMessage(phone, 'Voice contact with two people under the stairwell.');
   await captureScreen(phone, 'chat/offline');
+});
+
+test('failed message', async ({ phone }) => {
+  await openTab(phone, 'Chat');
+  await refuseMutations(phone, 422, 'invalid_request');
+  await sendChatMessage(phone, 'Crane needed at NZL01-0056, access from the north.');
+  await expect(phone.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(phone, 'chat/failed');
 });

@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { Coordinates } from '@/lib/coordinates/coordinates';
 
+import { TILE_PACKS_STORAGE_KEY } from '../../dev/map/stored-tile-packs';
 import { createSampleRecords } from '../../dev/sample-records';
 import { getStreetPosition, sampleOrigin } from '../../dev/samples/sample-source';
 import { uploadMutations } from '../../dev/samples/upload-samples';
@@ -123,4 +124,31 @@ test('offline maps', async ({ phone }) => {
   await downloadAnotherArea(phone);
   await expect(phone.getByText('did not finish')).toBeHidden();
   await captureScreen(phone, 'map/packs');
+});
+
+test('unreachable base map', async ({ phone }) => {
+  await setDeviceState(phone, { isMapServerDown: true });
+  await openTab(phone, 'Map');
+  await expect(phone.getByRole('button', { name: /Retry$/ })).toBeVisible();
+  await captureScreen(phone, 'map/unreachable');
+});
+
+test('area saved in the other base map', async ({ phone }) => {
+  await openTab(phone, 'Map');
+  await moveMap(phone, sampleOrigin, 15);
+  await chooseLayersAction(phone, 'Save this area');
+  await pressButton(phone, 'Download');
+  await expect(phone.getByText('Ready', { exact: true })).toBeVisible();
+  await pressButton(phone, 'Choose an area on the map');
+  await setDeviceState(phone, { isAirplaneMode: true });
+  await phone.getByRole('radio', { name: 'Satellite' }).click();
+  await expect(phone.getByRole('button', { name: /Street$/ })).toBeVisible();
+  await captureScreen(phone, 'map/other-saved');
+});
+
+test('unreadable tile pack store', async ({ phone }) => {
+  await phone.evaluate((key) => localStorage.setItem(key, 'not JSON'), TILE_PACKS_STORAGE_KEY);
+  await openRoute(phone, '/offline-maps');
+  await expect(phone.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await captureScreen(phone, 'map/packs-unreadable');
 });

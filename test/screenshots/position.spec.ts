@@ -63,3 +63,15 @@ test('position field', async ({ phone }) => {
   await phone.getByRole('button', { name: 'Pick on map' }).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'position/field-no-fix');
 });
+
+test('location permission not yet given', async ({ phone }) => {
+  await setDeviceState(phone, { locationPermission: 'undetermined' });
+  await restartApp(phone);
+  await captureScreen(phone, 'home/location-undetermined');
+  await openRoute(phone, '/gps');
+  await expect(phone.getByRole('button', { name: 'Allow location' })).toBeVisible();
+  await captureScreen(phone, 'position/gps-undetermined');
+  await openRoute(phone, '/waypoints/new');
+  await phone.getByRole('button', { name: 'Pick on map' }).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'position/field-undetermined');
+});

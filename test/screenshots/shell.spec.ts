@@ -3,6 +3,7 @@ import { expect, test } from '../support/fixtures';
 import {
   getVisibleText,
   openRoute,
+  openTab,
   pressButton,
   setDeviceState,
   syncPhone,
@@ -82,4 +83,15 @@ test('settings', async ({ phone }) => {
   await pressButton(phone, 'Close');
   await pressButton(phone, 'Sign out');
   await captureScreen(phone, 'settings/sign-out');
+});
+
+test('crash screen', async ({ phone }) => {
+  await phone.evaluate(() => {
+    window.sectormarkDev.services.adapters.map.isAvailable = () => {
+      throw new Error('Simulated render failure');
+    };
+  });
+  await openTab(phone, 'Map');
+  await expect(getVisibleText(phone, 'Something went wrong')).toBeVisible();
+  await captureScreen(phone, 'shell/crash');
 });

@@ -4,27 +4,38 @@ import { dirname } from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import type { Language } from '@/translations/languages';
+
 import { getMap, waitForMap } from './map-steps';
 import { PHONE_VIEWPORT } from './phone-steps';
 
 const GAP = 16;
 const LAYOUT_DELAY_MS = 500;
 
-const defaultVariant = {
+interface Variant {
+  width: number;
+  height: number;
+  scheme: 'light' | 'dark';
+  language: Language;
+  textScale: number;
+}
+
+const defaultVariant: Variant = {
   ...PHONE_VIEWPORT,
   scheme: 'light',
   language: 'en',
   textScale: 1,
-} as const;
+};
 
-const variants = [
+const variants: Variant[] = [
   defaultVariant,
-  { ...defaultVariant, scheme: 'dark' },
+  { ...defaultVariant, width: 430, height: 932, scheme: 'dark' },
   { ...defaultVariant, width: 320, height: 640, language: 'fr' },
-  { ...defaultVariant, width: 430, height: 932, textScale: 2 },
-] as const;
+  // The app learns of a new text size from a change of the window's size, as on a phone.
+  { ...defaultVariant, width: 393, height: 852, textScale: 2 },
+];
 
-async function applyVariant(page: Page, variant: (typeof variants)[number]) {
+async function applyVariant(page: Page, variant: Variant) {
   await page.emulateMedia({ colorScheme: variant.scheme });
   // The media query reports its change in the next frame, and a render before that can lose it.
   await page.evaluate(() => new Promise(requestAnimationFrame));
@@ -39,14 +50,14 @@ async function applyVariant(page: Page, variant: (typeof variants)[number]) {
 }
 
 /**
- * Writes `screenshots/{name}.png`: the current screen in light, in dark, at 320 points in French,
- * and at 430 points with 200% text.
+ * Writes `screenshots/{name}.png`: the current screen at 390 points, at 430 points in dark, at 320
+ * points in French, and at 393 points with 200% text. `language` replaces the language of all four.
  */
-export async function captureScreen(page: Page, name: string) {
+export async function captureScreen(page: Page, name: string, language?: Language) {
   const images = [];
   let left = GAP;
   for (const variant of variants) {
-    await applyVariant(page, variant);
+    await applyVariant(page, { ...variant, language: language ?? variant.language });
     const input = await page.screenshot({ style: '#dev-panel { visibility: hidden }' });
     images.push({ input, left, top: GAP });
     left += variant.width + GAP;
