@@ -22,10 +22,16 @@ export function getTemplateIcon(templateId: string): LucideIcon {
   return iconsByTemplateId.get(templateId) ?? ClipboardList;
 }
 
+interface FormIconProps {
+  form: Pick<FormContent, 'templateId' | 'values'>;
+  /** Hides the category of a form marked void or duplicate, which no longer counts. */
+  isExcluded?: boolean;
+}
+
 /** A triage's category once it has one; otherwise the icon of the form's template. */
-export function FormIcon({ form }: { form: Pick<FormContent, 'templateId' | 'values'> }) {
+export function FormIcon({ form, isExcluded = false }: FormIconProps) {
   const category = readCategory(form.values);
-  return category ? (
+  return category && !isExcluded ? (
     <CategoryBadge category={category} />
   ) : (
     <IconTile icon={getTemplateIcon(form.templateId)} />

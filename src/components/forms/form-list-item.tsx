@@ -50,7 +50,7 @@ export function FormListItem({ form, annotationStatus }: FormListItemProps) {
       className={annotationStatus ? 'border-dashed border-outline' : undefined}
     >
       <RecordRow
-        leading={<FormIcon form={annotationStatus ? { ...form, values: {} } : form} />}
+        leading={<FormIcon form={form} isExcluded={Boolean(annotationStatus)} />}
         // A line break must not part a victim's number from its word.
         title={title.replace(/ (?=\d+$)/, '\u00A0')}
         details={[typeLine, detailLine]}

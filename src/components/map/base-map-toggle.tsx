@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Pressable } from '@/components/ui/pressable';
-import { Text } from '@/components/ui/text';
 import { useBaseMap } from '@/hooks/map/use-base-map';
 import { baseMaps } from '@/lib/map/base-maps';
 
 import { floatingClass } from './map-button';
+import { MapText } from './map-text';
 
 export function BaseMapToggle() {
   const { t } = useTranslation('map');
@@ -30,9 +30,9 @@ export function BaseMapToggle() {
             <View
               className={`grow items-center justify-center rounded-[9px] px-4 ${isSelected ? 'bg-selected' : 'bg-transparent'}`}
             >
-              <Text variant="label" color={isSelected ? 'onSelected' : 'muted'}>
+              <MapText variant="label" color={isSelected ? 'onSelected' : 'muted'}>
                 {t(`baseMaps.${baseMap}`)}
-              </Text>
+              </MapText>
             </View>
           </Pressable>
         );

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 
 import { Fab } from '@/components/ui/fab';
 import { Pressable } from '@/components/ui/pressable';
-import { Text } from '@/components/ui/text';
 import { useCopyCoordinates } from '@/hooks/position/use-copy-coordinates';
 import { useOwnPosition } from '@/hooks/position/use-position';
 import { useLanguage } from '@/hooks/use-language';
@@ -17,6 +16,7 @@ import { useSettingsStore } from '@/stores/settings-store';
 import { Crosshair } from './crosshair';
 import { floatingClass } from './map-button';
 import { useMapCanvas } from './map-canvas-context';
+import { MapText } from './map-text';
 
 /** The points that the readout takes at the bottom of the map. */
 export const READOUT_HEIGHT = 76;
@@ -42,16 +42,16 @@ export function CoordinateReadout({ onMark }: { onMark: (coordinates: Coordinate
           onPress={() => copyCoordinates(text)}
           className={`min-h-15 max-w-full justify-center px-3 py-1.5 ${floatingClass}`}
         >
-          <Text variant="label" isNumeric maxFontSizeMultiplier={1.4}>
+          <MapText variant="label" isNumeric>
             {text}
-          </Text>
-          <Text variant="caption" isNumeric maxFontSizeMultiplier={1.4}>
+          </MapText>
+          <MapText variant="caption">
             {isAway
               ? t('position:fromYou', {
                   distance: formatDistanceAndBearing(ownPosition, center, language),
                 })
               : t('longPressHint')}
-          </Text>
+          </MapText>
         </Pressable>
       </View>
       <Fab icon={MapPinPlus} label={t('markAtCenter')} onPress={() => onMark(center)} />

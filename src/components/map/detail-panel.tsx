@@ -34,6 +34,8 @@ export function DetailPanel({ onClose, onHeightChange, children }: DetailPanelPr
         borderBottomLeftRadius: 0,
         borderBottomRightRadius: 0,
         borderRadius: 20,
+        borderWidth: 1,
+        borderColor: colors.border,
         boxShadow: `0 -2px 12px ${colors.scrim}33`,
       }}
       onClose={onClose}

@@ -15,6 +15,7 @@ import { Chip } from '@/components/ui/chip';
 import { ListGroup, ListRow } from '@/components/ui/list-row';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Sheet } from '@/components/ui/sheet';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import type { MapRecords } from '@/hooks/map/use-map-records';
 import { countByGroup, type FilterGroup, filterGroups } from '@/lib/map/filter-groups';
 
@@ -37,6 +38,7 @@ export function LayersSheet({
   ...props
 }: LayersSheetProps) {
   const { t } = useTranslation('map');
+  const isLargeText = useIsLargeText();
   const router = useRouter();
   const { markers, trackLines } = records;
   const counts = useMemo(() => countByGroup(markers, trackLines), [markers, trackLines]);
@@ -66,7 +68,7 @@ export function LayersSheet({
               key={group}
               icon={isShown ? Check : EyeOff}
               color="muted"
-              className="min-w-[45%] grow justify-start px-3"
+              className={`grow justify-start px-3 ${isLargeText ? 'basis-full' : 'basis-[45%]'}`}
               label={`${t(`groups.${group}`)} (${counts.get(group) ?? 0})`}
               isSelected={isShown}
               onPress={() => toggleGroup(group)}

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
-import { Text } from '@/components/ui/text';
+
+import { MapText } from './map-text';
 
 interface MapNoticeProps {
   icon: LucideIcon;
@@ -19,24 +20,14 @@ export function MapNotice({ icon, message, action }: MapNoticeProps) {
   const content = (
     <>
       <Icon as={icon} size={18} color="warning" />
-      <Text
-        variant="caption"
-        color="warning"
-        className="shrink font-medium"
-        maxFontSizeMultiplier={1.4}
-      >
+      <MapText variant="caption" color="warning" className="shrink font-medium">
         {action ? `${message} ` : message}
         {action ? (
-          <Text
-            variant="caption"
-            color="warning"
-            className="font-bold underline"
-            maxFontSizeMultiplier={1.4}
-          >
+          <MapText variant="caption" color="warning" className="font-bold underline">
             {action.label}
-          </Text>
+          </MapText>
         ) : null}
-      </Text>
+      </MapText>
     </>
   );
   return action ? (

@@ -123,7 +123,7 @@ function MarkingDetails({ marking }: { marking: Marking }) {
       <Card className="gap-2">
         <MarkingPicture ref={pictureRef} content={fields} />
         <View className="flex-row flex-wrap items-center gap-2 border-t border-border pt-3">
-          <Text variant="label" className="shrink grow basis-36">
+          <Text variant="label" className="max-w-full grow">
             {meaning}
           </Text>
           {isLocal ? <StatusBadge state={marking.state} /> : null}

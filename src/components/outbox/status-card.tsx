@@ -106,7 +106,7 @@ export function StatusCard({ status, unsentPhotos }: StatusCardProps) {
   const showsPhotos = status === 'sendingPhotos' || status === 'photosHeld';
   return (
     <Card className="gap-2.5">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row items-start gap-3">
         <IconTile {...statusStyles[status]} />
         <View className="flex-1">
           <Text variant="strong" aria-live="polite">

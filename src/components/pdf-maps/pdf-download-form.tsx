@@ -93,7 +93,7 @@ export function PdfDownloadForm({ onOpenMap }: { onOpenMap: (pdfMapId: string) =
     <>
       <TextField
         label={t('address.label')}
-        placeholder={t('address.placeholder')}
+        placeholder="https://"
         helpText={problem ? undefined : t('address.help', { limitMb: LIMIT_MB })}
         error={problem ? t(`problems.${problem}`, { limitMb: LIMIT_MB }) : undefined}
         value={text}

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { PdfViewerHandle } from '@/adapters/pdf';
+import { floatingClass } from '@/components/map/map-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { LoadingState } from '@/components/ui/loading-state';
 import { Text } from '@/components/ui/text';
@@ -57,7 +58,7 @@ function PageControls({ pageNumber, pageCount, onShowPage }: PageControlsProps) 
 function ZoomControls({ onCommand }: { onCommand: (command: PdfViewerCommand) => void }) {
   const { t } = useTranslation('pdfMaps');
   return (
-    <View className="absolute bottom-4 end-4 rounded-card border border-border bg-surface shadow-md shadow-scrim/20">
+    <View className={`absolute bottom-4 end-4 flex-row ${floatingClass}`}>
       <IconButton
         icon={Plus}
         label={t('viewer.zoomIn')}

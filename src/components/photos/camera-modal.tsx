@@ -1,4 +1,5 @@
 import { impactAsync } from 'expo-haptics';
+import Check from 'lucide-react-native/icons/check';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useEffect, useRef, useState } from 'react';
@@ -10,7 +11,6 @@ import type { PhotoReference } from '@/api/generated/schema';
 import { IconButton } from '@/components/ui/icon-button';
 import { Notice } from '@/components/ui/notice';
 import { Pressable } from '@/components/ui/pressable';
-import { Text } from '@/components/ui/text';
 import type { PhotoImport } from '@/hooks/photos/use-photo-import';
 import { useThemeColors } from '@/hooks/use-theme';
 import { MAX_PHOTO_COUNT } from '@/lib/photos/photo-limits';
@@ -95,14 +95,13 @@ export function CameraModal({ photos, photoImport, onClose }: CameraModalProps) 
             </View>
           </Pressable>
           <View className="flex-1 items-end">
-            <Pressable
+            <IconButton
+              icon={Check}
+              color="onAccent"
+              label={t('common:done')}
               onPress={() => setIsCloseRequested(true)}
-              className="min-h-[54px] justify-center rounded-card bg-accent px-4"
-            >
-              <Text variant="strong" color="onAccent" maxFontSizeMultiplier={1.3}>
-                {t('common:done')}
-              </Text>
-            </Pressable>
+              className="size-16 bg-accent"
+            />
           </View>
         </View>
       }

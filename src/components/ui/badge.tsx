@@ -15,7 +15,7 @@ export function Badge({ label, tone, icon }: BadgeProps) {
   const { backgroundClass, color } = toneStyles[tone];
   return (
     <View
-      className={`max-w-full flex-row items-center gap-1 rounded-full px-2 py-[3px] ${backgroundClass}`}
+      className={`max-w-full flex-row items-center gap-1 rounded-card px-2 py-[3px] ${backgroundClass}`}
     >
       {icon ? <Icon as={icon} size={13} color={color} /> : null}
       <Text variant="caption" color={color} className="shrink font-semibold">

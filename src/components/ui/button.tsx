@@ -8,6 +8,7 @@ import { Icon } from './icon';
 import { mergeClasses } from './merge-classes';
 import { Pressable } from './pressable';
 import { Text } from './text';
+import { useIsLargeText } from './use-is-large-text';
 
 const variantStyles = {
   primary: { className: 'min-h-[54px] border border-accent bg-accent', color: 'onAccent' },
@@ -21,6 +22,7 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof variantStyles;
+  /** Left out at large text, where the label needs the width. */
   icon?: LucideIcon;
   isDisabled?: boolean;
   /** Shows a spinner and ignores presses. */
@@ -39,6 +41,7 @@ export function Button({
   accessibilityLabel,
   className,
 }: ButtonProps) {
+  const isLargeText = useIsLargeText();
   const colors = useThemeColors();
   const { className: variantClass, color } = variantStyles[variant];
   return (
@@ -54,7 +57,7 @@ export function Button({
       )}
     >
       {isLoading ? <ActivityIndicator color={colors[color]} /> : null}
-      {icon && !isLoading ? <Icon as={icon} size={20} color={color} /> : null}
+      {icon && !isLoading && !isLargeText ? <Icon as={icon} size={20} color={color} /> : null}
       <Text variant="strong" color={color} className="shrink text-center">
         {label}
       </Text>

@@ -19,7 +19,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, tone = 'neutral', children }: EmptyStateProps) {
   const { backgroundClass, color } = toneStyles[tone];
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-8">
+    <View className="grow items-center justify-center gap-2 px-4 py-8">
       <View
         className={`mb-2 size-20 items-center justify-center rounded-full ${tone === 'neutral' ? 'bg-border' : backgroundClass}`}
       >
@@ -31,7 +31,7 @@ export function EmptyState({ icon, title, message, tone = 'neutral', children }:
       <Text color="muted" className="max-w-80 text-center">
         {message}
       </Text>
-      {children ? <View className="mt-3 max-w-full gap-2">{children}</View> : null}
+      {children ? <View className="mt-3 min-w-52 max-w-full gap-2">{children}</View> : null}
     </View>
   );
 }

@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string>({
         className="min-h-12 max-w-full grow p-[3px]"
       >
         <View
-          className={`grow items-center justify-center rounded-[9px] px-1 py-1 ${isSelected ? 'bg-surface' : 'bg-transparent'}`}
+          className={`grow items-center justify-center rounded-[9px] border px-1 py-0.5 ${isSelected ? 'border-outline/50 bg-surface' : 'border-transparent bg-transparent'}`}
         >
           <Text
             variant="label"

@@ -37,7 +37,7 @@ export function ValueButton({
         isInvalid && 'border-danger bg-danger-soft/40',
       )}
     >
-      <Text isNumeric color={text ? 'foreground' : 'muted'} className="shrink">
+      <Text color={text ? 'foreground' : 'muted'} className="shrink">
         {text ?? placeholder}
       </Text>
       <Icon as={icon} size={18} color="muted" />

@@ -1,14 +1,11 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { CategoryBadge } from '@/components/ui/category-badge';
 import { EmptyState } from '@/components/ui/empty-state';
-import { Pressable } from '@/components/ui/pressable';
 import { RecordRow } from '@/components/ui/record-row';
-import { SearchField } from '@/components/ui/search-field';
+import { SearchableList } from '@/components/ui/searchable-list';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
 import { useOwnPosition } from '@/hooks/position/use-position';
 import { useLanguage } from '@/hooks/use-language';
@@ -44,38 +41,31 @@ function WorksiteList({ worksites, onSelect }: WorksiteListProps) {
   }, [worksites, query, origin]);
 
   return (
-    <>
-      <View className="px-4 pb-2 pt-1">
-        <SearchField value={query} onChangeText={setQuery} placeholder={t('list.search')} />
-      </View>
-      <FlashList
-        data={matches}
-        keyExtractor={({ key }) => key}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={
-          <EmptyState
-            icon={SearchX}
-            title={t('worksiteSheet.noMatchTitle')}
-            message={t('worksiteSheet.noMatchMessage')}
-          />
-        }
-        renderItem={({ item }) => (
-          <Pressable onPress={() => onSelect(item)} className="mx-4 border-b border-border py-3">
-            <RecordRow
-              leading={<CategoryBadge category={item.category} />}
-              title={item.worksiteId}
-              details={[
-                item.address,
-                ownPosition &&
-                  item.position &&
-                  formatDistanceAndBearing(ownPosition, item.position, language),
-              ]}
-            />
-          </Pressable>
-        )}
-      />
-    </>
+    <SearchableList
+      query={query}
+      onChangeQuery={setQuery}
+      placeholder={t('list.search')}
+      items={matches}
+      getKey={({ key }) => key}
+      onSelect={onSelect}
+      renderRow={({ category, worksiteId, address, position }) => (
+        <RecordRow
+          leading={<CategoryBadge category={category} />}
+          title={worksiteId}
+          details={[
+            address,
+            ownPosition && position && formatDistanceAndBearing(ownPosition, position, language),
+          ]}
+        />
+      )}
+      emptyState={
+        <EmptyState
+          icon={SearchX}
+          title={t('worksiteSheet.noMatchTitle')}
+          message={t('worksiteSheet.noMatchMessage')}
+        />
+      }
+    />
   );
 }
 

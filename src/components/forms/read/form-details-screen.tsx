@@ -16,6 +16,7 @@ import { canDeleteRecord } from '@/db/records/permissions';
 import type { FormRecord } from '@/db/schema/forms';
 import { useStoredForm } from '@/hooks/forms/use-stored-form';
 import { useLanguage } from '@/hooks/use-language';
+import { useLocalQuery } from '@/hooks/use-local-query';
 import { useSaveAction } from '@/hooks/use-save-action';
 import { summarizeForm } from '@/lib/forms/summarize-form';
 import { getTemplate } from '@/lib/forms/template-registry';
@@ -67,6 +68,11 @@ function OwnFormActions({ form, isEditable }: { form: FormRecord; isEditable: bo
 
 function FormDetails({ form }: { form: FormRecord }) {
   const language = useLanguage();
+  const annotation = useLocalQuery({
+    key: ['forms', 'annotation', form.id],
+    tables: ['annotations'],
+    read: ({ annotations }) => annotations.mapEffective().get(form.id) ?? null,
+  });
   const { title, templateName } = summarizeForm(form, language);
   const isEditable = getTemplate(form.templateId, form.templateVersion) !== undefined;
   const hasActions = form.isLocal && (isEditable || form.state === 'complete');
@@ -81,8 +87,8 @@ function FormDetails({ form }: { form: FormRecord }) {
       }
       footer={hasActions ? <OwnFormActions form={form} isEditable={isEditable} /> : null}
     >
-      <FormSummaryCard form={form} />
-      <FormNotices form={form} />
+      <FormSummaryCard form={form} isExcluded={annotation !== null} />
+      <FormNotices form={form} annotation={annotation} />
       <AnswerSections form={form} />
       {form.photos.length > 0 ? (
         <Card>

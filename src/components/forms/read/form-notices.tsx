@@ -9,7 +9,6 @@ import { Notice } from '@/components/ui/notice';
 import type { Annotation } from '@/db/schema/annotations';
 import type { FormRecord } from '@/db/schema/forms';
 import { useLanguage } from '@/hooks/use-language';
-import { useLocalQuery } from '@/hooks/use-local-query';
 import { getTemplate } from '@/lib/forms/template-registry';
 import { formatInstant } from '@/lib/time';
 import { useSessionStore } from '@/stores/session-store';
@@ -35,14 +34,14 @@ function AnnotationNotice({ annotation }: { annotation: Annotation }) {
   );
 }
 
+interface FormNoticesProps {
+  form: FormRecord;
+  annotation: Annotation | null;
+}
+
 /** What a reader must know before trusting the answers. */
-export function FormNotices({ form }: { form: FormRecord }) {
+export function FormNotices({ form, annotation }: FormNoticesProps) {
   const { t } = useTranslation('forms');
-  const annotation = useLocalQuery({
-    key: ['forms', 'annotation', form.id],
-    tables: ['annotations'],
-    read: ({ annotations }) => annotations.mapEffective().get(form.id) ?? null,
-  });
   const isAuthor = useSessionStore(({ user }) => user?.id === form.authorId);
   const isIdentityWithheld = !isAuthor && form.values.isIdentityRequested === true;
   return (

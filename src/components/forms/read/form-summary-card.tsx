@@ -17,7 +17,13 @@ import { findWorksiteOfForm } from '@/lib/worksites/find-worksite';
 
 import { FormIcon } from '../form-icon';
 
-export function FormSummaryCard({ form }: { form: FormRecord }) {
+interface FormSummaryCardProps {
+  form: FormRecord;
+  /** True for a form marked void or duplicate. */
+  isExcluded: boolean;
+}
+
+export function FormSummaryCard({ form, isExcluded }: FormSummaryCardProps) {
   const { t } = useTranslation('forms');
   const router = useRouter();
   const language = useLanguage();
@@ -29,7 +35,7 @@ export function FormSummaryCard({ form }: { form: FormRecord }) {
       <Card className="p-0">
         <View className="p-3">
           <RecordRow
-            leading={<FormIcon form={form} />}
+            leading={<FormIcon form={form} isExcluded={isExcluded} />}
             title={detail || title}
             details={[
               form.authorName,

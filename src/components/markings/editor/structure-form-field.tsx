@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import X from 'lucide-react-native/icons/x';
@@ -11,9 +10,8 @@ import { FormIcon } from '@/components/forms/form-icon';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
-import { Pressable } from '@/components/ui/pressable';
 import { RecordRow } from '@/components/ui/record-row';
-import { SearchField } from '@/components/ui/search-field';
+import { SearchableList } from '@/components/ui/searchable-list';
 import { Sheet } from '@/components/ui/sheet';
 import { StatusBadge } from '@/components/ui/status-badge';
 import type { FormRecord } from '@/db/schema/forms';
@@ -39,38 +37,32 @@ function StructureFormList({ onSelect }: { onSelect: (form: FormRecord) => void 
   function renderForm(form: FormRecord) {
     const { title, time } = summarizeForm(form, language);
     return (
-      <Pressable onPress={() => onSelect(form)} className="border-b border-border py-3">
-        <RecordRow
-          leading={<FormIcon form={form} />}
-          title={title}
-          details={[readText(form.values, 'address'), time && formatInstant(time, language)]}
-          trailing={form.state === 'draft' ? <StatusBadge state="draft" /> : null}
-        />
-      </Pressable>
+      <RecordRow
+        leading={<FormIcon form={form} />}
+        title={title}
+        details={[readText(form.values, 'address'), time && formatInstant(time, language)]}
+        trailing={form.state === 'draft' ? <StatusBadge state="draft" /> : null}
+      />
     );
   }
 
   return (
-    <>
-      <View className="px-4 py-1">
-        <SearchField value={query} onChangeText={setQuery} placeholder={t('form.search')} />
-      </View>
-      <FlashList
-        data={forms.filter((form) => matchesQuery(form, query))}
-        keyExtractor={(form) => form.id}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingHorizontal: 16 }}
-        ListEmptyComponent={
-          <EmptyState
-            icon={ClipboardList}
-            title={t('form.emptyTitle')}
-            message={t('form.emptyMessage')}
-          />
-        }
-        renderItem={({ item }) => renderForm(item)}
-      />
-    </>
+    <SearchableList
+      query={query}
+      onChangeQuery={setQuery}
+      placeholder={t('form.search')}
+      items={forms.filter((form) => matchesQuery(form, query))}
+      getKey={({ id }) => id}
+      onSelect={onSelect}
+      renderRow={renderForm}
+      emptyState={
+        <EmptyState
+          icon={ClipboardList}
+          title={t('form.emptyTitle')}
+          message={t('form.emptyMessage')}
+        />
+      }
+    />
   );
 }
 
