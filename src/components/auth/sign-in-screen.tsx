@@ -12,6 +12,7 @@ import { ListGroup } from '@/components/ui/list-row';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useRequestForm } from '@/hooks/auth/use-request-form';
 import { useGoBack } from '@/hooks/use-go-back';
 import { signInSchema } from '@/lib/account-schemas';
@@ -24,6 +25,7 @@ import { ServerRow } from './server-row';
 function BrandHeader() {
   const { t } = useTranslation('auth');
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   return (
     <View
       className="flex-row items-center gap-4 bg-banner px-4 pb-7"
@@ -32,12 +34,14 @@ function BrandHeader() {
       <LightStatusBar />
       <BrandMark size={60} />
       <View className="flex-1">
-        <Text role="heading" variant="title" color="onBanner">
+        <Text role="heading" variant={isLargeText ? 'heading' : 'title'} color="onBanner">
           Sectormark
         </Text>
-        <Text variant="caption" color="onBannerMuted">
-          {t('tagline')}
-        </Text>
+        {isLargeText ? null : (
+          <Text variant="caption" color="onBannerMuted">
+            {t('tagline')}
+          </Text>
+        )}
       </View>
     </View>
   );

@@ -9,6 +9,7 @@ import { LightStatusBar } from '@/components/shell/light-status-bar';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import { useApprovedTeam } from '@/hooks/auth/use-membership';
 import { useViewedIncident } from '@/hooks/use-viewed-incident';
 import { useSessionStore } from '@/stores/session-store';
@@ -20,6 +21,7 @@ export function HomeBanner() {
   const router = useRouter();
   const insets = useSafeAreaInsets();
   const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const team = useApprovedTeam();
   const incident = useViewedIncident();
   const displayName = useSessionStore((state) => state.user?.displayName);
@@ -34,7 +36,7 @@ export function HomeBanner() {
           </Text>
           <Text
             role="heading"
-            variant={isLargeText ? 'heading' : 'title'}
+            variant={isLargeText || isNarrowWindow ? 'heading' : 'title'}
             color="onBanner"
             numberOfLines={2}
           >

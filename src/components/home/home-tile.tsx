@@ -1,15 +1,14 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import { useTextScale } from '@/hooks/use-text-scale';
 
 const MIN_TILE_WIDTH = 136;
-/** Below this window width a full-size icon box leaves no room for a word such as "Marquages". */
-const NARROW_WINDOW_WIDTH = 375;
 
 /** Two tiles a row, or one when the text is large. */
 function useTileStyle() {
@@ -59,8 +58,8 @@ export function HomeTile({
   isActive = false,
 }: TileProps & { isActive?: boolean }) {
   const tileStyle = useTileStyle();
-  const iconBoxClass =
-    useWindowDimensions().width < NARROW_WINDOW_WIDTH ? '-mx-1 size-8' : 'size-11';
+  // In a narrow window a full-size icon box leaves no room for a word such as "Marquages".
+  const iconBoxClass = useIsNarrowWindow() ? '-mx-1 size-8' : 'size-11';
   return (
     <Card
       onPress={onPress}

@@ -93,8 +93,9 @@ export function IconBrowser({ selectedIconId, recentIconIds, onSelect }: IconBro
       {set === 'humanitarian' ? <GroupChips group={group} onChange={setHumanitarianGroup} /> : null}
       <View role="radiogroup" aria-label={t(`icons:sets.${set}`)} className="flex-1">
         <FlashList
-          // Another set or group starts at the top.
-          key={`${set}-${group}`}
+          // Another set or group starts at the top. Another column count changes the row count,
+          // and FlashList throws on a late layout event of a row that is gone.
+          key={`${set}-${group}-${columnCount}`}
           data={rows}
           renderItem={renderRow}
           keyExtractor={(row) => row.key}

@@ -88,6 +88,8 @@ export function IconSearchResults({
       </View>
       <View role="radiogroup" aria-label={t('picker.results')} className="flex-1">
         <FlashList
+          // Another language has other results, and FlashList throws on a removed row's layout event.
+          key={language}
           ref={listRef}
           data={results}
           renderItem={renderResult}

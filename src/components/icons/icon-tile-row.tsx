@@ -5,9 +5,13 @@ import { Pressable } from '@/components/ui/pressable';
 import { Text } from '@/components/ui/text';
 import { WaypointIcon } from '@/components/waypoints/waypoint-icon';
 import { useLanguage } from '@/hooks/use-language';
+import { useTextScale } from '@/hooks/use-text-scale';
 import { findIcon } from '@/lib/icons/catalog';
 import { getIconText } from '@/lib/icons/icon-text';
 import type { IconId } from '@/lib/icons/icon-types';
+
+/** Wraps a label in a wide tile before it runs into its neighbor. */
+const MAX_LABEL_WIDTH = 86;
 
 interface IconChoiceProps {
   iconId: IconId;
@@ -28,6 +32,7 @@ const IconChoice = memo(function IconChoice({
   onSelect,
 }: IconChoiceProps) {
   const { label, title, meaning } = getIconText(iconId, useLanguage());
+  const textScale = useTextScale();
   // A label such as "Failed" needs its heading. A humanitarian label is clear alone.
   const needsTitle = !isUnderGroupHeading && findIcon(iconId)?.set === 'sar';
   return (
@@ -45,6 +50,7 @@ const IconChoice = memo(function IconChoice({
         color="foreground"
         android_hyphenationFrequency="normal"
         className="w-full text-center font-medium text-[0.75rem] leading-[1rem]"
+        style={{ maxWidth: MAX_LABEL_WIDTH * textScale }}
       >
         {needsTitle ? title : label}
       </Text>

@@ -5,8 +5,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import type { PhotoReference } from '@/api/generated/schema';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
-import { Text } from '@/components/ui/text';
+import { EmptyState } from '@/components/ui/empty-state';
 import { useThemeColors } from '@/hooks/use-theme';
 
 import { unavailableIcons, usePhotoSource } from './use-photo-source';
@@ -57,16 +56,13 @@ export function PhotoPage({ photo, label, ...zoomProps }: PhotoPageProps) {
         </ZoomableView>
       ) : null}
       {status === 'ready' || status === 'loading' ? null : (
-        <View className="items-center gap-2 px-8">
-          <Icon as={unavailableIcons[status]} size={44} color="onBannerMuted" />
-          <Text variant="heading" color="onBanner" className="text-center">
-            {t(`unavailable.${status}.label`)}
-          </Text>
-          <Text color="onBannerMuted" className="pb-3 text-center">
-            {t(`unavailable.${status}.message`)}
-          </Text>
+        <EmptyState
+          icon={unavailableIcons[status]}
+          title={t(`unavailable.${status}.label`)}
+          message={t(`unavailable.${status}.message`)}
+        >
           {status === 'offline' ? <Button label={t('common:retry')} onPress={retry} /> : null}
-        </View>
+        </EmptyState>
       )}
     </View>
   );

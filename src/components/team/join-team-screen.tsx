@@ -12,6 +12,7 @@ import { Notice } from '@/components/ui/notice';
 import { RecordRow } from '@/components/ui/record-row';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { useJoinPrompt } from '@/hooks/auth/use-join-prompt';
 import { useMembership } from '@/hooks/auth/use-membership';
 import { useRequestForm } from '@/hooks/auth/use-request-form';
@@ -64,6 +65,7 @@ function TeamCodeStep({ onRequested }: { onRequested: () => void }) {
   const { t } = useTranslation('team');
   const { session } = useServices();
   const membership = useMembership();
+  const isLargeText = useIsLargeText();
   const { postponePrompt } = useJoinPrompt();
   const goBack = useGoBack();
   const { control, isSubmitting, submitForm } = useRequestForm({
@@ -105,7 +107,7 @@ function TeamCodeStep({ onRequested }: { onRequested: () => void }) {
           maxLength={40}
           enterKeyHint="go"
           onSubmitEditing={submitForm}
-          className="font-bold text-[1.5rem] tracking-[3px]"
+          className={`font-bold tracking-[3px] ${isLargeText ? 'text-[1rem]' : 'text-[1.5rem]'}`}
           style={{ textAlign: 'center' }}
         />
       </Card>

@@ -101,7 +101,7 @@ function TrackDetail({ track }: { track: Track }) {
         <ListRow
           label={t('detail.recordedBy')}
           description={track.authorName || t('common:formerMember')}
-          trailing={<StatusBadge state={track.state} />}
+          badge={<StatusBadge state={track.state} />}
         />
         <ListRow
           label={t('detail.started')}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MapCanvas } from '@/components/map/map-canvas';
-import { IconButton } from '@/components/ui/icon-button';
+import { MapButton } from '@/components/map/map-button';
 import { Sheet } from '@/components/ui/sheet';
 import type { Waypoint } from '@/db/schema/waypoints';
 import { computeBounds } from '@/lib/map/camera';
@@ -68,12 +68,13 @@ export function TrackMap(props: TrackMapProps) {
       {isMapAvailable ? (
         <>
           <TrackCanvas {...props} isInteractive={false} />
-          <IconButton
-            icon={Maximize}
-            label={t('map.expand')}
-            onPress={() => setIsEnlarged(true)}
-            className="absolute end-3 top-3 border border-border bg-surface"
-          />
+          <View className="absolute end-3 top-3">
+            <MapButton
+              icon={Maximize}
+              label={t('map.expand')}
+              onPress={() => setIsEnlarged(true)}
+            />
+          </View>
           <Sheet
             isFullHeight
             isOpen={isEnlarged}

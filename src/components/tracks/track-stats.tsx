@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
+import { useIsNarrowWindow } from '@/components/ui/use-is-narrow-window';
 import { useLanguage } from '@/hooks/use-language';
 import { formatDistance } from '@/lib/coordinates/format-distance';
 import { formatDuration } from '@/lib/time';
@@ -17,6 +19,8 @@ interface TrackStatsProps {
 export function TrackStats({ distanceM, durationMs, pointCount }: TrackStatsProps) {
   const { t } = useTranslation('tracks');
   const language = useLanguage();
+  const isLargeText = useIsLargeText();
+  const isNarrowWindow = useIsNarrowWindow();
   const figures = [
     { label: t('stats.distance'), value: formatDistance(distanceM, language) },
     { label: t('stats.duration'), value: formatDuration(durationMs) },
@@ -26,7 +30,7 @@ export function TrackStats({ distanceM, durationMs, pointCount }: TrackStatsProp
     <Card className="flex-row flex-wrap gap-x-4 gap-y-2 px-4">
       {figures.map(({ label, value }) => (
         <View key={label} accessible className="max-w-full grow">
-          <Text variant="title" isNumeric>
+          <Text variant={isLargeText || isNarrowWindow ? 'heading' : 'title'} isNumeric>
             {value}
           </Text>
           <Text variant="caption">{label}</Text>

@@ -13,6 +13,8 @@ interface ListRowProps {
   description?: string;
   /** The current value, at the end of the row. */
   value?: string;
+  /** Shown after `value`, and under the label when the row is too narrow for both. */
+  badge?: ReactNode;
   icon?: LucideIcon;
   /** Replaces the chevron of a pressable row. `null` shows nothing. */
   trailing?: ReactNode;
@@ -27,6 +29,7 @@ export function ListRow({
   label,
   description,
   value,
+  badge,
   icon,
   trailing,
   isDestructive = false,
@@ -48,6 +51,7 @@ export function ListRow({
             {value}
           </Text>
         ) : null}
+        {badge}
       </View>
       {trailing === undefined ? defaultTrailing : trailing}
     </>

@@ -81,11 +81,11 @@ function OpenSheet({ onClose, title, isFullHeight = false, children }: Omit<Shee
       className={isFullHeight ? 'flex-1' : undefined}
       style={{ paddingBottom: Math.max(keyboardHeight, insets.bottom) }}
     >
-      <View className="flex-row items-start pe-2 ps-4">
+      <View className="flex-row items-center pe-2 ps-4">
         <Text
           role="heading"
           variant={isFullHeight && !isLargeText ? 'title' : 'heading'}
-          className="flex-1 self-center py-2"
+          className="flex-1 py-2"
         >
           {title}
         </Text>
