@@ -1,10 +1,14 @@
-import { and, eq, notExists, notInArray } from 'drizzle-orm';
+import { and, eq, lt, notExists, notInArray } from 'drizzle-orm';
 
 import type { PhotoReference } from '@/api/generated/schema';
 import { type RepositoryContext, requireSignedInScope } from '@/db/records/context';
 import { recordDefinitions, toPhotoReference } from '@/db/records/definitions';
 import { deletePhotoRows, matchPhoto } from '@/db/records/photo-rows';
 import { type Photo, type PhotoOwnerType, photos } from '@/db/schema/photos';
+import { DAY_MS } from '@/lib/time';
+
+/** An editor may hold photos of a record that it has not saved yet. */
+const ORPHAN_LIFETIME_MS = 7 * DAY_MS;
 
 export interface PhotoInput extends Omit<PhotoReference, 'id'> {
   id?: string;
@@ -21,10 +25,7 @@ export interface PhotoRepository {
    */
   add(input: PhotoInput): PhotoReference;
   resetInterruptedUploads(): void;
-  /**
-   * Deletes the signed-in account's photos whose owner is neither stored nor in `keptOwnerIds`. Call
-   * it only at launch: an open editor holds photos of a record that it has not stored yet.
-   */
+  /** Deletes the account's old photos whose owner is neither stored nor in `keptOwnerIds`. */
   deleteOrphans(keptOwnerIds: string[]): void;
 }
 
@@ -69,6 +70,7 @@ export function createPhotoRepository(context: RepositoryContext): PhotoReposito
         context,
         and(
           eq(photos.accountId, getScope().accountId),
+          lt(photos.addedAt, new Date(Date.now() - ORPHAN_LIFETIME_MS).toISOString()),
           notExists(selectOwner('form')),
           notExists(selectOwner('waypoint')),
           notInArray(photos.ownerId, keptOwnerIds),

@@ -127,16 +127,18 @@ describe('unsaved entries', () => {
     const photos = [await addPhoto(services, waypoint.id, { ownerType: 'waypoint' })];
     storeUnsavedEntry(repositories, waypoint.id, { ...entry, photos });
     await services.session.signOut();
+    jest.setSystemTime(Date.now() + 31 * DAY_MS);
 
     await services.restart();
 
     expect(services.storage.files.size).toBe(1);
   });
 
-  it('lose their photos at the launch after they were discarded', async () => {
+  it('lose their week-old photos at launch once they are discarded', async () => {
     const photos = [await addPhoto(services, waypoint.id, { ownerType: 'waypoint' })];
     storeUnsavedEntry(repositories, waypoint.id, { ...entry, photos });
     discardUnsavedEntry(repositories, waypoint.id);
+    jest.setSystemTime(Date.now() + 8 * DAY_MS);
 
     await services.restart();
 
