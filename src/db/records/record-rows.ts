@@ -42,16 +42,20 @@ export function findOutboxItem({ database }: RepositoryContext, key: RecordKey):
   return database.orm.select().from(outbox).where(matchOutboxItem(key)).get() ?? null;
 }
 
-/** Removes a record from the phone with its photos and points. The outbox is not touched. */
+/**
+ * Removes a record from the phone with its points, and its photos that match `photoCondition`.
+ * The outbox is not touched.
+ */
 export function purgeRecord(
   context: RepositoryContext,
   { table }: RecordDefinition,
   record: RecordKey,
+  photoCondition?: SQL,
 ): void {
   const { database } = context;
   database.orm.delete(table).where(matchRecord(table, record)).run();
   database.orm.delete(trackPoints).where(matchTrackPoints(record)).run();
-  deletePhotoRows(context, matchOwnedPhotos(record));
+  deletePhotoRows(context, and(matchOwnedPhotos(record), photoCondition));
 }
 
 function replaceOutboxItem(

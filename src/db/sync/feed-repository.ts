@@ -1,4 +1,4 @@
-import { and, eq, lte, notInArray, sql } from 'drizzle-orm';
+import { and, eq, isNull, lte, notInArray, or, sql } from 'drizzle-orm';
 
 import type { Change, MessageRecord, TrackPoint } from '@/api/generated/schema';
 import type { RepositoryContext, TeamKey } from '@/db/records/context';
@@ -136,7 +136,9 @@ export function createFeedRepository(context: RepositoryContext): FeedRepository
       });
       return;
     }
-    if (record) purgeRecord(context, definition, record);
+    // A local photo that no revision lists belongs to an unsaved edit, which outlives the record.
+    const isSavedPhoto = or(eq(photos.isListed, true), isNull(photos.localPath));
+    if (record) purgeRecord(context, definition, record, isSavedPhoto);
     // An own delete stays, to be sent again if a restored server brings the record back.
     orm
       .delete(outbox)

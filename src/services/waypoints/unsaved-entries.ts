@@ -29,7 +29,7 @@ export function findUnsavedEntry(
 ): UnsavedEntry | null {
   const unsaved = listOtherEntries(repositories).find((each) => each.waypointId === waypointId);
   if (!unsaved) return null;
-  // A waypoint that was deleted elsewhere during the edit took its photos with it.
+  // A waypoint that was deleted elsewhere during the edit took its uploaded photos with it.
   const photos = unsaved.entry.photos.filter(({ id }) => repositories.photos.get(id));
   return { ...unsaved, entry: { ...unsaved.entry, photos } };
 }

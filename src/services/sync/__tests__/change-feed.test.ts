@@ -1,4 +1,6 @@
 import { trackPoints } from '@/db/schema/tracks';
+import { createEmptyEntry } from '@/lib/waypoints/waypoint-entry';
+import { findUnsavedEntry, storeUnsavedEntry } from '@/services/waypoints/unsaved-entries';
 
 import {
   createTestServices,
@@ -12,6 +14,7 @@ import {
   syncFully,
 } from '../../../../test/support/fake-deployment';
 import {
+  addPhoto,
   enqueueForm,
   enqueueMessage,
   enqueueTrack,
@@ -42,12 +45,12 @@ async function syncBoth() {
 }
 
 /** Sends the mutation that the manager sends. */
-async function deleteAsAdmin(recordId: string) {
+async function deleteAsAdmin(recordId: string, recordType: 'form' | 'waypoint' = 'form') {
   const admin = await deployment.addAdminPhone();
   await admin.api.request((client) =>
     client.POST('/api/v1/teams/{teamId}/mutations', {
       params: { path: { teamId: deployment.team.id } },
-      body: { mutations: [{ recordType: 'form', recordId, revision: 1, operation: 'delete' }] },
+      body: { mutations: [{ recordType, recordId, revision: 1, operation: 'delete' }] },
     }),
   );
 }
@@ -198,6 +201,19 @@ describe('an own record that an admin deleted', () => {
 
     expect(forms.get(id)?.values).toEqual({ confirmedLiveCount: 3 });
     expect(outbox.get(id)).toMatchObject({ state: 'failed', errorCode: 'record_deleted' });
+  });
+
+  it('leaves the photo that was taken during an unsaved edit', async () => {
+    const { id } = phone.repositories.waypoints.saveAndEnqueue(waypointInput);
+    await syncFully(phone);
+    const photos = [await addPhoto(phone, id, { ownerType: 'waypoint' })];
+    storeUnsavedEntry(phone.repositories, id, { ...createEmptyEntry(null), photos });
+
+    await deleteAsAdmin(id, 'waypoint');
+    await phone.teamSync.sync();
+
+    expect(phone.repositories.waypoints.get(id)).toBeNull();
+    expect(findUnsavedEntry(phone.repositories, id)?.entry.photos).toEqual(photos);
   });
 
   it('reaches the server again, with its photo, when saved as a new record', async () => {
