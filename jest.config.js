@@ -70,4 +70,10 @@ const nativeProject = {
   transform: { '\\.mjs$': 'babel-jest' },
 };
 
-module.exports = { projects: [logicProject, nativeProject], testTimeout: 60_000 };
+module.exports = {
+  projects: [logicProject, nativeProject],
+  // On a cold cache, the first test that renders the router also transforms every screen.
+  testTimeout: 120_000,
+  // On 2 cores one worker runs every file; this restarts it when its heap has grown.
+  workerIdleMemoryLimit: '1GB',
+};
