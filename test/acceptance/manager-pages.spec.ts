@@ -7,8 +7,9 @@ import {
   listPagePaths,
   waitForPageContent,
 } from '../support/manager-pages';
-import { getDialog } from '../support/manager-steps';
+import { getDialog, openManagerPage } from '../support/manager-steps';
 
+const phoneViewport = { width: 390, height: 844 };
 const tabletViewport = { width: 768, height: 1024 };
 
 async function checkPages(manager: Page, paths: string[]) {
@@ -34,6 +35,22 @@ test('every detail page is accessible on a tablet in dark', async ({ sampleTeam,
   await manager.emulateMedia({ colorScheme: 'dark' });
 
   await checkPages(manager, ['/', ...Object.values(listDetailPagePaths(sampleTeam.records))]);
+});
+
+test('no table is cut off on a phone', async ({ sampleTeam, openManager }) => {
+  const manager = await openManager(sampleTeam.admin, '/account');
+  await manager.setViewportSize(phoneViewport);
+
+  for (const name of ['Worksites', 'Forms', 'Waypoints', 'Tracks', 'Members', 'Incidents']) {
+    await openManagerPage(manager, name);
+    await expect(manager.getByRole('heading', { level: 1 })).toHaveText(name);
+
+    const overflow = await manager
+      .getByRole('table')
+      .locator('..')
+      .evaluate((container) => container.scrollWidth - container.clientWidth);
+    expect(overflow, name).toBe(0);
+  }
 });
 
 test('every page for a guest is accessible', async ({ openManager }) => {

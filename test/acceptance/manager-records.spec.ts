@@ -128,6 +128,31 @@ test('a form marked as a duplicate leaves the totals', async ({ team, upload, op
   await expect(getTotal(manager, 'Rescued alive')).toHaveText('1');
 });
 
+test('a clearance marking has a warning once its worksite reports live victims', async ({
+  team,
+  upload,
+  openManager,
+}) => {
+  const time = new Date().toISOString();
+  const recordId = randomUUID();
+  const content = {
+    kind: 'clearance',
+    letter: 'C',
+    teamIdLabel: 'NZL01',
+    worksiteId: 'C-6',
+  } as const;
+  const payload = { ...content, clearedAt: time, createdAt: time, updatedAt: time };
+  await upload({ operation: 'upsert', recordType: 'marking', recordId, revision: 1, payload });
+  await upload(createFormUpsert('structure-triage', { worksiteId: 'C-6', confirmedLiveCount: 1 }));
+  const manager = await openManager(team.admin, '/account');
+
+  for (const path of ['/markings', `/markings/${recordId}`, '/worksites/c-6/print']) {
+    await manager.goto(path);
+
+    await expect(manager.getByText('Do not rely on this marking')).toBeVisible();
+  }
+});
+
 test('a deleted waypoint leaves its list', async ({ team, upload, openManager }) => {
   const { waypoints } = createSampleRecords({ waypointCount: 1 });
   await upload(...waypoints);

@@ -11,7 +11,7 @@ import {
   createSampleTeam,
   createUploadTarget,
   expect,
-  test,
+  test as base,
 } from '../support/manager-fixtures';
 import {
   guestPagePaths,
@@ -21,6 +21,16 @@ import {
 } from '../support/manager-pages';
 
 const MAP_DELAY_MS = 4000;
+const laptopViewport = { width: 1366, height: 768 };
+
+const test = base.extend({
+  openManager: async ({ openManager }, use) =>
+    use(async (account, path) => {
+      const manager = await openManager(account, path);
+      await manager.setViewportSize(laptopViewport);
+      return manager;
+    }),
+});
 
 /** Writes `screenshots/manager/{name}-light.png` and `-dark.png`. */
 async function captureThemes(manager: Page, name: string) {
@@ -78,7 +88,6 @@ test('5,000 records', async ({ server, openManager }) => {
 test('a typical incident on a laptop', async ({ sampleTeam, openManager }) => {
   const { overview, forms, waypoints, markings, chat, photos } = listPagePaths;
   const manager = await openManager(sampleTeam.admin);
-  await manager.setViewportSize({ width: 1366, height: 768 });
   await capturePages(manager, 'typical', {
     ...listDetailPagePaths(sampleTeam.records),
     overview,
@@ -108,6 +117,9 @@ test('a typical incident on a tablet and a phone', async ({ sampleTeam, openMana
   await manager.setViewportSize({ width: 390, height: 844 });
   const phonePaths = { overview, worksites, forms, waypoints, tracks, chat, members, worksite };
   await capturePages(manager, 'phone', phonePaths);
+  await manager.goto(forms);
+  await manager.getByRole('button', { name: 'Export' }).click();
+  await capturePage(manager, 'phone-export');
 });
 
 test('loading and failed requests', async ({ sampleTeam, openManager }) => {
@@ -129,9 +141,9 @@ test('loading and failed requests', async ({ sampleTeam, openManager }) => {
 
 test('long names', async ({ server, openManager }) => {
   const longName = 'Maria de los Ángeles Fernández-Wolfeschlegelsteinhausen';
-  const longText = 'The apartment block behind the covered market, second entrance';
+  const longText = 'The apartment block behind the covered market, east entrance';
   const team = await createTeam(server, {
-    name: `Unidad Militar de Emergencias, ${longName}`.slice(0, 60),
+    name: 'ESP01 Unidad Militar de Emergencias, Segundo Batallón Sevilla',
   });
   const author = await team.addMember(longName);
   await team.addApplicant(longName);
@@ -142,7 +154,7 @@ test('long names', async ({ server, openManager }) => {
   });
   const { waypoints, messages } = createSampleRecords({ waypointCount: 1 });
   for (const { payload } of waypoints)
-    Object.assign(payload, { name: longText.slice(0, 60), note: longText.repeat(4) });
+    Object.assign(payload, { name: longText, note: `${longText}. `.repeat(4) });
   for (const { payload } of messages) payload.text += ` ${longText}.`.repeat(2);
   await uploadMutations(createUploadTarget(server, team, author), [
     triage,

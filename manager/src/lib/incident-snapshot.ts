@@ -7,6 +7,7 @@ import type {
   WaypointRecord,
 } from '@/api/generated/schema';
 import { mapEffectiveAnnotations } from '@/lib/annotations';
+import { isMarkingOfWorksite } from '@/lib/markings/marking-site';
 import { buildWorksites } from '@/lib/worksites/build-worksites';
 import type { Worksite, WorksiteEntry } from '@/lib/worksites/types';
 
@@ -107,4 +108,15 @@ export function applyChanges(
     else changesById.delete(change.recordId);
   }
   return deriveSnapshot(changesById, deletedMessageIds);
+}
+
+export function isAtWorksite(
+  { formId, worksiteId }: MarkingRecord,
+  worksite: IncidentWorksite,
+  { worksites }: IncidentSnapshot,
+): boolean {
+  return isMarkingOfWorksite(worksites, worksite, {
+    formId: formId ?? null,
+    worksiteId: worksiteId ?? '',
+  });
 }

@@ -2,13 +2,16 @@ import type {
   AnnotationRecord,
   AnnotationStatus,
   FormItem,
+  MarkingRecord,
   RecordFlag,
 } from '@/api/generated/schema';
 import { mapEffectiveAnnotations } from '@/lib/annotations';
+import { findMarkingSite, isClosingMarking, isMarkingOutdated } from '@/lib/markings/marking-site';
 import { formatAge, SECOND_MS } from '@/lib/time';
+import markingText from '@/translations/en/markings.json';
 import worksiteText from '@/translations/en/worksites.json';
 
-import type { IncidentWorksite, WorksiteMembership } from './incident-snapshot';
+import type { IncidentSnapshot, IncidentWorksite, WorksiteMembership } from './incident-snapshot';
 
 /** The part that the list items of every record type share. */
 export type RecordItem = Omit<FormItem, 'record'>;
@@ -95,4 +98,16 @@ export function listRecordWarnings(
 
 export function listWorksiteWarnings({ flags }: IncidentWorksite): RecordWarning[] {
   return flags.map((flag) => worksiteText.flags[flag]);
+}
+
+/** Warns of a marking that says nobody is left to rescue while its worksite's forms say otherwise. */
+export function listMarkingWarnings(
+  marking: MarkingRecord,
+  snapshot: IncidentSnapshot | undefined,
+): RecordWarning[] {
+  if (!snapshot || !isClosingMarking(marking)) return [];
+  const form = snapshot.worksitesByFormId.get(marking.formId ?? '')?.entry.form ?? null;
+  const site = findMarkingSite(snapshot.worksites, form, marking.worksiteId ?? '');
+  const { outdatedTitle: title, outdatedMessage: detail } = markingText.details;
+  return isMarkingOutdated(marking, site) ? [{ title, detail }] : [];
 }

@@ -41,7 +41,7 @@ function ExportGroup({ title, description, children }: ExportGroupProps) {
     <section className="border-t pt-3">
       <h3 className="font-semibold">{title}</h3>
       <p className="text-caption text-muted">{description}</p>
-      <div className="mt-2.5 flex flex-wrap gap-2">{children}</div>
+      <div className="mt-2.5 flex flex-wrap gap-2 *:grow">{children}</div>
     </section>
   );
 }
@@ -50,11 +50,12 @@ interface ServerExportLinkProps {
   /** The last segment of the export's URL. */
   path: 'csv' | 'markings' | 'messages' | 'geojson' | 'zip';
   query: ExportQuery;
+  variant?: 'primary' | 'secondary';
   children: string;
 }
 
 /** A plain link, so that the browser streams the file to disk. */
-function ServerExportLink({ path, query, children }: ServerExportLinkProps) {
+function ServerExportLink({ path, query, variant = 'secondary', children }: ServerExportLinkProps) {
   const { teamId } = useTeam();
   const search = new URLSearchParams(
     Object.entries(query).map(([name, value]) => [name, String(value)]),
@@ -63,7 +64,7 @@ function ServerExportLink({ path, query, children }: ServerExportLinkProps) {
     <a
       href={`/api/v1/teams/${teamId}/exports/${path}?${search}`}
       download
-      className={getButtonClasses('secondary')}
+      className={getButtonClasses(variant)}
     >
       <Download size={18} />
       {children}
@@ -76,6 +77,7 @@ function ExportChoices({ snapshot }: { snapshot: IncidentSnapshot }) {
   const [includeSensitive, setIncludeSensitive] = useState(false);
   const [delimiter, setDelimiter] = useState(() => chooseCsvDelimiter(navigator.language));
   const query = { incidentId: incident.id, includeSensitive };
+  const csvQuery = { ...query, delimiter };
 
   function downloadWorksites() {
     const fileName = createExportFileName(incident, `${incident.name} worksites`, 'csv');
@@ -101,6 +103,14 @@ function ExportChoices({ snapshot }: { snapshot: IncidentSnapshot }) {
         />
       </div>
       <ExportGroup
+        title="Handover"
+        description="The spreadsheets of forms, markings and chat, the GeoJSON and all photos."
+      >
+        <ServerExportLink path="zip" variant="primary" query={csvQuery}>
+          ZIP with photos
+        </ServerExportLink>
+      </ExportGroup>
+      <ExportGroup
         title="Spreadsheets"
         description="CSV, with one row for each worksite, form, marking or message."
       >
@@ -108,18 +118,14 @@ function ExportChoices({ snapshot }: { snapshot: IncidentSnapshot }) {
           Worksites
         </Button>
         {formTables.map((table) => (
-          <ServerExportLink
-            key={table.label}
-            path="csv"
-            query={{ ...query, ...table.query, delimiter }}
-          >
+          <ServerExportLink key={table.label} path="csv" query={{ ...csvQuery, ...table.query }}>
             {table.label}
           </ServerExportLink>
         ))}
-        <ServerExportLink path="markings" query={{ ...query, delimiter }}>
+        <ServerExportLink path="markings" query={csvQuery}>
           Markings
         </ServerExportLink>
-        <ServerExportLink path="messages" query={{ ...query, delimiter }}>
+        <ServerExportLink path="messages" query={csvQuery}>
           Chat
         </ServerExportLink>
       </ExportGroup>
@@ -139,14 +145,6 @@ function ExportChoices({ snapshot }: { snapshot: IncidentSnapshot }) {
             waypoints={snapshot.waypoints.filter(({ id }) => !snapshot.annotations.has(id))}
           />
         ))}
-      </ExportGroup>
-      <ExportGroup
-        title="Handover"
-        description="The form spreadsheets, the GeoJSON and all photos."
-      >
-        <ServerExportLink path="zip" query={{ ...query, delimiter }}>
-          ZIP with photos
-        </ServerExportLink>
       </ExportGroup>
     </div>
   );

@@ -49,7 +49,7 @@ export function Page({ title, subtitle, symbol, parent, actions, children }: Pag
       <header className="flex flex-wrap items-center gap-3">
         {symbol}
         <div className="min-w-48 flex-1">
-          <h1 className="user-text font-bold text-title tracking-tight">{title}</h1>
+          <h1 className="user-text font-bold text-title">{title}</h1>
           <p className="user-text text-caption text-muted">{subtitle ?? incident.name}</p>
         </div>
         {actions ? <div className="flex flex-wrap items-center gap-2">{actions}</div> : null}

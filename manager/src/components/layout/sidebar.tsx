@@ -21,13 +21,14 @@ import {
   UserRound,
   Users,
 } from 'lucide-react';
-import { NavLink } from 'react-router';
+import { useEffect, useRef } from 'react';
+import { NavLink, useLocation } from 'react-router';
 
 import { Logo } from './logo';
 
 // A row on a phone, a rail of icons with small labels on a tablet, a full sidebar on a desktop.
 const itemClasses = clsx(
-  'relative flex min-h-11 shrink-0 flex-col items-center justify-center gap-0.5 rounded-lg px-2 py-1.5',
+  'relative flex min-h-11 min-w-14 shrink-0 flex-col items-center justify-center gap-0.5 rounded-lg px-2 py-1.5',
   'text-[0.6875rem] font-medium leading-4 hover:bg-banner-inset',
   'focus-visible:-outline-offset-2 focus-visible:outline-on-banner-accent',
   'md:px-0 xl:flex-row xl:justify-start xl:gap-3 xl:px-3 xl:text-label',
@@ -55,7 +56,7 @@ function NavigationItem({ path, icon: Icon, label, count, countLabel }: Navigati
       <Icon size={20} className="shrink-0" />
       <span className="max-w-full truncate">{label}</span>
       {count ? (
-        <span className="absolute end-1.5 top-0.5 min-w-5 rounded-full bg-danger-fill px-1.5 text-center font-bold text-[0.6875rem] leading-5 text-on-accent xl:static xl:ms-auto">
+        <span className="absolute end-0 top-0.5 min-w-5 rounded-full bg-danger-fill px-1.5 text-center font-bold text-[0.6875rem] leading-5 text-on-accent md:end-1.5 xl:static xl:ms-auto">
           {count}
           <span className="sr-only"> {countLabel}</span>
         </span>
@@ -71,9 +72,21 @@ export function Sidebar() {
   const signOut = useSignOutAction();
   const isDark = useTheme() === 'dark';
   const ThemeIcon = isDark ? Sun : Moon;
+  const navigationRef = useRef<HTMLElement>(null);
+  const { pathname } = useLocation();
+
+  // On a phone the row is wider than the screen. `scrollIntoView` would scroll the page too.
+  useEffect(() => {
+    const navigation = navigationRef.current;
+    const currentLink = navigation?.querySelector<HTMLElement>('[aria-current=page]');
+    if (!navigation || !currentLink) return;
+    const { offsetLeft, offsetWidth } = currentLink;
+    navigation.scrollTo({ left: offsetLeft + (offsetWidth - navigation.clientWidth) / 2 });
+  }, [pathname]);
 
   return (
     <nav
+      ref={navigationRef}
       aria-label="Main"
       className="flex shrink-0 gap-0.5 overflow-auto bg-banner p-2 text-on-banner dark:border-e md:sticky md:top-0 md:h-dvh md:w-[5.5rem] md:flex-col xl:w-56 xl:p-3"
     >

@@ -44,7 +44,7 @@ export function SelectFilter({ name, label, defaultLabel, options }: SelectFilte
   return (
     <Select
       aria-label={label}
-      className="max-w-52"
+      className="max-sm:grow max-sm:basis-40 sm:max-w-48"
       value={value}
       options={[
         { value: '', label: defaultLabel },
@@ -69,7 +69,7 @@ export function ToggleFilter({ name, label, icon }: ToggleFilterProps) {
     <Button
       icon={icon}
       aria-pressed={isOn}
-      className="!font-normal !rounded-lg !px-3 aria-pressed:border-selected aria-pressed:bg-selected aria-pressed:text-on-selected"
+      className="!font-normal !rounded-lg !px-3 aria-pressed:border-selected aria-pressed:bg-selected aria-pressed:text-on-selected max-sm:grow max-sm:basis-40"
       onClick={() => parameters.update({ [name]: isOn ? undefined : 'true' })}
     >
       {label}

@@ -38,6 +38,6 @@ function PhotoCount({ photos }: { photos: PhotoRecord[] }) {
 
 export const photosColumn: Column<{ record: { photos: PhotoRecord[] } }, never> = {
   header: 'Photos',
-  className: 'lg:w-24',
+  className: 'max-sm:hidden lg:w-24',
   renderCell: ({ record }) => <PhotoCount photos={record.photos} />,
 };

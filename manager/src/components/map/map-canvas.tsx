@@ -12,15 +12,23 @@ import {
 
 import { createMap, pressMap, queryPressableFeatures } from './create-map';
 import { BaseMapControl, ZoomControls } from './map-controls';
-import { CalloutLayer, CoordinateReadout, GraticuleLayer, type MapCallout } from './map-overlays';
+import {
+  CalloutLayer,
+  type CalloutLayerProps,
+  CoordinateReadout,
+  GraticuleLayer,
+} from './map-overlays';
 
 export interface MapCanvasProps {
   layerData: MapLayerData;
   /** The camera follows these bounds until the user moves the map. */
   bounds: Bounds | null;
-  callouts?: MapCallout[];
+  calloutLayer?: Omit<CalloutLayerProps, 'map'>;
   onPress?: (references: MapFeatureReference[]) => void;
 }
+
+/** Added to each side of the fitted area, so that no marker lies under a control. */
+const CONTROL_MARGIN = 20;
 
 interface SourceDataProps {
   map: MapLibreMap;
@@ -41,7 +49,8 @@ function useFittedCamera(map: MapLibreMap, bounds: Bounds | null): () => void {
   useEffect(() => {
     if (!isFollowing || !bounds) return;
     const fitBounds = () => {
-      const { clientWidth: width, clientHeight: height } = map.getContainer();
+      const width = map.getContainer().clientWidth - 2 * CONTROL_MARGIN;
+      const height = map.getContainer().clientHeight - 2 * CONTROL_MARGIN;
       // The container has no size between leaving the page and the map's removal.
       if (width > 0 && height > 0) map.jumpTo(fitCamera(bounds, { width, height }));
     };
@@ -62,7 +71,7 @@ function MapContent({
   map,
   layerData,
   bounds,
-  callouts,
+  calloutLayer,
   onPress,
 }: MapCanvasProps & { map: MapLibreMap }) {
   const followBounds = useFittedCamera(map, bounds);
@@ -90,7 +99,7 @@ function MapContent({
       {mapSourceIds.map((sourceId) => (
         <SourceData key={sourceId} map={map} sourceId={sourceId} data={layerData[sourceId]} />
       ))}
-      {callouts ? <CalloutLayer map={map} callouts={callouts} /> : null}
+      {calloutLayer ? <CalloutLayer map={map} {...calloutLayer} /> : null}
       <CoordinateReadout map={map} />
       <ZoomControls map={map} onFit={followBounds} />
     </>

@@ -1,3 +1,4 @@
+import { calloutSize, layOutCallouts } from '@manager/lib/callout-layout';
 import { computeGraticule } from '@manager/lib/graticule';
 import type { LngLat, Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
 import { useEffect, useState } from 'react';
@@ -11,10 +12,11 @@ export interface MapCallout extends Coordinates {
   detail: string;
 }
 
-const calloutSize = { width: 132, height: 42, offset: 44 };
 const MAX_CALLOUT_COUNT = 12;
 /** A graticule label this close to a corner would run into another label or the scale. */
 const labelMargin = { x: 72, y: 40 };
+/** A parallel this close to the top would strike through the labels of the meridians. */
+const MERIDIAN_LABEL_HEIGHT = 20;
 
 /** Returns the visible area, and re-renders on every camera move. */
 function useMapBounds(map: MapLibreMap) {
@@ -50,7 +52,7 @@ export function GraticuleLayer({ map }: { map: MapLibreMap }) {
         const { y } = map.project([center.lng, degrees]);
         return (
           <g key={degrees} transform={`translate(0 ${y})`}>
-            <line x2="100%" className="stroke-outline/35" />
+            {y > MERIDIAN_LABEL_HEIGHT ? <line x2="100%" className="stroke-outline/35" /> : null}
             <text x={6} y={-5}>
               {y > labelMargin.y && y < clientHeight - labelMargin.y ? label : null}
             </text>
@@ -61,26 +63,29 @@ export function GraticuleLayer({ map }: { map: MapLibreMap }) {
   );
 }
 
-/** Labels the visible `callouts` in order, each above or below its marker where there is room. */
-export function CalloutLayer({ map, callouts }: { map: MapLibreMap; callouts: MapCallout[] }) {
+export interface CalloutLayerProps {
+  map: MapLibreMap;
+  /** Most urgent first. */
+  callouts: MapCallout[];
+  /** The positions that a callout avoids covering. */
+  markers: Coordinates[];
+}
+
+export function CalloutLayer({ map, callouts, markers }: CalloutLayerProps) {
   const bounds = useMapBounds(map);
-  const placedCallouts: (MapCallout & { x: number; y: number })[] = [];
-  const visibleCallouts = callouts.filter(({ lat, lon }) => bounds.contains([lon, lat]));
+  const isVisible = ({ lat, lon }: Coordinates) => bounds.contains([lon, lat]);
+  const projectPosition = ({ lat, lon }: Coordinates) => map.project([lon, lat]);
+  const visibleCallouts = callouts.filter(isVisible);
   // Among many markers it is not clear which one a label belongs to.
-  for (const callout of visibleCallouts.length > MAX_CALLOUT_COUNT ? [] : visibleCallouts) {
-    const { x, y: markerY } = map.project([callout.lon, callout.lat]);
-    const y = [markerY - calloutSize.offset, markerY + calloutSize.offset].find((candidateY) =>
-      placedCallouts.every(
-        (other) =>
-          Math.abs(other.x - x) >= calloutSize.width ||
-          Math.abs(other.y - candidateY) >= calloutSize.height,
-      ),
-    );
-    if (y !== undefined) placedCallouts.push({ ...callout, x, y });
-  }
+  if (visibleCallouts.length > MAX_CALLOUT_COUNT) return null;
+
+  const positionedCallouts = layOutCallouts(
+    visibleCallouts.map((callout) => ({ ...callout, ...projectPosition(callout) })),
+    markers.filter(isVisible).map(projectPosition),
+  );
   return (
     <div aria-hidden className="pointer-events-none absolute inset-0">
-      {placedCallouts.map(({ id, title, detail, x, y }) => (
+      {positionedCallouts.map(({ id, title, detail, x, y }) => (
         <div
           key={id}
           className="absolute -translate-x-1/2 -translate-y-1/2 rounded-lg border bg-surface px-2 py-1 text-center text-[0.75rem] leading-4 shadow-md"

@@ -62,10 +62,14 @@ export function PhotoViewer({ photos, photo, onSelect, onClose }: PhotoViewerPro
   const index = photos.indexOf(photo);
   const hasOthers = photos.length > 1;
 
+  function selectPhoto(photoId: string) {
+    onSelect(photoId);
+    setIsZoomed(false);
+  }
+
   function selectNeighbor(step: number) {
     const neighbor = photos.at((index + step) % photos.length);
-    if (neighbor) onSelect(neighbor.id);
-    setIsZoomed(false);
+    if (neighbor) selectPhoto(neighbor.id);
   }
 
   function handleKeyDown({ key }: KeyboardEvent) {
@@ -153,7 +157,7 @@ export function PhotoViewer({ photos, photo, onSelect, onClose }: PhotoViewerPro
           />
         ) : null}
       </div>
-      <ThumbnailStrip photos={photos} photo={photo} onSelect={onSelect} />
+      <ThumbnailStrip photos={photos} photo={photo} onSelect={selectPhoto} />
     </Modal>
   );
 }

@@ -1,9 +1,11 @@
+import { useSnapshot } from '@manager/api/snapshot';
 import { AgeText } from '@manager/components/ui/time-text';
 import { TitleCell } from '@manager/components/ui/title-cell';
 import { useTeam } from '@manager/hooks/use-team';
 import { useTheme } from '@manager/hooks/use-theme';
 import { formatAuthor } from '@manager/lib/format';
 import { describeMarking, getMarkingTitle } from '@manager/lib/record-text';
+import { listMarkingWarnings } from '@manager/lib/record-warnings';
 import type { ThemeName } from '@theme/tokens';
 import { clsx } from 'clsx';
 import type { ReactNode } from 'react';
@@ -12,6 +14,7 @@ import type { MarkingRecord } from '@/api/generated/schema';
 import { createMarkingDrawing } from '@/lib/markings/marking-drawing';
 
 import { DrawingView } from './drawing-view';
+import { StatusBadges } from './record-status';
 
 interface MarkingImageProps {
   marking: MarkingRecord;
@@ -43,6 +46,7 @@ export function MarkingGrid<Item extends { id: string; record: MarkingRecord }>(
   renderBadges,
 }: MarkingGridProps<Item>) {
   const { buildPath } = useTeam();
+  const snapshot = useSnapshot();
   return (
     <ul className={clsx('grid grid-cols-[repeat(auto-fill,minmax(15rem,1fr))] gap-3', className)}>
       {items.map((item) => (
@@ -57,6 +61,7 @@ export function MarkingGrid<Item extends { id: string; record: MarkingRecord }>(
               <p className="user-text text-caption text-muted">
                 {formatAuthor(item.record)} · <AgeText instant={item.record.receivedAt} />
               </p>
+              <StatusBadges warnings={listMarkingWarnings(item.record, snapshot)} />
               {renderBadges?.(item)}
             </TitleCell>
           </div>

@@ -14,11 +14,11 @@ export function Badge({ tone = 'neutral', icon: Icon, children }: BadgeProps) {
   return (
     <span
       className={clsx(
-        'inline-flex items-center gap-1 whitespace-nowrap rounded-full px-2 py-0.5 font-semibold text-caption',
+        'inline-flex items-center gap-1 rounded-xl px-2 py-0.5 font-semibold text-caption',
         toneClasses[tone],
       )}
     >
-      {Icon ? <Icon size={13} strokeWidth={2.5} /> : null}
+      {Icon ? <Icon size={13} strokeWidth={2.5} className="shrink-0" /> : null}
       {children}
     </span>
   );

@@ -25,7 +25,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
   }, [pendingText]);
 
   return (
-    <span className="relative flex min-w-56 flex-1">
+    <span className="relative flex min-w-52 flex-1">
       <Search size={18} className="pointer-events-none absolute start-3 top-[13px] text-muted" />
       <input
         type="search"

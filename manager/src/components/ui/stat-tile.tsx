@@ -4,7 +4,9 @@ import type { ReactNode } from 'react';
 const toneClasses = { danger: 'text-danger', success: 'text-success' };
 
 export function StatTiles({ children }: { children: ReactNode }) {
-  return <dl className="grid grid-cols-2 gap-3 sm:grid-cols-5 xl:gap-4">{children}</dl>;
+  return (
+    <dl className="grid grid-cols-2 gap-3 sm:grid-cols-[repeat(5,auto)] xl:gap-4">{children}</dl>
+  );
 }
 
 interface StatTileProps {

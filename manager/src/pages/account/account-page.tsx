@@ -70,12 +70,14 @@ export function AccountPage() {
       title="Account"
       subtitle={`${user.email} · ${isAdmin ? 'admin' : 'member'} of ${membership.team.name}`}
     >
-      <Card title="Name" className="max-w-lg">
-        <ProfileForm />
-      </Card>
-      <Card title="Password" className="max-w-lg">
-        <PasswordForm />
-      </Card>
+      <div className="grid max-w-7xl items-start gap-4 lg:grid-cols-2">
+        <Card title="Name">
+          <ProfileForm />
+        </Card>
+        <Card title="Password">
+          <PasswordForm />
+        </Card>
+      </div>
     </Page>
   );
 }

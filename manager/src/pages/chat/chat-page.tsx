@@ -2,6 +2,7 @@ import { useRecentMessages } from '@manager/api/messages';
 import { ExportButton } from '@manager/components/export/export-button';
 import { Page } from '@manager/components/layout/page';
 import { FilterBar } from '@manager/components/lists/filter-bar';
+import { Button } from '@manager/components/ui/button';
 import { Card } from '@manager/components/ui/card';
 import { QueryContent } from '@manager/components/ui/error-state';
 import { useTeam } from '@manager/hooks/use-team';
@@ -32,6 +33,14 @@ export function ChatPage() {
     <Page title="Chat" actions={<ExportButton />}>
       <FilterBar searchLabel="Search all messages and their authors" />
       <Card isFlush className="min-h-96 flex-1">
+        {search ? (
+          <div className="flex items-center justify-between gap-3 border-b py-1 pe-1 ps-4">
+            <p className="text-muted">Only matching messages are shown.</p>
+            <Button variant="ghost" className="!text-accent-text" onClick={showNewestMessage}>
+              Show all
+            </Button>
+          </div>
+        ) : null}
         <div className="relative flex-1">
           {/* A reversed column starts scrolled to its end, and stays there as messages arrive. */}
           <div

@@ -11,6 +11,7 @@ import { FormSymbol } from '@manager/components/records/record-symbols';
 import { ButtonLink } from '@manager/components/ui/button';
 import { Card } from '@manager/components/ui/card';
 import { Notice } from '@manager/components/ui/notice';
+import { InstantText } from '@manager/components/ui/time-text';
 import { HazardNotice } from '@manager/components/worksites/hazards';
 import { useTeam } from '@manager/hooks/use-team';
 import { Building2, Lock, Printer } from 'lucide-react';
@@ -21,7 +22,6 @@ import { describeForm } from '@/lib/forms/describe-form';
 import { summarizeForm } from '@/lib/forms/summarize-form';
 import { formSymbolName, getTriageSymbolName } from '@/lib/icons/map-symbols';
 import { joinDetails } from '@/lib/text';
-import { formatInstant } from '@/lib/time';
 
 import { FormAnswers } from './form-answers';
 
@@ -59,11 +59,17 @@ function FormView({ detail }: { detail: FormDetail }) {
   return (
     <Page
       title={summary.title}
-      subtitle={joinDetails(
-        summary.templateName,
-        summary.detail,
-        summary.time && formatInstant(summary.time, 'en'),
-      )}
+      subtitle={
+        <>
+          {joinDetails(summary.templateName, summary.detail)}
+          {summary.time ? (
+            <>
+              {' · '}
+              <InstantText instant={summary.time} />
+            </>
+          ) : null}
+        </>
+      }
       symbol={<FormSymbol form={detail.record} size="large" />}
       parent={formsParent}
       actions={

@@ -81,14 +81,18 @@ const columns: Column<FormItem, (typeof sortKeys)[number]>[] = [
     sort: { key: 'worksiteId', direction: 'ascending' },
     renderCell: (item) => <FormTitle item={item} />,
   },
-  { header: 'Findings', className: 'w-[32%]', renderCell: (item) => <FormFindings item={item} /> },
+  {
+    header: 'Findings',
+    className: 'w-[45%] sm:w-[32%]',
+    renderCell: (item) => <FormFindings item={item} />,
+  },
   {
     header: 'Time at the site',
     className: 'hidden lg:table-cell',
     renderCell: ({ record }) => <FormTime form={record} />,
   },
   photosColumn,
-  receivedColumn,
+  { ...receivedColumn, className: clsx(receivedColumn.className, 'max-sm:hidden') },
 ];
 
 export function FormsPage() {

@@ -6,7 +6,7 @@ import { type Column, Table } from '@manager/components/ui/table';
 import { TitleCell } from '@manager/components/ui/title-cell';
 import { useTeam } from '@manager/hooks/use-team';
 import { formatDateTime } from '@manager/lib/format';
-import { FlaskConical, Plus, Radio } from 'lucide-react';
+import { FlaskConical, Pencil, Plus, Radio } from 'lucide-react';
 
 import type { IncidentSummary } from '@/api/generated/schema';
 
@@ -19,10 +19,11 @@ const editColumn: Column<IncidentSummary> = {
   renderCell: (incident) => (
     <DialogButton
       variant="ghost"
-      className="relative"
+      icon={Pencil}
+      className="relative !px-3"
       renderDialog={(close) => <IncidentDialog incident={incident} onClose={close} />}
     >
-      Edit
+      <span className="max-sm:sr-only">Edit</span>
     </DialogButton>
   ),
 };
@@ -53,7 +54,11 @@ export function IncidentsPage() {
         </div>
       ),
     },
-    { header: 'Started', renderCell: ({ startedAt }) => formatDateTime(startedAt) },
+    {
+      header: 'Started',
+      className: 'max-sm:hidden',
+      renderCell: ({ startedAt }) => formatDateTime(startedAt),
+    },
   ];
 
   return (

@@ -5,12 +5,14 @@ import { Page } from '@manager/components/layout/page';
 import { MarkingImage } from '@manager/components/records/marking-grid';
 import { RecordCard } from '@manager/components/records/record-card';
 import { DetailColumns, RecordLoader } from '@manager/components/records/record-detail';
-import { RecordNotices } from '@manager/components/records/record-status';
+import { RecordNotices, WarningNotices } from '@manager/components/records/record-status';
 import { ButtonLink } from '@manager/components/ui/button';
 import { Card } from '@manager/components/ui/card';
 import { useTeam } from '@manager/hooks/use-team';
+import { isAtWorksite } from '@manager/lib/incident-snapshot';
 import { describeMarking, getMarkingTitle } from '@manager/lib/record-text';
-import { ClipboardList } from 'lucide-react';
+import { listMarkingWarnings } from '@manager/lib/record-warnings';
+import { Building2, ClipboardList } from 'lucide-react';
 import { useParams } from 'react-router';
 
 import type { MarkingItem } from '@/api/generated/schema';
@@ -19,22 +21,34 @@ const parent = { label: 'Markings', path: '/markings' };
 
 function MarkingView({ item }: { item: MarkingItem }) {
   const { buildPath } = useTeam();
+  const snapshot = useSnapshot();
   const { formId } = item.record;
+  const worksite = snapshot?.worksites.find((candidate) =>
+    isAtWorksite(item.record, candidate, snapshot),
+  );
   // The form can be a draft that is still on its phone.
-  const hasUploadedForm = useSnapshot()?.changesById.has(formId ?? '');
+  const hasUploadedForm = snapshot?.changesById.has(formId ?? '');
   return (
     <Page
       title={getMarkingTitle(item.record)}
       subtitle={describeMarking(item.record)}
       parent={parent}
       actions={
-        hasUploadedForm ? (
-          <ButtonLink icon={ClipboardList} to={buildPath(`/forms/${formId}`)}>
-            Open form
-          </ButtonLink>
-        ) : null
+        <>
+          {worksite ? (
+            <ButtonLink icon={Building2} to={buildPath(`/worksites/${worksite.key}`)}>
+              Open worksite
+            </ButtonLink>
+          ) : null}
+          {hasUploadedForm ? (
+            <ButtonLink icon={ClipboardList} to={buildPath(`/forms/${formId}`)}>
+              Open form
+            </ButtonLink>
+          ) : null}
+        </>
       }
     >
+      <WarningNotices warnings={listMarkingWarnings(item.record, snapshot)} />
       <RecordNotices item={item} />
       <DetailColumns aside={<RecordCard recordType="marking" item={item} />}>
         <Card>

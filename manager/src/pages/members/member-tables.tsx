@@ -25,7 +25,7 @@ function DecisionText({ member: { decidedAt, decidedByName } }: { member: TeamMe
 
 function MemberActions({ member }: { member: TeamMember }) {
   return (
-    <div className="flex justify-end">
+    <div className="flex justify-end max-sm:-mx-2.5">
       <DialogButton
         variant="ghost"
         icon={member.role === 'member' ? ShieldCheck : ShieldOff}
@@ -57,6 +57,7 @@ const nameColumn: Column<TeamMember> = {
 
 const decisionColumn: Column<TeamMember> = {
   header: 'Decided by',
+  className: 'max-lg:hidden',
   renderCell: (member) => <DecisionText member={member} />,
 };
 
@@ -75,6 +76,7 @@ const memberColumns: Column<TeamMember>[] = [
   },
   {
     header: 'Last sync',
+    className: 'max-sm:hidden',
     renderCell: ({ lastSyncAt }) =>
       lastSyncAt ? <AgeText instant={lastSyncAt} /> : <span className="text-muted">Never</span>,
   },

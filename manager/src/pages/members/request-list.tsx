@@ -8,7 +8,7 @@ import { DialogButton } from '@manager/components/ui/dialog-button';
 import { AgeText } from '@manager/components/ui/time-text';
 import { TitleCell } from '@manager/components/ui/title-cell';
 import { showToast } from '@manager/components/ui/toasts';
-import { Check, ShieldCheck } from 'lucide-react';
+import { Check, ShieldCheck, UserCheck } from 'lucide-react';
 
 import type { MembershipUpdate, TeamMember } from '@/api/generated/schema';
 
@@ -92,10 +92,13 @@ export function RequestList({ members }: { members: TeamMember[] }) {
           ))}
         </ul>
       ) : (
-        <p className="px-4 pb-4 text-muted">
-          Nobody is waiting. A request appears here when someone enters the team code, or asks to be
-          an admin.
-        </p>
+        <div className="m-auto flex max-w-sm flex-col items-center gap-1 px-4 pb-6 text-center">
+          <UserCheck size={28} className="mb-1 text-muted" />
+          <p className="font-semibold">Nobody is waiting</p>
+          <p className="text-muted">
+            A request appears here when someone enters the team code, or asks to be an admin.
+          </p>
+        </div>
       )}
     </Card>
   );

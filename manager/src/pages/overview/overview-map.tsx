@@ -99,7 +99,7 @@ export function OverviewMap({ snapshot, highlightedWorksiteKey }: OverviewMapPro
       className="min-h-[26rem] lg:order-first"
       layerData={{ ...layerData, selection }}
       bounds={bounds}
-      callouts={callouts}
+      calloutLayer={{ callouts, markers }}
       onPress={setReferences}
     >
       {bounds === null ? (

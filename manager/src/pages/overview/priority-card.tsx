@@ -1,3 +1,4 @@
+import { ButtonLink } from '@manager/components/ui/button';
 import { Card } from '@manager/components/ui/card';
 import { EmptyState } from '@manager/components/ui/empty-state';
 import { type Column, Table } from '@manager/components/ui/table';
@@ -12,7 +13,7 @@ import { formatCount } from '@manager/lib/format';
 import type { IncidentSnapshot, IncidentWorksite } from '@manager/lib/incident-snapshot';
 import { selectPriorityWorksites } from '@manager/lib/worksite-lists';
 import { formatWorksiteStatus } from '@manager/lib/worksite-text';
-import { Building2 } from 'lucide-react';
+import { Building2, UserPlus } from 'lucide-react';
 import { Link } from 'react-router';
 
 import { UntriagedReportsNotice } from './untriaged-reports-notice';
@@ -37,7 +38,7 @@ interface PriorityCardProps {
 
 export function PriorityCard({ snapshot, onHighlight }: PriorityCardProps) {
   const { worksites } = snapshot;
-  const { buildPath } = useTeam();
+  const { buildPath, isAdmin, isPastIncident } = useTeam();
   const rows = selectPriorityWorksites(worksites);
   const allWorksitesLink = (
     <Link to={buildPath('/worksites')} className="text-link">
@@ -68,6 +69,13 @@ export function PriorityCard({ snapshot, onHighlight }: PriorityCardProps) {
           icon={Building2}
           title={worksites.length > 0 ? 'No open worksites' : 'No worksites yet'}
           message="A worksite appears here, ranked by urgency, as soon as its triage form arrives from a phone."
+          action={
+            isAdmin && !isPastIncident && snapshot.lastReceivedAt === null ? (
+              <ButtonLink icon={UserPlus} to="/members">
+                Invite your team
+              </ButtonLink>
+            ) : null
+          }
         />
       )}
     </Card>

@@ -1,6 +1,9 @@
+import { useSnapshot } from '@manager/api/snapshot';
 import { PhotoImage } from '@manager/components/photos/photo-image';
 import { MarkingImage } from '@manager/components/records/marking-grid';
+import { StatusBadges } from '@manager/components/records/record-status';
 import { formatAuthor, formatDateTime } from '@manager/lib/format';
+import { listMarkingWarnings } from '@manager/lib/record-warnings';
 
 import type { FormRecord, MarkingRecord } from '@/api/generated/schema';
 import { describeForm } from '@/lib/forms/describe-form';
@@ -69,15 +72,14 @@ export function PrintedForm({ form, includesSensitive }: PrintedFormProps) {
 }
 
 export function PrintedMarkings({ markings }: { markings: MarkingRecord[] }) {
+  const snapshot = useSnapshot();
   return (
     <div className="grid grid-cols-3 gap-2 empty:hidden">
       {markings.map((marking, index) => (
-        <MarkingImage
-          key={index}
-          marking={marking}
-          theme="light"
-          className="aspect-[4/3] w-full break-inside-avoid border"
-        />
+        <div key={index} className="break-inside-avoid">
+          <MarkingImage marking={marking} theme="light" className="aspect-[4/3] w-full border" />
+          <StatusBadges warnings={listMarkingWarnings(marking, snapshot)} />
+        </div>
       ))}
     </div>
   );

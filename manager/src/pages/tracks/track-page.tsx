@@ -67,7 +67,7 @@ function TrackView({ item }: { item: TrackItem }) {
         </Notice>
       ) : null}
       <DetailColumns aside={aside}>
-        <MapView className="h-96 lg:h-[38rem]" {...mapProps} />
+        <MapView className="h-96 lg:h-[max(24rem,100dvh-9.5rem)]" {...mapProps} />
       </DetailColumns>
     </Page>
   );

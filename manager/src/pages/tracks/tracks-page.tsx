@@ -43,12 +43,18 @@ const columns: Column<TrackItem, (typeof sortKeys)[number]>[] = [
   },
   {
     header: 'Distance',
+    className: 'max-sm:hidden',
     sort: { key: 'distanceM', direction: 'descending' },
     renderCell: ({ record }) => formatDistance(record.distanceM, 'en'),
   },
-  { header: 'Duration', renderCell: ({ record }) => formatTrackDuration(record) },
+  {
+    header: 'Duration',
+    className: 'max-sm:hidden',
+    renderCell: ({ record }) => formatTrackDuration(record),
+  },
   {
     header: 'Started',
+    className: 'max-sm:hidden',
     sort: { key: 'startedAt', direction: 'descending' },
     renderCell: ({ record }) => <InstantText instant={record.startedAt} />,
   },

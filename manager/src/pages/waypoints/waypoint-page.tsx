@@ -26,10 +26,14 @@ function WaypointView({ item }: { item: WaypointItem }) {
   const iconText = getIconText(iconId, 'en');
   const aside = (
     <>
+      {note ? (
+        <Card title="Note">
+          <p className="user-text">{note}</p>
+        </Card>
+      ) : null}
       <Card title="Waypoint">
         <DescriptionList>
           <Description term="Meaning">{iconText.meaning}</Description>
-          {note ? <Description term="Note">{note}</Description> : null}
           <Description term="Marked">{formatDateTime(createdAt)}</Description>
           <Description term="Accuracy">
             {accuracyM ? formatAccuracy(accuracyM, 'en') : 'Placed by hand'}
@@ -55,7 +59,7 @@ function WaypointView({ item }: { item: WaypointItem }) {
           lat={lat}
           lon={lon}
           symbolId={getWaypointSymbolName(iconId)}
-          mapClassName="h-80 lg:h-[34rem]"
+          mapClassName="h-80 lg:h-[max(20rem,100dvh-15.5rem)]"
         />
       </DetailColumns>
     </Page>

@@ -49,7 +49,7 @@ const columns: Column<WaypointItem, (typeof sortKeys)[number]>[] = [
   },
   {
     header: 'Note',
-    className: 'max-w-sm',
+    className: 'max-w-sm max-sm:hidden',
     renderCell: ({ record }) => <p className="user-text line-clamp-2">{record.note}</p>,
   },
   {

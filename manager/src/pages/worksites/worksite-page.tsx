@@ -57,6 +57,7 @@ const timelineColumns: Column<WorksiteMembership>[] = [
   { header: 'Time at the site', renderCell: ({ entry }) => <InstantText instant={entry.time} /> },
   {
     header: 'Team',
+    className: 'max-sm:hidden',
     renderCell: ({ entry: { form } }) => (
       <>
         <p className="user-text">{readText(form.values, 'teamIdLabel')}</p>
@@ -117,6 +118,7 @@ function WorksiteView({ worksite, markings }: WorksiteViewProps) {
       subtitle={joinDetails(
         worksiteText.categories[category ?? 'unknown'],
         formatWorksiteStatus(worksite),
+        worksite.address,
       )}
       symbol={<CategoryBadge category={category} size="large" />}
       parent={worksitesParent}

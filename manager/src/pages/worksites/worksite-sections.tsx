@@ -3,13 +3,16 @@ import { Page } from '@manager/components/layout/page';
 import { EmptyState } from '@manager/components/ui/empty-state';
 import { QueryContent } from '@manager/components/ui/error-state';
 import { StatTile, StatTiles } from '@manager/components/ui/stat-tile';
-import type { IncidentSnapshot, IncidentWorksite } from '@manager/lib/incident-snapshot';
+import {
+  type IncidentSnapshot,
+  type IncidentWorksite,
+  isAtWorksite,
+} from '@manager/lib/incident-snapshot';
 import { hasLiveCount } from '@manager/lib/worksite-text';
 import { Building2 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useParams } from 'react-router';
 
-import { isMarkingOfWorksite } from '@/lib/markings/marking-site';
 import { joinDetails } from '@/lib/text';
 import { formatInstant } from '@/lib/time';
 import { findWorksiteByKey } from '@/lib/worksites/find-worksite';
@@ -46,12 +49,7 @@ export function WorksiteLoader({
       </Page>
     );
   }
-  const markings = snapshot.markings.filter(({ formId, worksiteId }) =>
-    isMarkingOfWorksite(snapshot.worksites, worksite, {
-      formId: formId ?? null,
-      worksiteId: worksiteId ?? '',
-    }),
-  );
+  const markings = snapshot.markings.filter((marking) => isAtWorksite(marking, worksite, snapshot));
   return children({ worksite, markings });
 }
 

@@ -50,6 +50,7 @@ const columns: Column<IncidentWorksite, WorksiteSortKey>[] = [
   },
   {
     header: 'Status and team',
+    className: 'max-sm:hidden',
     renderCell: ({ status, teamOnSite }) => (
       <>
         <p>{worksiteText.statuses[status]}</p>
