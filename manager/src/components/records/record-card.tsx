@@ -105,7 +105,8 @@ export function RecordCard({ recordType, item }: RecordCardProps) {
         )}
         {annotations.map((annotation, index) => (
           <Description key={index} term={annotationLabels[annotation.status]}>
-            {formatAuthor(annotation)}, {formatDateTime(annotation.receivedAt)}
+            <p>{formatAuthor(annotation)}</p>
+            <p>{formatDateTime(annotation.receivedAt)}</p>
             {annotation.note ? <p className="font-normal text-muted">{annotation.note}</p> : null}
           </Description>
         ))}

@@ -25,7 +25,7 @@ function DecisionText({ member: { decidedAt, decidedByName } }: { member: TeamMe
 
 function MemberActions({ member }: { member: TeamMember }) {
   return (
-    <div className="flex justify-end max-sm:-mx-2.5">
+    <div className="flex justify-end max-sm:flex-col">
       <DialogButton
         variant="ghost"
         icon={member.role === 'member' ? ShieldCheck : ShieldOff}

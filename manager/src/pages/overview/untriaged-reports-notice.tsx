@@ -23,7 +23,9 @@ function ReportList({ reports }: { reports: UntriagedReport[] }) {
             className="relative flex items-center justify-between gap-3 border-t py-2.5"
           >
             <TitleCell title={title} to={buildPath(path)} subtitle={source} />
-            <AgeText instant={receivedAt} />
+            <p className="shrink-0 text-caption text-muted">
+              Received <AgeText instant={receivedAt} />
+            </p>
           </li>
         ))}
       </ul>
