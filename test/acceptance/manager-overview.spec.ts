@@ -68,7 +68,7 @@ test('a marker on the map leads to its worksite', async ({ server, team, openMan
   const selection = manager.getByRole('list', { name: 'Selected on the map' });
   await expect(manager.getByText('Center 36.20250, 36.16060')).toBeVisible();
 
-  // The only marker is in the center, and can be pressed once its image has loaded.
+  // The only marker is in the center, and can be pressed once the map has drawn it.
   await expect(async () => {
     await manager.getByRole('region', { name: 'Map' }).click();
     await expect(selection).toBeVisible({ timeout: 1000 });

@@ -11,7 +11,7 @@ import {
 } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-csp-worker.js?url';
 
-import { SYMBOL_PIXEL_RATIO } from '@/lib/icons/map-symbols';
+import { SYMBOL_PIXEL_RATIO, SYMBOL_SIZE_PT } from '@/lib/icons/map-symbols';
 import { worldCamera } from '@/lib/map/camera';
 import type { MapFeatureReference } from '@/lib/map/layer-data';
 import { pressableLayerIds } from '@/lib/map/layer-styles';
@@ -21,13 +21,17 @@ import { PRESS_RADIUS, resolvePress } from '@/lib/map/resolve-press';
 setWorkerUrl(workerUrl);
 
 const SYMBOL_RETRY_DELAY_MS = 3000;
-const transparentPixel = { width: 1, height: 1, data: new Uint8Array(4) };
 const symbolDirectory = '../../../../assets/symbols';
 const symbolUrls = import.meta.glob<string>('../../../../assets/symbols/*.png', {
   eager: true,
   query: '?url',
   import: 'default',
 });
+
+function createTransparentSymbol(): ImageData {
+  const size = SYMBOL_SIZE_PT * SYMBOL_PIXEL_RATIO;
+  return new ImageData(size, size);
+}
 
 /** Loads each symbol when a marker first needs it. A failure is retried, or the marker is unseen. */
 function loadSymbolsOnDemand(map: MapLibreMap): void {
@@ -37,8 +41,9 @@ function loadSymbolsOnDemand(map: MapLibreMap): void {
     try {
       const { data } = await map.loadImage(url);
       if (isRemoved) return;
-      map.removeImage(name);
-      map.addImage(name, data, { pixelRatio: SYMBOL_PIXEL_RATIO });
+      // Unlike replacing the image, this patches the drawn tiles without laying them out again.
+      map.updateImage(name, data);
+      map.triggerRepaint();
     } catch {
       if (!isRemoved) setTimeout(() => void loadSymbol(name, url), SYMBOL_RETRY_DELAY_MS);
     }
@@ -49,7 +54,7 @@ function loadSymbolsOnDemand(map: MapLibreMap): void {
     const url = symbolUrls[`${symbolDirectory}/${name}.png`];
     if (!url) return;
     // MapLibre logs a warning unless this handler adds an image synchronously.
-    map.addImage(name, transparentPixel);
+    map.addImage(name, createTransparentSymbol(), { pixelRatio: SYMBOL_PIXEL_RATIO });
     void loadSymbol(name, url);
   });
 }
