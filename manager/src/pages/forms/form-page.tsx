@@ -13,8 +13,9 @@ import { Card } from '@manager/components/ui/card';
 import { Notice } from '@manager/components/ui/notice';
 import { InstantText } from '@manager/components/ui/time-text';
 import { HazardNotice } from '@manager/components/worksites/hazards';
+import { WorksiteLink } from '@manager/components/worksites/worksite-link';
 import { useTeam } from '@manager/hooks/use-team';
-import { Building2, Lock, Printer } from 'lucide-react';
+import { Lock, Printer } from 'lucide-react';
 import { useParams } from 'react-router';
 
 import type { FormDetail } from '@/api/generated/schema';
@@ -74,11 +75,7 @@ function FormView({ detail }: { detail: FormDetail }) {
       parent={formsParent}
       actions={
         <>
-          {worksite ? (
-            <ButtonLink icon={Building2} to={buildPath(`/worksites/${worksite.key}`)}>
-              Open worksite
-            </ButtonLink>
-          ) : null}
+          {worksite ? <WorksiteLink worksite={worksite} /> : null}
           <ButtonLink icon={Printer} to={buildPath(`/forms/${detail.id}/print`)}>
             Print view
           </ButtonLink>

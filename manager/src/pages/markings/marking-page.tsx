@@ -8,11 +8,12 @@ import { DetailColumns, RecordLoader } from '@manager/components/records/record-
 import { RecordNotices, WarningNotices } from '@manager/components/records/record-status';
 import { ButtonLink } from '@manager/components/ui/button';
 import { Card } from '@manager/components/ui/card';
+import { WorksiteLink } from '@manager/components/worksites/worksite-link';
 import { useTeam } from '@manager/hooks/use-team';
 import { isAtWorksite } from '@manager/lib/incident-snapshot';
 import { describeMarking, getMarkingTitle } from '@manager/lib/record-text';
 import { listMarkingWarnings } from '@manager/lib/record-warnings';
-import { Building2, ClipboardList } from 'lucide-react';
+import { ClipboardList } from 'lucide-react';
 import { useParams } from 'react-router';
 
 import type { MarkingItem } from '@/api/generated/schema';
@@ -35,11 +36,7 @@ function MarkingView({ item }: { item: MarkingItem }) {
       parent={parent}
       actions={
         <>
-          {worksite ? (
-            <ButtonLink icon={Building2} to={buildPath(`/worksites/${worksite.key}`)}>
-              Open worksite
-            </ButtonLink>
-          ) : null}
+          {worksite ? <WorksiteLink worksite={worksite} /> : null}
           {hasUploadedForm ? (
             <ButtonLink icon={ClipboardList} to={buildPath(`/forms/${formId}`)}>
               Open form
