@@ -71,7 +71,7 @@ export function MessageComposer({ onSent }: { onSent: () => void }) {
           value={draft}
           onChangeText={changeDraft}
           isInvalid={isTooLong}
-          containerClassName="flex-1"
+          containerClassName="min-h-[54px] flex-1"
           className="max-h-32 min-h-0 py-3.5"
         />
         <IconButton

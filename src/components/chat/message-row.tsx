@@ -27,7 +27,12 @@ export function MessageRow({ row }: { row: ChatRow<Message> }) {
   const runSave = useSaveAction();
   const { message, shownAt, startsDay, startsGroup, isLate } = row;
   const isOwn = message.authorId === message.accountId;
-  const detailColor = isOwn ? 'onBannerMuted' : 'muted';
+  const hasFailed = message.state === 'failed';
+  const ownDetailColor = hasFailed ? 'onBanner' : 'onBannerMuted';
+  const detailColor = isOwn ? ownDetailColor : 'muted';
+  const ownFillClass = hasFailed
+    ? 'border-danger-fill bg-danger-fill'
+    : 'border-slate-fill bg-slate-fill';
 
   return (
     <View className={startsGroup ? 'pt-3' : 'pt-1'}>
@@ -36,7 +41,7 @@ export function MessageRow({ row }: { row: ChatRow<Message> }) {
       ) : null}
       <View
         accessible
-        className={`max-w-[85%] gap-0.5 rounded-[16px] border px-3 py-2 ${isOwn ? 'self-end rounded-ee-[4px] border-slate-fill bg-slate-fill' : 'self-start rounded-ss-[4px] border-border bg-surface'}`}
+        className={`max-w-[85%] gap-0.5 rounded-[16px] border px-3 py-2 ${isOwn ? `self-end rounded-ee-[4px] ${ownFillClass}` : 'self-start rounded-ss-[4px] border-border bg-surface'}`}
       >
         {startsGroup && !isOwn ? (
           <Text variant="caption" color="accentText" className="font-semibold" numberOfLines={1}>
@@ -65,7 +70,7 @@ export function MessageRow({ row }: { row: ChatRow<Message> }) {
           {isOwn ? <Icon as={stateIcons[message.state]} size={14} color={detailColor} /> : null}
         </View>
       </View>
-      {message.state === 'failed' ? (
+      {hasFailed ? (
         <Button
           variant="dangerLink"
           icon={RotateCw}

@@ -31,7 +31,7 @@ interface PositionPickerSheetProps {
 export function PositionPickerSheet({ isOpen, onClose, ...props }: PositionPickerSheetProps) {
   const { t } = useTranslation('position');
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('field.pickOnMap')} isFullHeight>
+    <Sheet isOpen={isOpen} onClose={onClose} title={t('picker.title')} isFullHeight>
       <PositionPicker {...props} />
     </Sheet>
   );

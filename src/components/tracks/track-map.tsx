@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MapCanvas } from '@/components/map/map-canvas';
 import { MapButton } from '@/components/map/map-button';
+import { MapCanvas } from '@/components/map/map-canvas';
 import { Sheet } from '@/components/ui/sheet';
 import type { Waypoint } from '@/db/schema/waypoints';
 import { computeBounds } from '@/lib/map/camera';

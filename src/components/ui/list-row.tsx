@@ -22,7 +22,7 @@ interface ListRowProps {
   onPress?: () => void;
 }
 
-const rowClass = 'min-h-14 flex-row items-center gap-3 py-2';
+const rowClass = 'min-h-14 flex-row items-center gap-3 py-3';
 
 /** A row of a `ListGroup` or of a menu sheet. */
 export function ListRow({

@@ -107,7 +107,12 @@ function OpenSheet({ onClose, title, isFullHeight = false, children }: Omit<Shee
       enableDynamicSizing={!isFullHeight}
       enableContentPanningGesture={!isFullHeight}
       backdropComponent={Backdrop}
-      backgroundStyle={{ backgroundColor: colors.surface, borderRadius: 20 }}
+      backgroundStyle={{
+        backgroundColor: colors.surface,
+        borderRadius: 20,
+        borderWidth: 1,
+        borderColor: colors.border,
+      }}
       handleIndicatorStyle={{ backgroundColor: colors.outline, width: 40 }}
     >
       {isFullHeight ? (

@@ -31,7 +31,7 @@ export function SwitchRow({
       aria-label={label}
       aria-checked={value}
       onPress={() => onChange(!value)}
-      className={mergeClasses('min-h-14 flex-row items-center gap-3 py-2', className)}
+      className={mergeClasses('min-h-14 flex-row items-center gap-3 py-3', className)}
     >
       {icon ? <Icon as={icon} color="muted" /> : null}
       <View className="flex-1">

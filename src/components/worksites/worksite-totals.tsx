@@ -5,13 +5,13 @@ import { View } from 'react-native';
 import { Card } from '@/components/ui/card';
 import { StatTile } from '@/components/ui/stat-tile';
 import { Text } from '@/components/ui/text';
+import { useIsLargeText } from '@/components/ui/use-is-large-text';
 import { computeTotals, type ExtricationTotal, type ReportedTotal } from '@/lib/worksites/totals';
 import type { Worksite } from '@/lib/worksites/types';
 
-const tileClass = 'grow basis-32 flex-row';
-
 export function WorksiteTotals({ worksites }: { worksites: Worksite[] }) {
   const { t } = useTranslation('worksites');
+  const isLargeText = useIsLargeText();
   const totals = useMemo(() => computeTotals(worksites), [worksites]);
 
   const describeUnknown = ({ unknownSiteCount: count }: ReportedTotal) =>
@@ -29,7 +29,7 @@ export function WorksiteTotals({ worksites }: { worksites: Worksite[] }) {
     <Card role="group" aria-label={t('totals.title')} className="gap-2 p-2">
       <View className="flex-row flex-wrap gap-2">
         {tiles.map(({ name, detail, color }) => (
-          <View key={name} className={tileClass}>
+          <View key={name} className={`grow flex-row ${isLargeText ? 'basis-full' : 'basis-32'}`}>
             <StatTile
               value={String(totals[name].value)}
               label={t(`totals.${name}`)}
