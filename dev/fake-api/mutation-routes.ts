@@ -1,7 +1,7 @@
 import type * as Api from '@/api/generated/schema';
 
 import { readJson } from './read-json';
-import { FakeApiError,type FakeRecord, type FakeRoute, type FakeTeam } from './state';
+import { FakeApiError, type FakeRecord, type FakeRoute, type FakeTeam } from './state';
 import { requireApprovedMember, type TeamAccess } from './team-routes';
 
 type Mutation = Api.MutationBatch['mutations'][number];
