@@ -6,6 +6,7 @@ import jwt
 import pytest
 from fastapi.testclient import TestClient
 
+from sectormark.auth import tokens
 from sectormark.auth.sessions import hash_refresh_token
 from sectormark.auth.tokens import ALGORITHM
 from sectormark.middleware import request_log
@@ -27,6 +28,15 @@ def test_answers_an_expired_token_with_401(member: Member) -> None:
     member.account.access_token = sign_again(member.account.access_token, SECRET_KEY, exp=1)
 
     assert get_error(member.send_request("GET", "/changes")) == (401, "not_authenticated")
+
+
+def test_refuses_a_token_that_has_expired_since_it_was_last_accepted(
+    account: Account, monkeypatch: pytest.MonkeyPatch
+) -> None:
+    account.send_request("GET", "/users/me").raise_for_status()
+    monkeypatch.setattr(tokens, "time", SimpleNamespace(time=lambda: time.time() + 3600))
+
+    assert get_error(account.send_request("GET", "/users/me")) == (401, "not_authenticated")
 
 
 def test_accepts_a_token_that_expired_while_its_request_was_arriving(

@@ -11,7 +11,7 @@ from sectormark.auth.models import AuthSession
 from sectormark.auth.tokens import TokenClaims, create_authentication_error, decode_access_token
 from sectormark.database import DatabaseSession
 from sectormark.errors import ApiError, ErrorCode
-from sectormark.settings import AppSettings
+from sectormark.settings import get_settings
 from sectormark.users.models import User
 
 SESSION_COOKIE_NAME = "sectormark_session"
@@ -32,11 +32,11 @@ async def require_same_origin(request: Request) -> None:
 
 async def read_token_claims(
     request: Request,
-    settings: AppSettings,
     bearer: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)],
     cookie: Annotated[str | None, Depends(cookie_scheme)],
 ) -> TokenClaims:
     """Check the token's signature and expiry. The caller must check that its session exists."""
+    settings = await get_settings(request)
     if bearer:
         # This runs after the body has arrived. On a slow link, a photo can outlast any token, so
         # the token need only have been valid when the request began.

@@ -1,8 +1,9 @@
 """Signed access tokens. A phone sends one as a bearer token, a browser as a cookie."""
 
+import time
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from uuid import UUID
 
 import jwt
@@ -13,6 +14,7 @@ from sectormark.errors import ApiError, ErrorCode
 from sectormark.settings import Settings
 
 ALGORITHM = "HS256"
+VERIFIED_TOKEN_COUNT = 1024
 
 
 @dataclass(frozen=True)
@@ -40,17 +42,26 @@ def encode_access_token(settings: Settings, auth_session: AuthSession, lifetime:
     return jwt.encode(claims, load_signing_key(settings.secret_key), ALGORITHM)
 
 
-def decode_access_token(
-    settings: Settings, token: str, *, is_browser: bool, leeway_seconds: float = 0
-) -> TokenClaims:
+# A client sends the same token for minutes, and PyJWT checks each character of it in Python.
+@lru_cache(maxsize=VERIFIED_TOKEN_COUNT)
+def verify_signature(token: str, secret_key: SecretStr) -> tuple[UUID, UUID, int]:
+    """Return the user id, the session id and the expiry time, which the caller must check."""
     try:
         claims = jwt.decode(
             token,
-            load_signing_key(settings.secret_key),
+            load_signing_key(secret_key),
             algorithms=[ALGORITHM],
-            leeway=leeway_seconds,
-            options={"require": ["sub", "sid", "exp"]},
+            options={"require": ["sub", "sid", "exp"], "verify_exp": False},
         )
     except jwt.InvalidTokenError as error:
-        raise create_authentication_error("The access token is invalid or expired.") from error
-    return TokenClaims(UUID(claims["sub"]), UUID(claims["sid"]), is_browser)
+        raise create_authentication_error("The access token is invalid.") from error
+    return UUID(claims["sub"]), UUID(claims["sid"]), claims["exp"]
+
+
+def decode_access_token(
+    settings: Settings, token: str, *, is_browser: bool, leeway_seconds: float = 0
+) -> TokenClaims:
+    user_id, session_id, expires_at = verify_signature(token, settings.secret_key)
+    if expires_at <= time.time() - leeway_seconds:
+        raise create_authentication_error("The access token has expired.")
+    return TokenClaims(user_id, session_id, is_browser)
