@@ -10,7 +10,7 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from sectormark.api import create_api
-from sectormark.database import open_database
+from sectormark.database import open_database, open_upload_engine
 from sectormark.logs import configure_logging
 from sectormark.maintenance.scheduler import run_scheduler
 from sectormark.middleware.error_responses import add_error_handlers
@@ -32,7 +32,8 @@ logger = structlog.get_logger(__name__)
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
     settings: Settings = app.state.settings
-    async with open_database(settings) as session_factory:
+    async with open_database(settings) as session_factory, open_upload_engine(settings) as engine:
+        app.state.upload_engine = engine
         app.state.session_factory = session_factory
         with run_scheduler(session_factory, PhotoStorage(settings.media_directory)):
             yield

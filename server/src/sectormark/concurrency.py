@@ -16,7 +16,10 @@ class ConcurrencyLimit:
 
     request_count: int
 
-    async def __call__(self, request: Request) -> AsyncIterator[None]:
+    def get_semaphore(self, request: Request) -> asyncio.Semaphore:
         semaphores: dict[ConcurrencyLimit, asyncio.Semaphore] = request.app.state.semaphores
-        async with semaphores.setdefault(self, asyncio.Semaphore(self.request_count)):
+        return semaphores.setdefault(self, asyncio.Semaphore(self.request_count))
+
+    async def __call__(self, request: Request) -> AsyncIterator[None]:
+        async with self.get_semaphore(request):
             yield

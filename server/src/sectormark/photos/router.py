@@ -1,46 +1,44 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Path, Response
+from fastapi import APIRouter, Path, Request, Response
 from fastapi.responses import FileResponse
 
+from sectormark.auth.dependencies import Claims
 from sectormark.concurrency import ConcurrencyLimit
-from sectormark.database import DatabaseSession, enable_autocommit
+from sectormark.database import DatabaseSession, get_upload_engine
 from sectormark.errors import ApiError, ErrorCode
 from sectormark.photos.multipart import REQUEST_BODY_OPENAPI
 from sectormark.photos.schemas import PhotoSize, PhotoUploadResult, build_remote_path
 from sectormark.photos.service import get_listed_photo, store_photo
-from sectormark.photos.storage import MediaStorage
-from sectormark.photos.uploads import PhotoUpload, receive_photo
-from sectormark.teams.access import TEAM_PREFIX, MemberAccess
+from sectormark.photos.storage import MediaStorage, get_storage
+from sectormark.photos.uploads import receive_photo
+from sectormark.teams.access import TEAM_PREFIX, MemberAccess, TeamId, load_team_access
 
 JPEG_MEDIA_TYPE = "image/jpeg"
 CACHE_HEADERS = {"Cache-Control": "private, max-age=3600", "Vary": "Authorization, Cookie"}
+UPLOAD_LIMIT = ConcurrencyLimit(5)
 
 router = APIRouter(prefix=f"{TEAM_PREFIX}/photos", tags=["photos"])
 
-RECEIVE_PHOTO = Depends(receive_photo, scope="function")
 
-
-@router.put(
-    "/{photoId}",
-    openapi_extra={"requestBody": REQUEST_BODY_OPENAPI},
-    # In this order, so that a slow link holds neither a slot nor a connection.
-    dependencies=[
-        RECEIVE_PHOTO,
-        Depends(ConcurrencyLimit(5), scope="function"),
-        Depends(enable_autocommit),
-    ],
-)
+@router.put("/{photoId}", openapi_extra={"requestBody": REQUEST_BODY_OPENAPI})
 async def upload_photo(
+    request: Request,
+    team_id: TeamId,
     photo_id: Annotated[UUID, Path(alias="photoId")],
-    upload: Annotated[PhotoUpload, RECEIVE_PHOTO],
-    access: MemberAccess,
-    session: DatabaseSession,
-    storage: MediaStorage,
+    claims: Claims,
 ) -> PhotoUploadResult:
     """Upload a photo that one of the caller's accepted records lists. Safe to repeat."""
-    await store_photo(session, storage, access, photo_id, upload)
+    storage, engine = await get_storage(request), get_upload_engine(request)
+    # In this order, so that a slow link holds neither a slot nor a connection.
+    async with receive_photo(request, storage) as upload, UPLOAD_LIMIT.get_semaphore(request):
+        async with engine.connect() as connection:
+            access = await load_team_access(connection, team_id, claims)
+            photo = await get_listed_photo(connection, team_id, photo_id)
+        if photo.author_id != access.user_id:
+            raise ApiError(ErrorCode.NOT_RECORD_AUTHOR, "The photo's record has another author.")
+        await store_photo(engine, storage, photo, upload)
     return PhotoUploadResult(remote_path=build_remote_path(access.team_id, photo_id))
 
 
@@ -54,7 +52,7 @@ async def download_photo(
     storage: MediaStorage,
     size: PhotoSize = PhotoSize.ORIGINAL,
 ) -> Response:
-    photo = await get_listed_photo(session, access.team_id, photo_id)
+    photo = await get_listed_photo(await session.connection(), access.team_id, photo_id)
     # A page of thumbnails must not hold every connection while it waits to be rendered.
     await session.close()
     if photo.file_id is None or not await storage.has_file(photo.file_id):

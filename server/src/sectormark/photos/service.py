@@ -1,18 +1,17 @@
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import bindparam, func, select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncEngine
 
-from sectormark.database import AUTOCOMMIT
 from sectormark.errors import ApiError, ErrorCode
 from sectormark.photos.models import Photo
 from sectormark.photos.storage import PhotoStorage
 from sectormark.photos.uploads import PhotoUpload
 from sectormark.records.models import RecordVersion
 from sectormark.records.sequence import RESERVE_STATEMENT
-from sectormark.teams.access import TeamAccess
 
-PHOTO_QUERY = select(Photo).where(
+PHOTO_QUERY = select(Photo.id, Photo.team_id, Photo.owner_id, Photo.author_id, Photo.file_id).where(
     Photo.id == bindparam("photo_id"), Photo.team_id == bindparam("team_id")
 )
 
@@ -41,16 +40,26 @@ ATTACH_FILE_STATEMENT = (
 )
 
 
-async def get_listed_photo(session: AsyncSession, team_id: UUID, photo_id: UUID) -> Photo:
-    photo = await session.scalar(PHOTO_QUERY, {"photo_id": photo_id, "team_id": team_id})
-    if photo is None:
+class ListedPhoto(NamedTuple):
+    id: UUID
+    team_id: UUID
+    owner_id: UUID
+    author_id: UUID
+    file_id: UUID | None
+
+
+async def get_listed_photo(
+    connection: AsyncConnection, team_id: UUID, photo_id: UUID
+) -> ListedPhoto:
+    result = await connection.execute(PHOTO_QUERY, {"photo_id": photo_id, "team_id": team_id})
+    row = result.first()
+    if row is None:
         raise ApiError(ErrorCode.PHOTO_NOT_FOUND, "No record of the team lists this photo id.")
-    return photo
+    return ListedPhoto(*row)
 
 
-async def attach_file(session: AsyncSession, photo: Photo, file_id: UUID) -> bool:
+async def attach_file(connection: AsyncConnection, photo: ListedPhoto, file_id: UUID) -> bool:
     """Commit `file_id` as the photo's file, unless its row has changed since `photo` was read."""
-    connection = await session.connection(execution_options=AUTOCOMMIT)
     result = await connection.execute(
         ATTACH_FILE_STATEMENT,
         {
@@ -66,24 +75,17 @@ async def attach_file(session: AsyncSession, photo: Photo, file_id: UUID) -> boo
 
 
 async def store_photo(
-    session: AsyncSession,
-    storage: PhotoStorage,
-    access: TeamAccess,
-    photo_id: UUID,
-    upload: PhotoUpload,
+    upload_engine: AsyncEngine, storage: PhotoStorage, photo: ListedPhoto, upload: PhotoUpload
 ) -> None:
     """Store the file of a listed photo and commit. A repeated upload keeps the first file."""
-    photo = await get_listed_photo(session, access.team_id, photo_id)
-    # Frees the connection while the file is flushed.
-    await session.close()
-    if photo.author_id != access.user_id:
-        raise ApiError(ErrorCode.NOT_RECORD_AUTHOR, "The photo's record has another author.")
     if await storage.has_file(photo.file_id):
         return
 
     # The file is on disk before any row names it. If the commit fails, the purge job removes it.
     await upload.publish_jpeg()
-    if not await attach_file(session, photo, upload.file_id):
+    async with upload_engine.connect() as connection:
+        if await attach_file(connection, photo, upload.file_id):
+            return
         # In the meantime a retry of this upload has succeeded, or the record has dropped the photo.
         await storage.delete_files([upload.file_id])
-        await get_listed_photo(session, access.team_id, photo_id)
+        await get_listed_photo(connection, photo.team_id, photo.id)

@@ -1,81 +1,24 @@
 """Photo files under `MEDIA_DIRECTORY`, which all workers share."""
 
 import asyncio
-import os
 from collections.abc import Iterable
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import AbstractAsyncContextManager, suppress
+from contextlib import suppress
 from dataclasses import dataclass
 from pathlib import Path
-from typing import Annotated, Self
-from uuid import UUID, uuid4
+from typing import Annotated
+from uuid import UUID
 
 import aiofiles
 import aiofiles.os
-from aiofiles.threadpool.binary import AsyncBufferedIOBase
 from fastapi import Depends, Request
 
 from sectormark.photos.images import render_thumbnail
+from sectormark.photos.pending_file import write_file_atomically
 
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
-# The mode that `open` uses, before the umask.
-FILE_MODE = 0o666
 # One at a time: a progressive JPEG of 40 megapixels takes over 100 MB to decode.
 THUMBNAIL_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="thumbnail")
-
-
-def sync_to_disk(path: Path, flags: int = os.O_RDWR) -> None:
-    descriptor = os.open(path, flags)
-    try:
-        os.fsync(descriptor)
-    finally:
-        os.close(descriptor)
-
-
-class PendingFile:
-    """A file that gets the name `path` once it is whole. It is deleted on exit unless published."""
-
-    def __init__(self, path: Path) -> None:
-        self.path = path
-        self.temporary_path = path.with_name(f"{uuid4()}.tmp")
-        self.is_published = False
-
-    async def __aenter__(self) -> Self:
-        return self
-
-    async def __aexit__(self, *_: object) -> None:
-        if not self.is_published:
-            with suppress(OSError):
-                await aiofiles.os.remove(self.temporary_path)
-
-    def open_for_writing(self) -> AbstractAsyncContextManager[AsyncBufferedIOBase]:
-        return aiofiles.open(self.temporary_path, "wb", opener=open_with_parents)
-
-    def publish(self) -> None:
-        """Rename the file and flush it with its directory entry, to survive a power cut. Blocks."""
-        sync_to_disk(self.temporary_path)
-        self.temporary_path.replace(self.path)
-        # Windows cannot open a directory, and its file system journals the rename.
-        if os.name == "posix":
-            sync_to_disk(self.path.parent, os.O_RDONLY)
-        self.is_published = True
-
-
-def open_with_parents(path: str, flags: int) -> int:
-    """An `opener` for `open` that creates missing directories."""
-    try:
-        return os.open(path, flags, FILE_MODE)
-    except FileNotFoundError:
-        Path(path).parent.mkdir(parents=True, exist_ok=True)
-        return os.open(path, flags, FILE_MODE)
-
-
-async def write_file_atomically(path: Path, content: bytes) -> None:
-    """`path` never holds a partial file, and a failed write leaves nothing behind."""
-    async with PendingFile(path) as file:
-        async with file.open_for_writing() as output:
-            await output.write(content)
-        await asyncio.to_thread(file.publish)
 
 
 @dataclass(frozen=True)

@@ -1,4 +1,4 @@
-"""Applies a batch of mutations in one transaction."""
+"""Applies any batch of mutations in one transaction. `inserting` is the faster special case."""
 
 from collections.abc import Collection, Sequence
 from uuid import UUID
@@ -9,10 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 from sectormark.bulk import look_up_rows, match_id_parameter, match_ids
 from sectormark.photos.models import Photo
 from sectormark.photos.storage import PhotoStorage
-from sectormark.records.inserting import insert_new_records, is_independent_upsert
 from sectormark.records.models import RecordVersion
 from sectormark.records.mutation_schemas import MutationResult
-from sectormark.records.parsing import ParsedMutation, list_contents, list_photo_ids, parse_mutation
+from sectormark.records.parsing import ParsedMutation, list_contents, list_photo_ids
 from sectormark.records.payloads import AnnotationPayload
 from sectormark.records.planning import BatchPlan, RecordState
 from sectormark.records.sequence import reserve_sequences
@@ -40,22 +39,11 @@ async def apply_mutations(
     session: AsyncSession,
     storage: PhotoStorage,
     access: TeamAccess,
-    raw_mutations: Sequence[object],
+    items: Sequence[ParsedMutation | MutationResult],
     clock_offset_seconds: int | None,
 ) -> list[MutationResult]:
     """Return one result for each mutation, in order, once the accepted ones are committed."""
-    # Validation comes first, so that the team is locked for as short a time as possible.
-    items = [parse_mutation(raw_mutation) for raw_mutation in raw_mutations]
     mutations = [item for item in items if isinstance(item, ParsedMutation)]
-
-    if all(map(is_independent_upsert, mutations)):
-        plan = BatchPlan(access, access.current_incident_id, states={}, photo_owner_ids={})
-        results = plan.apply_mutations(items)
-        if plan.writes and await insert_new_records(session, plan, mutations, clock_offset_seconds):
-            return results
-
-    # The rest needs a transaction, and the session may hold a connection in autocommit mode.
-    await session.close()
     reservation = await reserve_sequences(session, access.team_id, len(mutations))
     connection = await session.connection()
     states = await load_states(connection, access.team_id, mutations)

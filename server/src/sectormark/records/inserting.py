@@ -10,7 +10,7 @@ from functools import cache
 
 from sqlalchemy import CTE, ColumnElement, Executable, bindparam, exists, insert, select, true
 from sqlalchemy.exc import IntegrityError
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from sectormark.bulk import (
     CACHE_FOREIGN_KEY_PLANS,
@@ -21,11 +21,13 @@ from sectormark.bulk import (
 from sectormark.database import Base
 from sectormark.photos.models import Photo
 from sectormark.records.models import RecordVersion
+from sectormark.records.mutation_schemas import MutationResult
 from sectormark.records.parsing import ParsedMutation, list_photo_ids
 from sectormark.records.planning import BatchPlan
 from sectormark.records.rows import RowBuilder
 from sectormark.records.schemas import RecordType
 from sectormark.records.sequence import RESERVE_STATEMENT
+from sectormark.teams.access import TeamAccess
 from sectormark.teams.models import Team
 
 # A message depends on the time of the one before it, and an annotation on its target.
@@ -64,8 +66,25 @@ def is_independent_upsert(mutation: ParsedMutation) -> bool:
     return mutation.content is not None and mutation.record_type not in DEPENDENT_RECORD_TYPES
 
 
+async def apply_new_records(
+    connection: AsyncConnection,
+    access: TeamAccess,
+    items: Sequence[ParsedMutation | MutationResult],
+    clock_offset_seconds: int | None,
+) -> list[MutationResult] | None:
+    """Return the result of each item. Unless all records are new, write nothing and return None."""
+    mutations = [item for item in items if isinstance(item, ParsedMutation)]
+    if not all(map(is_independent_upsert, mutations)):
+        return None
+    plan = BatchPlan(access, access.current_incident_id, states={}, photo_owner_ids={})
+    results = plan.apply_mutations(items)
+    if plan.writes and await insert_new_records(connection, plan, mutations, clock_offset_seconds):
+        return results
+    return None
+
+
 async def insert_new_records(
-    session: AsyncSession,
+    connection: AsyncConnection,
     plan: BatchPlan,
     mutations: Sequence[ParsedMutation],
     clock_offset_seconds: int | None,
@@ -86,12 +105,9 @@ async def insert_new_records(
         "record_ids": [mutation.record_id for mutation in mutations],
         "photo_ids": list_photo_ids(mutations),
     }
-    connection = await session.connection()
     try:
         result = await connection.execute(combine_inserts(frozenset(rows)), parameters)
     except IntegrityError:
         # Another request committed one of the ids while this statement waited for the lock.
-        await session.rollback()
         return False
-    await session.commit()
     return result.first() is not None

@@ -2,22 +2,31 @@ from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Header, Path, Query, Response
+from fastapi import APIRouter, Depends, Header, Path, Query, Request, Response
 from pydantic import BeforeValidator
 from sqlalchemy import Text, cast, select
 
+from sectormark.auth.dependencies import Claims
 from sectormark.concurrency import ConcurrencyLimit
-from sectormark.database import DatabaseSession, enable_autocommit
+from sectormark.database import DatabaseSession, get_session_factory, get_upload_engine
 from sectormark.errors import ApiError, ErrorCode
-from sectormark.photos.storage import MediaStorage
+from sectormark.photos.storage import get_storage
 from sectormark.records.feed import list_changes
 from sectormark.records.ingest import apply_mutations
+from sectormark.records.inserting import apply_new_records
 from sectormark.records.models import Track
 from sectormark.records.moving import move_record_to_incident
 from sectormark.records.mutation_schemas import MutationBatch, MutationResults
+from sectormark.records.parsing import parse_mutation
 from sectormark.records.schemas import ChangePage, RecordMove, TrackPoints
 from sectormark.schemas import MAX_SAFE_INTEGER
-from sectormark.teams.access import TEAM_PREFIX, AdminAccess, MemberAccess
+from sectormark.teams.access import (
+    TEAM_PREFIX,
+    AdminAccess,
+    MemberAccess,
+    TeamId,
+    load_team_access,
+)
 from sectormark.teams.memberships import record_sync
 
 router = APIRouter(prefix=TEAM_PREFIX, tags=["records"])
@@ -33,18 +42,26 @@ def compute_clock_offset_seconds(device_time: str | None) -> int | None:
         return None
 
 
-@router.post("/mutations", dependencies=[Depends(enable_autocommit)])
+@router.post("/mutations")
 async def submit_mutations(
+    request: Request,
+    team_id: TeamId,
     body: MutationBatch,
-    access: MemberAccess,
-    session: DatabaseSession,
-    storage: MediaStorage,
+    claims: Claims,
     device_time: Annotated[str | None, Header(alias="X-Device-Time")] = None,
 ) -> MutationResults:
     """Create, update and delete records. Safe to repeat. The body may be gzip-encoded."""
-    clock_offset_seconds = compute_clock_offset_seconds(device_time)
-    await record_sync(session, access)
-    results = await apply_mutations(session, storage, access, body.mutations, clock_offset_seconds)
+    offset_seconds = compute_clock_offset_seconds(device_time)
+    async with get_upload_engine(request).connect() as connection:
+        access = await load_team_access(connection, team_id, claims)
+        await record_sync(connection, access)
+        # Validation comes first, so that the team is locked for as short a time as possible.
+        items = [parse_mutation(raw_mutation) for raw_mutation in body.mutations]
+        results = await apply_new_records(connection, access, items, offset_seconds)
+    if results is None:
+        session_factory, storage = await get_session_factory(request), await get_storage(request)
+        async with session_factory() as session:
+            results = await apply_mutations(session, storage, access, items, offset_seconds)
     return MutationResults(results=results)
 
 

@@ -7,7 +7,7 @@ from sqlalchemy import select
 
 from sectormark.addresses.lookup import has_addresses
 from sectormark.database import DatabaseSession
-from sectormark.photos.storage import write_file_atomically
+from sectormark.photos.pending_file import write_file_atomically
 from sectormark.settings import AppSettings
 from sectormark.system.schemas import ClientConfig, Health
 from sectormark.teams.models import Team

@@ -7,16 +7,18 @@ from uuid import UUID
 
 from fastapi import Depends, Path
 from sqlalchemy import and_, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from sectormark.auth.dependencies import REVOKED_SESSION_DETAIL, Claims
 from sectormark.auth.models import AuthSession
-from sectormark.auth.tokens import create_authentication_error
+from sectormark.auth.tokens import TokenClaims, create_authentication_error
 from sectormark.database import DatabaseSession
 from sectormark.errors import ApiError, ErrorCode
 from sectormark.teams.models import Membership, Team
 from sectormark.teams.schemas import MembershipState, Role
 
 TEAM_PREFIX = "/teams/{teamId}"
+TeamId = Annotated[UUID, Path(alias="teamId")]
 
 # Session, membership and team in one round trip, since every sync request starts with this.
 ACCESS_QUERY = (
@@ -57,10 +59,11 @@ class TeamAccess:
     database_epoch: UUID
 
 
-async def require_approved_membership(
-    team_id: Annotated[UUID, Path(alias="teamId")], claims: Claims, session: DatabaseSession
+async def load_team_access(
+    connection: AsyncConnection, team_id: UUID, claims: TokenClaims
 ) -> TeamAccess:
-    result = await session.execute(
+    """The two upload routes call this on the upload engine. The others depend on `MemberAccess`."""
+    result = await connection.execute(
         ACCESS_QUERY, {"team_id": team_id, "session_id": claims.session_id}
     )
     row = result.one_or_none()
@@ -79,6 +82,12 @@ async def require_approved_membership(
         change_sequence=row.change_sequence,
         database_epoch=row.database_epoch,
     )
+
+
+async def require_approved_membership(
+    team_id: TeamId, claims: Claims, session: DatabaseSession
+) -> TeamAccess:
+    return await load_team_access(await session.connection(), team_id, claims)
 
 
 MemberAccess = Annotated[TeamAccess, Depends(require_approved_membership)]

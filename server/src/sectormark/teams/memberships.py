@@ -4,7 +4,7 @@ from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
 from sqlalchemy import select, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from sectormark.auth.throttle import TEAM_CODE_THROTTLE
 from sectormark.errors import ApiError, ErrorCode
@@ -124,13 +124,13 @@ async def decide_membership(
     return membership, is_changed
 
 
-async def record_sync(session: AsyncSession, access: TeamAccess) -> None:
+async def record_sync(database: AsyncSession | AsyncConnection, access: TeamAccess) -> None:
     """Note that the member's phone has reached the server, and commit if that is news."""
     now = datetime.now(UTC)
     is_recent = access.last_sync_at and now - access.last_sync_at < LAST_SYNC_RESOLUTION
     if access.is_browser or is_recent:
         return
-    await session.execute(
+    await database.execute(
         update(Membership).where(Membership.id == access.membership_id).values(last_sync_at=now)
     )
-    await session.commit()
+    await database.commit()
