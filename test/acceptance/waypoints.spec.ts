@@ -2,7 +2,7 @@ import type { Locator, Page } from '@playwright/test';
 
 import { expect, test } from '../support/fixtures';
 import { getTableRows } from '../support/manager-steps';
-import { listRenderedMarkers, tapMap } from '../support/map-steps';
+import { listRenderedMarkers, tapMap, waitForMap } from '../support/map-steps';
 import {
   getTextbox,
   getVisibleText,
@@ -29,6 +29,7 @@ const gpsPosition = { lat: 36.2025, lon: 36.1606, accuracyM: 4, altitudeM: 89 };
 
 async function expectMarker(phone: Page, marker: { symbolId: string; isDimmed?: boolean }) {
   await openTab(phone, 'Map');
+  await waitForMap(phone);
   await expect.poll(() => listRenderedMarkers(phone)).toMatchObject([marker]);
 }
 
