@@ -10,6 +10,7 @@ from sqlalchemy import Row, Text, cast
 from sectormark.errors import ApiError, ErrorCode
 from sectormark.exports.csv_format import BYTE_ORDER_MARK, CellFormatter, CsvFormat
 from sectormark.exports.prefetch import prefetch_items
+from sectormark.exports.record_csv import RECEIVED_COLUMN
 from sectormark.exports.source import ExportSource, Page
 from sectormark.records.models import Form
 from sectormark.records.payloads import AnnotationStatus
@@ -22,7 +23,7 @@ RECORD_HEADINGS = (
     LocalizedText(en="Status", es="Estado", fr="Statut"),
     LocalizedText(en="Flags", es="Avisos", fr="Alertes"),
     LocalizedText(en="Uploaded by", es="Enviado por", fr="Envoyé par"),
-    LocalizedText(en="Received (UTC)", es="Recibido (UTC)", fr="Reçu (UTC)"),
+    RECEIVED_COLUMN.heading,
 )
 OTHER_ANSWERS_HEADING = LocalizedText(
     en="Other answers", es="Otras respuestas", fr="Autres réponses"
