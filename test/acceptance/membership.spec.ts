@@ -44,11 +44,12 @@ test(
   },
 );
 
-test('an unknown team code shows a notice', async ({ openPhone, server }) => {
+test('an unknown team code is explained beside its field', async ({ openPhone, server }) => {
   const phone = await openPhone({ account: await signUpAccount(server.url, 'Ana Ruiz') });
   await submitTeamCode(phone, 'NOSUCH12');
 
   await expect(phone.getByRole('alert')).toContainText('No team has this code');
+  await expect(phone.getByRole('textbox')).toHaveAttribute('aria-invalid', 'true');
 });
 
 test('a member asks for the admin role', async ({ phone }) => {

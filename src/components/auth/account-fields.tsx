@@ -1,7 +1,13 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import {
+  type Control,
+  type FieldError,
+  type FieldPath,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/icon-button';
@@ -27,14 +33,20 @@ export function AccountField<Values extends FieldValues>({
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control, name });
-  const messageKey = fieldState.error?.message as keyof typeof en.auth.validation | undefined;
+
+  function describeError({ type, message }: FieldError) {
+    // A schema's message is a translation key. `useRequestForm` has translated the server's.
+    if (type === 'server') return message;
+    return t(`validation.${message as keyof typeof en.auth.validation}`);
+  }
+
   return (
     <TextField
       ref={ref}
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={messageKey && t(`validation.${messageKey}`)}
+      error={fieldState.error && describeError(fieldState.error)}
       autoCapitalize="none"
       autoCorrect={false}
       {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}

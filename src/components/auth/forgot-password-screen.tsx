@@ -57,6 +57,7 @@ function SetPasswordStep({ email, onRestart }: { email: string; onRestart: () =>
   const { control, isSubmitting, submitForm } = useRequestForm({
     schema: resetPasswordSchema,
     defaultValues: { code: '', newPassword: '' },
+    fieldNamesByErrorCode: { invalid_reset_code: 'code' },
     async sendRequest(values) {
       await session.resetPassword({ email, ...values });
       showToast({ tone: 'success', message: t('reset.done') });

@@ -18,6 +18,7 @@ export function SignUpScreen() {
   const { control, setFocus, isSubmitting, submitForm } = useRequestForm({
     schema: signUpSchema,
     defaultValues: { displayName: '', email: '', password: '' },
+    fieldNamesByErrorCode: { email_taken: 'email' },
     sendRequest: session.signUp,
   });
 

@@ -22,6 +22,7 @@ export function DeleteAccountScreen() {
   const { control, isSubmitting, submitForm } = useRequestForm({
     schema: deleteAccountSchema,
     defaultValues: { password: '' },
+    fieldNamesByErrorCode: { wrong_password: 'password' },
     async sendRequest({ password }) {
       await session.deleteAccount(password);
       showToast({ tone: 'success', message: t('deleteAccount.done') });

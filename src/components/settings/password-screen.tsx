@@ -18,6 +18,7 @@ export function PasswordScreen() {
   const { control, isSubmitting, submitForm } = useRequestForm({
     schema: changePasswordSchema,
     defaultValues: { currentPassword: '', newPassword: '' },
+    fieldNamesByErrorCode: { wrong_password: 'currentPassword' },
     async sendRequest(values) {
       await session.changePassword(values);
       showToast({ tone: 'success', message: t('auth:reset.done') });

@@ -71,6 +71,7 @@ function TeamCodeStep({ onRequested }: { onRequested: () => void }) {
   const { control, isSubmitting, submitForm } = useRequestForm({
     schema: joinTeamSchema,
     defaultValues: { teamCode: '' },
+    fieldNamesByErrorCode: { unknown_team_code: 'teamCode' },
     async sendRequest({ teamCode }) {
       await session.joinTeam(teamCode);
       onRequested();

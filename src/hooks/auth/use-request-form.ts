@@ -1,14 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { ZodMiniType } from 'zod/mini';
 
+import { ApiError } from '@/api/api-error';
 import { dismissToast } from '@/stores/toast-store';
 
-import { useShowRequestError } from './use-request-error';
+import { useDescribeRequestError, useShowRequestError } from './use-request-error';
 
 interface RequestFormOptions<Values extends FieldValues> {
   schema: ZodMiniType<Values, Values>;
   defaultValues: DefaultValues<Values>;
+  /** The field that each of these error codes of the server is about. */
+  fieldNamesByErrorCode?: Partial<Record<string, FieldPath<Values>>>;
   sendRequest: (values: Values) => Promise<void>;
 }
 
@@ -20,23 +29,31 @@ interface RequestForm<Values extends FieldValues> extends Pick<
   submitForm: () => void;
 }
 
-/** A form that needs the server. A failed request shows a toast and keeps what was typed. */
+/** A form that needs the server. A failure shows beside its field or as a toast, and the input stays. */
 export function useRequestForm<Values extends FieldValues>({
   schema,
   defaultValues,
+  fieldNamesByErrorCode = {},
   sendRequest,
 }: RequestFormOptions<Values>): RequestForm<Values> {
   const showRequestError = useShowRequestError();
-  const { control, setFocus, handleSubmit, formState } = useForm<Values>({
+  const describeError = useDescribeRequestError();
+  const { control, setFocus, setError, handleSubmit, formState } = useForm<Values>({
     resolver: zodResolver(schema),
     defaultValues,
   });
   const { isSubmitting } = formState;
 
+  function reportError(error: unknown) {
+    const fieldName = error instanceof ApiError && fieldNamesByErrorCode[error.code];
+    if (!fieldName) return showRequestError(error);
+    setError(fieldName, { type: 'server', message: describeError(error) }, { shouldFocus: true });
+  }
+
   function submitForm() {
     if (isSubmitting) return;
     dismissToast();
-    void handleSubmit((values) => sendRequest(values).catch(showRequestError))();
+    void handleSubmit((values) => sendRequest(values).catch(reportError))();
   }
 
   return { control, setFocus, isSubmitting, submitForm };
