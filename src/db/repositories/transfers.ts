@@ -153,6 +153,23 @@ export function createTransferRepository(context: RepositoryContext): TransferRe
     return id;
   }
 
+  /** The server's copy of each marking still names the id that its form had before. */
+  function resendMarkings(formId: string) {
+    const sentMarkings = orm
+      .select()
+      .from(markings)
+      .where(
+        and(
+          eq(markings.accountId, getScope().accountId),
+          eq(markings.formId, formId),
+          eq(markings.isLocal, true),
+          inArray(markings.state, ['queued', 'uploaded']),
+        ),
+      )
+      .all();
+    for (const marking of sentMarkings) enqueueUpsert(context, recordDefinitions.marking, marking);
+  }
+
   return {
     listTransferable() {
       const groups = new Map<string, TransferableGroup>();
@@ -175,7 +192,11 @@ export function createTransferRepository(context: RepositoryContext): TransferRe
       const key = { accountId: getScope().accountId, id: recordId };
       const record = findRecord(context, definition, key);
       if (!record?.isLocal) throw new Error(`No local ${recordType} has id ${recordId}`);
-      return runTransaction(() => transferRecord({ definition, record }));
+      return runTransaction(() => {
+        const newId = transferRecord({ definition, record });
+        resendMarkings(newId);
+        return newId;
+      });
     },
     discardDelete: (recordId) =>
       runTransaction(() => {
