@@ -4,6 +4,7 @@ import { createSampleRecords } from '../../dev/sample-records';
 import { samplePhotoSize } from '../../dev/samples/sample-source';
 import { uploadMutations, uploadSamplePhoto } from '../../dev/samples/upload-samples';
 import {
+  createClearanceUpsert,
   createFormUpsert,
   createMessageUpsert,
   createUploadTarget,
@@ -133,24 +134,36 @@ test('a clearance marking has a warning once its worksite reports live victims',
   upload,
   openManager,
 }) => {
-  const time = new Date().toISOString();
-  const recordId = randomUUID();
-  const content = {
-    kind: 'clearance',
-    letter: 'C',
-    teamIdLabel: 'NZL01',
-    worksiteId: 'C-6',
-  } as const;
-  const payload = { ...content, clearedAt: time, createdAt: time, updatedAt: time };
-  await upload({ operation: 'upsert', recordType: 'marking', recordId, revision: 1, payload });
+  const marking = createClearanceUpsert({ worksiteId: 'C-6' });
+  await upload(marking);
   await upload(createFormUpsert('structure-triage', { worksiteId: 'C-6', confirmedLiveCount: 1 }));
   const manager = await openManager(team.admin, '/account');
 
-  for (const path of ['/markings', `/markings/${recordId}`, '/worksites/c-6/print']) {
+  for (const path of ['/markings', `/markings/${marking.recordId}`, '/worksites/c-6/print']) {
     await manager.goto(path);
 
     await expect(manager.getByText('Do not rely on this marking')).toBeVisible();
   }
+});
+
+test('a form with a marking cannot be printed until the marking has been checked', async ({
+  team,
+  upload,
+  openManager,
+}) => {
+  const form = createFormUpsert('structure-triage', { worksiteId: 'C-6', confirmedLiveCount: 1 });
+  await upload(form);
+  await upload(createClearanceUpsert({ formId: form.recordId }));
+  const manager = await openManager(team.admin, '/account');
+  await manager.route('**/incidents/*/changes*', (route) => route.abort());
+  await manager.goto(`/forms/${form.recordId}/print`);
+
+  await expect(manager.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await expect(manager.getByRole('button', { name: 'Print or save as PDF' })).toBeHidden();
+
+  await manager.unrouteAll();
+
+  await expect(manager.getByText('Do not rely on this marking')).toBeVisible();
 });
 
 test('a deleted waypoint leaves its list', async ({ team, upload, openManager }) => {

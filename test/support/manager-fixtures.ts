@@ -4,7 +4,7 @@ import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import type { Locator, Page } from '@playwright/test';
 
-import type { FormPayload, FormUpsert, MessageUpsert } from '@/api/generated/schema';
+import type { FormPayload, FormUpsert, MarkingUpsert, MessageUpsert } from '@/api/generated/schema';
 import { getFormLocation } from '@/lib/forms/upload-values';
 
 import { createSampleRecords, type SampleRecords } from '../../dev/sample-records';
@@ -45,6 +45,21 @@ export function createFormUpsert(templateId: string, answers: FormPayload['value
   const values = { ...sample.payload.values, ...answers };
   const payload = { ...sample.payload, values, ...getFormLocation(values), photos: [] };
   return { ...sample, recordId: randomUUID(), payload };
+}
+
+export function createClearanceUpsert(
+  link: { worksiteId: string } | { formId: string },
+): MarkingUpsert {
+  const time = new Date().toISOString();
+  const content = { kind: 'clearance', letter: 'C', teamIdLabel: 'NZL01', ...link } as const;
+  const payload = { ...content, clearedAt: time, createdAt: time, updatedAt: time };
+  return {
+    operation: 'upsert',
+    recordType: 'marking',
+    recordId: randomUUID(),
+    revision: 1,
+    payload,
+  };
 }
 
 export function createMessageUpsert(text: string): MessageUpsert {

@@ -1,7 +1,9 @@
 import { useFormDetail } from '@manager/api/records';
+import { useSnapshotQuery } from '@manager/api/snapshot';
 import { RecordLoader } from '@manager/components/records/record-detail';
 import { RecordNotices } from '@manager/components/records/record-status';
 import { FormSymbol } from '@manager/components/records/record-symbols';
+import { QueryContent } from '@manager/components/ui/error-state';
 import { Checkbox } from '@manager/components/ui/fields';
 import { useTeam } from '@manager/hooks/use-team';
 import { formsParent } from '@manager/pages/forms/form-page';
@@ -48,9 +50,17 @@ function FormSheet({ detail }: { detail: FormDetail }) {
 
 export function FormPrintPage() {
   const { recordId = '' } = useParams();
+  const snapshotQuery = useSnapshotQuery();
   return (
     <RecordLoader parent={formsParent} query={useFormDetail(recordId)}>
-      {(detail) => <FormSheet detail={detail} />}
+      {(detail) =>
+        // A marking's warning comes from the snapshot, and must not be missing on paper.
+        detail.markings.length > 0 ? (
+          <QueryContent query={snapshotQuery}>{() => <FormSheet detail={detail} />}</QueryContent>
+        ) : (
+          <FormSheet detail={detail} />
+        )
+      }
     </RecordLoader>
   );
 }
