@@ -9,10 +9,7 @@ from fastapi import Request
 
 @dataclass(frozen=True, eq=False)
 class ConcurrencyLimit:
-    """A route dependency that admits `request_count` requests at a time in each worker.
-
-    It runs after the body has been received, so a slow link does not hold a slot.
-    """
+    """Admits `request_count` requests at a time in each worker, as a dependency or a semaphore."""
 
     request_count: int
 

@@ -9,7 +9,7 @@ from typing import Annotated, Any
 import asyncpg
 import orjson
 from fastapi import Depends, Request
-from sqlalchemy import DateTime, Enum, MetaData, Text
+from sqlalchemy import DateTime, Enum, MetaData, Text, event
 from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -25,7 +25,7 @@ from sectormark.settings import Settings
 CONNECT_TIMEOUT_SECONDS = 10
 # Below the 30 s after which a phone gives a request up.
 POOL_TIMEOUT_SECONDS = 25
-# More than the photos that a worker handles at a time, so that answers always have a connection.
+# More than the photos that a worker handles at a time, so that one is left for mutations.
 UPLOAD_POOL_SIZE = 6
 CONNECTION_SETTINGS = {
     # A plan cached while a table was small would keep scanning it during a burst of uploads.
@@ -85,20 +85,21 @@ def create_engine(settings: Settings, pool_size: int, **options: str) -> AsyncEn
         except (OSError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
             raise DatabaseConnectionError(f"Cannot connect to DATABASE_URL: {error}") from error
 
-    return create_async_engine(
+    engine = create_async_engine(
         "postgresql+asyncpg://",
         async_creator=open_connection,
         pool_size=pool_size,
         max_overflow=0,
         # Under light load one connection serves every request, so its caches stay warm.
         pool_use_lifo=True,
-        pool_events=[(reject_closed_connection, "checkout")],
         pool_timeout=POOL_TIMEOUT_SECONDS,
         hide_parameters=True,
         json_serializer=lambda value: orjson.dumps(value).decode(),
         json_deserializer=orjson.loads,
         **options,
     )
+    event.listen(engine.sync_engine, "checkout", reject_closed_connection)
+    return engine
 
 
 @asynccontextmanager
@@ -112,7 +113,7 @@ async def open_database(settings: Settings) -> AsyncIterator[SessionFactory]:
 
 @asynccontextmanager
 async def open_upload_engine(settings: Settings) -> AsyncIterator[AsyncEngine]:
-    """Yield connections reserved for new records and photos. Each statement commits by itself."""
+    """Yield an engine in autocommit mode, reserved so that no list or export delays an upload."""
     engine = create_engine(settings, UPLOAD_POOL_SIZE, **AUTOCOMMIT)
     try:
         yield engine

@@ -14,7 +14,7 @@ class Settings(BaseSettings):
     database_url: SecretStr
     secret_key: Annotated[SecretStr, Field(min_length=32)]
     media_directory: Path = Path("media")
-    database_pool_size: PositiveInt = 10
+    database_pool_size: PositiveInt = 6
     access_token_lifetime_seconds: PositiveInt = 900
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
     mapbox_token: str | None = None

@@ -14,7 +14,7 @@ from sectormark.errors import ApiError, ErrorCode
 from sectormark.settings import Settings
 
 ALGORITHM = "HS256"
-VERIFIED_TOKEN_COUNT = 1024
+MAX_CACHED_TOKEN_COUNT = 1024
 
 
 @dataclass(frozen=True)
@@ -43,7 +43,7 @@ def encode_access_token(settings: Settings, auth_session: AuthSession, lifetime:
 
 
 # A client sends the same token for minutes, and PyJWT checks each character of it in Python.
-@lru_cache(maxsize=VERIFIED_TOKEN_COUNT)
+@lru_cache(maxsize=MAX_CACHED_TOKEN_COUNT)
 def verify_signature(token: str, secret_key: SecretStr) -> tuple[UUID, UUID, int]:
     """Return the user id, the session id and the expiry time, which the caller must check."""
     try:

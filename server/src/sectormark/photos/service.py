@@ -71,6 +71,7 @@ async def attach_file(connection: AsyncConnection, photo: ListedPhoto, file_id: 
             "new_file_id": file_id,
         },
     )
+    await connection.commit()
     return result.rowcount == 1
 
 

@@ -26,7 +26,10 @@ class PhotoUpload:
 
 @asynccontextmanager
 async def receive_photo(request: Request, storage: PhotoStorage) -> AsyncIterator[PhotoUpload]:
-    """Yield the upload, then delete it unless it was published. Check the token first."""
+    """Yield the upload, then delete it unless it was published.
+
+    The caller must have checked the token, or an anonymous request could fill the media directory.
+    """
     file_id = uuid4()
     async with PendingFile(storage.get_photo_path(file_id)) as file:
         byte_count = 0

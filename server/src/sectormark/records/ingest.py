@@ -1,17 +1,18 @@
-"""Applies any batch of mutations in one transaction. `inserting` is the faster special case."""
+"""Applies a batch of mutations in one transaction."""
 
 from collections.abc import Collection, Sequence
 from uuid import UUID
 
 from sqlalchemy import bindparam, delete, or_, select
-from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from sectormark.bulk import look_up_rows, match_id_parameter, match_ids
 from sectormark.photos.models import Photo
 from sectormark.photos.storage import PhotoStorage
+from sectormark.records.inserting import insert_new_records, is_independent_upsert
 from sectormark.records.models import RecordVersion
 from sectormark.records.mutation_schemas import MutationResult
-from sectormark.records.parsing import ParsedMutation, list_contents, list_photo_ids
+from sectormark.records.parsing import ParsedMutation, list_contents, list_photo_ids, parse_mutation
 from sectormark.records.payloads import AnnotationPayload
 from sectormark.records.planning import BatchPlan, RecordState
 from sectormark.records.sequence import reserve_sequences
@@ -36,22 +37,35 @@ PHOTO_OWNERS_QUERY = select(Photo.id, Photo.owner_id).where(
 
 
 async def apply_mutations(
-    session: AsyncSession,
+    connection: AsyncConnection,
     storage: PhotoStorage,
     access: TeamAccess,
-    items: Sequence[ParsedMutation | MutationResult],
+    raw_mutations: Sequence[object],
     clock_offset_seconds: int | None,
 ) -> list[MutationResult]:
     """Return one result for each mutation, in order, once the accepted ones are committed."""
+    # Validation comes first, so that the team is locked for as short a time as possible.
+    items = [parse_mutation(raw_mutation) for raw_mutation in raw_mutations]
     mutations = [item for item in items if isinstance(item, ParsedMutation)]
-    reservation = await reserve_sequences(session, access.team_id, len(mutations))
-    connection = await session.connection()
+
+    if all(map(is_independent_upsert, mutations)):
+        plan = BatchPlan(access, access.current_incident_id, states={}, photo_owner_ids={})
+        results = plan.apply_mutations(items)
+        if plan.writes and await insert_new_records(
+            connection, plan, mutations, clock_offset_seconds
+        ):
+            return results
+
+    # The rest needs a transaction. The pool restores autocommit when the connection returns.
+    await connection.rollback()
+    await connection.execution_options(isolation_level="READ COMMITTED")
+    reservation = await reserve_sequences(connection, access.team_id, len(mutations))
     states = await load_states(connection, access.team_id, mutations)
     stored_owner_ids = await load_photo_owners(connection, access.team_id, mutations, states)
     plan = BatchPlan(access, reservation.current_incident_id, states, dict(stored_owner_ids))
     results = plan.apply_mutations(items)
     if not plan.writes:
-        await session.rollback()
+        await connection.rollback()
         return results
 
     unlisted_photo_ids = [
@@ -61,7 +75,7 @@ async def apply_mutations(
     ]
     file_ids = await delete_photo_rows(connection, access.team_id, unlisted_photo_ids)
     await BatchWriter(connection, plan, reservation, clock_offset_seconds).write_batch()
-    await session.commit()
+    await connection.commit()
     await storage.delete_files(file_ids)
     return results
 

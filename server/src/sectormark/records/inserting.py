@@ -21,13 +21,11 @@ from sectormark.bulk import (
 from sectormark.database import Base
 from sectormark.photos.models import Photo
 from sectormark.records.models import RecordVersion
-from sectormark.records.mutation_schemas import MutationResult
 from sectormark.records.parsing import ParsedMutation, list_photo_ids
 from sectormark.records.planning import BatchPlan
 from sectormark.records.rows import RowBuilder
 from sectormark.records.schemas import RecordType
 from sectormark.records.sequence import RESERVE_STATEMENT
-from sectormark.teams.access import TeamAccess
 from sectormark.teams.models import Team
 
 # A message depends on the time of the one before it, and an annotation on its target.
@@ -66,23 +64,6 @@ def is_independent_upsert(mutation: ParsedMutation) -> bool:
     return mutation.content is not None and mutation.record_type not in DEPENDENT_RECORD_TYPES
 
 
-async def apply_new_records(
-    connection: AsyncConnection,
-    access: TeamAccess,
-    items: Sequence[ParsedMutation | MutationResult],
-    clock_offset_seconds: int | None,
-) -> list[MutationResult] | None:
-    """Return the result of each item. Unless all records are new, write nothing and return None."""
-    mutations = [item for item in items if isinstance(item, ParsedMutation)]
-    if not all(map(is_independent_upsert, mutations)):
-        return None
-    plan = BatchPlan(access, access.current_incident_id, states={}, photo_owner_ids={})
-    results = plan.apply_mutations(items)
-    if plan.writes and await insert_new_records(connection, plan, mutations, clock_offset_seconds):
-        return results
-    return None
-
-
 async def insert_new_records(
     connection: AsyncConnection,
     plan: BatchPlan,
@@ -110,4 +91,5 @@ async def insert_new_records(
     except IntegrityError:
         # Another request committed one of the ids while this statement waited for the lock.
         return False
+    await connection.commit()
     return result.first() is not None

@@ -8,16 +8,14 @@ from sqlalchemy import Text, cast, select
 
 from sectormark.auth.dependencies import Claims
 from sectormark.concurrency import ConcurrencyLimit
-from sectormark.database import DatabaseSession, get_session_factory, get_upload_engine
+from sectormark.database import DatabaseSession, get_upload_engine
 from sectormark.errors import ApiError, ErrorCode
 from sectormark.photos.storage import get_storage
 from sectormark.records.feed import list_changes
 from sectormark.records.ingest import apply_mutations
-from sectormark.records.inserting import apply_new_records
 from sectormark.records.models import Track
 from sectormark.records.moving import move_record_to_incident
 from sectormark.records.mutation_schemas import MutationBatch, MutationResults
-from sectormark.records.parsing import parse_mutation
 from sectormark.records.schemas import ChangePage, RecordMove, TrackPoints
 from sectormark.schemas import MAX_SAFE_INTEGER
 from sectormark.teams.access import (
@@ -52,16 +50,11 @@ async def submit_mutations(
 ) -> MutationResults:
     """Create, update and delete records. Safe to repeat. The body may be gzip-encoded."""
     offset_seconds = compute_clock_offset_seconds(device_time)
+    storage = await get_storage(request)
     async with get_upload_engine(request).connect() as connection:
         access = await load_team_access(connection, team_id, claims)
         await record_sync(connection, access)
-        # Validation comes first, so that the team is locked for as short a time as possible.
-        items = [parse_mutation(raw_mutation) for raw_mutation in body.mutations]
-        results = await apply_new_records(connection, access, items, offset_seconds)
-    if results is None:
-        session_factory, storage = await get_session_factory(request), await get_storage(request)
-        async with session_factory() as session:
-            results = await apply_mutations(session, storage, access, items, offset_seconds)
+        results = await apply_mutations(connection, storage, access, body.mutations, offset_seconds)
     return MutationResults(results=results)
 
 

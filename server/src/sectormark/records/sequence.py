@@ -10,7 +10,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, update
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection, AsyncSession
 
 from sectormark.records.models import RecordVersion
 from sectormark.teams.models import Team
@@ -40,8 +40,9 @@ class Reservation:
     last_message_at: datetime
 
 
-async def reserve_sequences(session: AsyncSession, team_id: UUID, change_count: int) -> Reservation:
-    connection = await session.connection()
+async def reserve_sequences(
+    connection: AsyncConnection, team_id: UUID, change_count: int
+) -> Reservation:
     result = await connection.execute(
         RESERVE_STATEMENT, {"reserved_team_id": team_id, "change_count": change_count}
     )
@@ -56,8 +57,8 @@ async def republish_records(
     """Move records to the end of the feed, after a change that is not a new revision."""
     if not record_ids:
         return
-    reservation = await reserve_sequences(session, team_id, len(record_ids))
     connection = await session.connection()
+    reservation = await reserve_sequences(connection, team_id, len(record_ids))
     await connection.execute(
         REPUBLISH_STATEMENT,
         [
