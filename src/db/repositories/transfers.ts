@@ -153,17 +153,19 @@ export function createTransferRepository(context: RepositoryContext): TransferRe
     return id;
   }
 
-  /** The server's copy of each marking still names the id that its form had before. */
+  /** Queues a new revision of each sent marking of `formId`, whose last names the form's old id. */
   function resendMarkings(formId: string) {
+    const { accountId, teamId } = getScope();
     const sentMarkings = orm
       .select()
       .from(markings)
       .where(
         and(
-          eq(markings.accountId, getScope().accountId),
+          eq(markings.accountId, accountId),
+          eq(markings.teamId, teamId ?? ''),
           eq(markings.formId, formId),
           eq(markings.isLocal, true),
-          inArray(markings.state, ['queued', 'uploaded']),
+          inArray(markings.state, ['queued', 'failed', 'uploaded']),
         ),
       )
       .all();

@@ -138,7 +138,7 @@ describe('an own record that an admin deleted', () => {
     expect(deployment.team.photoFiles.size).toBe(1);
   });
 
-  it('takes its uploaded markings along when saved as a new record', async () => {
+  it('resends its uploaded markings with the new id when saved as a new record', async () => {
     const { forms, markings, transfers } = phone.repositories;
     const { id } = await enqueueForm(phone);
     const fields = { kind: 'victim' as const, liveCounts: [2], deadCounts: [] };
