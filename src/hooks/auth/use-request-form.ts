@@ -6,6 +6,7 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
+import { AccessibilityInfo } from 'react-native';
 import type { ZodMiniType } from 'zod/mini';
 
 import { ApiError } from '@/api/api-error';
@@ -47,7 +48,9 @@ export function useRequestForm<Values extends FieldValues>({
   function reportError(error: unknown) {
     const fieldName = error instanceof ApiError && fieldNamesByErrorCode[error.code];
     if (!fieldName) return showRequestError(error);
-    setError(fieldName, { type: 'server', message: describeError(error) }, { shouldFocus: true });
+    const message = describeError(error);
+    setError(fieldName, { type: 'server', message }, { shouldFocus: true });
+    AccessibilityInfo.announceForAccessibility(message);
   }
 
   function submitForm() {
