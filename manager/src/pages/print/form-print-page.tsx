@@ -13,6 +13,7 @@ import { useParams } from 'react-router';
 import type { FormDetail } from '@/api/generated/schema';
 import { describeForm } from '@/lib/forms/describe-form';
 import { summarizeForm } from '@/lib/forms/summarize-form';
+import { isClosingMarking } from '@/lib/markings/marking-site';
 
 import { PrintSheet } from './print-sheet';
 import { PrintedForm, PrintedMarkings } from './printed-content';
@@ -54,8 +55,8 @@ export function FormPrintPage() {
   return (
     <RecordLoader parent={formsParent} query={useFormDetail(recordId)}>
       {(detail) =>
-        // A marking's warning comes from the snapshot, and must not be missing on paper.
-        detail.markings.length > 0 ? (
+        // A closing marking's warning comes from the snapshot, and must not be missing on paper.
+        detail.markings.some(({ record }) => isClosingMarking(record)) ? (
           <QueryContent query={snapshotQuery}>{() => <FormSheet detail={detail} />}</QueryContent>
         ) : (
           <FormSheet detail={detail} />
