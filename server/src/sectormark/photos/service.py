@@ -34,7 +34,8 @@ ATTACH_FILE_STATEMENT = (
     update(RecordVersion)
     .where(
         RecordVersion.id == ATTACHED_PHOTO.c.owner_id,
-        RecordVersion.team_id == ATTACHED_PHOTO.c.team_id,
+        # No index serves this operator, so the cached plan cannot read all of the team's rows.
+        RecordVersion.team_id.is_not_distinct_from(ATTACHED_PHOTO.c.team_id),
     )
     .values(change_sequence=ATTACHED_PHOTO.c.change_sequence)
 )

@@ -13,15 +13,13 @@ from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from sectormark.bulk import (
-    CACHE_FOREIGN_KEY_PLANS,
     encode_row_parameters,
     expand_row_parameter,
     look_up_rows,
 )
 from sectormark.database import Base
-from sectormark.photos.models import Photo
 from sectormark.records.models import RecordVersion
-from sectormark.records.parsing import ParsedMutation, list_photo_ids
+from sectormark.records.parsing import ParsedMutation
 from sectormark.records.planning import BatchPlan
 from sectormark.records.rows import RowBuilder
 from sectormark.records.schemas import RecordType
@@ -31,18 +29,11 @@ from sectormark.teams.models import Team
 # A message depends on the time of the one before it, and an annotation on its target.
 DEPENDENT_RECORD_TYPES = (RecordType.MESSAGE, RecordType.ANNOTATION)
 
-
-def match_unused_ids(model: type[RecordVersion | Photo], name: str) -> ColumnElement[bool]:
-    """True if the team has no row of `model` with one of the ids in parameter `name`."""
-    rows = look_up_rows(model, name)
-    return ~exists().where(rows.c.team_id == bindparam("reserved_team_id"))
-
-
+VERSIONS = look_up_rows(RecordVersion, "record_ids")
 # Has no row unless the database is as the plan assumed. Every insert is joined to it.
 RESERVATION = RESERVE_STATEMENT.where(
     Team.current_incident_id == bindparam("expected_incident_id"),
-    match_unused_ids(RecordVersion, "record_ids"),
-    match_unused_ids(Photo, "photo_ids"),
+    ~exists().where(VERSIONS.c.team_id == bindparam("reserved_team_id")),
 ).cte("reservation")
 
 
@@ -57,7 +48,7 @@ def build_insert(model: type[Base]) -> CTE:
 
 @cache
 def combine_inserts(models: frozenset[type[Base]]) -> Executable:
-    return select(RESERVATION.c.id, CACHE_FOREIGN_KEY_PLANS).add_cte(*map(build_insert, models))
+    return select(RESERVATION.c.id).add_cte(*map(build_insert, models))
 
 
 def is_independent_upsert(mutation: ParsedMutation) -> bool:
@@ -84,12 +75,11 @@ async def insert_new_records(
         "change_count": change_count,
         "expected_incident_id": plan.current_incident_id,
         "record_ids": [mutation.record_id for mutation in mutations],
-        "photo_ids": list_photo_ids(mutations),
     }
     try:
         result = await connection.execute(combine_inserts(frozenset(rows)), parameters)
     except IntegrityError:
-        # Another request committed one of the ids while this statement waited for the lock.
+        # A photo id is in use, or another request committed a record id while this one waited.
         return False
     await connection.commit()
     return result.first() is not None

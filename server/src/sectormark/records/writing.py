@@ -6,11 +6,10 @@ from datetime import UTC, datetime, timedelta
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import CTE, Executable, delete, select, update
+from sqlalchemy import CTE, Executable, delete, select, true, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from sectormark.bulk import (
-    CACHE_FOREIGN_KEY_PLANS,
     Rows,
     build_upsert,
     encode_row_parameters,
@@ -41,7 +40,7 @@ UPSERTS_BY_MODEL: dict[type[Base], CTE] = {
 @cache
 def combine_upserts(models: frozenset[type[Base]]) -> Executable:
     """Write to all the tables in one round trip."""
-    return select(CACHE_FOREIGN_KEY_PLANS).add_cte(*(UPSERTS_BY_MODEL[model] for model in models))
+    return select(true()).add_cte(*(UPSERTS_BY_MODEL[model] for model in models))
 
 
 @dataclass(frozen=True)
