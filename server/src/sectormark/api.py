@@ -46,6 +46,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         # The interactive pages load their scripts from a CDN.
         docs_url=None,
         redoc_url=None,
+        # Otherwise each request looks for an OpenTelemetry provider, and none is configured.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
         redirect_slashes=False,
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: route.name,
