@@ -153,7 +153,7 @@ export function createTransferRepository(context: RepositoryContext): TransferRe
     return id;
   }
 
-  /** Queues a new revision of each sent marking of `formId`, whose last names the form's old id. */
+  /** Queues the sent markings of `formId` again, because their payloads hold the form's old id. */
   function resendMarkings(formId: string) {
     const { accountId, teamId } = getScope();
     const sentMarkings = orm

@@ -12,11 +12,7 @@ from sqlalchemy import CTE, ColumnElement, Executable, bindparam, exists, insert
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from sectormark.bulk import (
-    encode_row_parameters,
-    expand_row_parameter,
-    look_up_rows,
-)
+from sectormark.bulk import encode_row_parameters, expand_row_parameter, look_up_rows
 from sectormark.database import Base
 from sectormark.records.models import RecordVersion
 from sectormark.records.parsing import ParsedMutation

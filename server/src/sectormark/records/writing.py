@@ -9,12 +9,7 @@ from uuid import UUID
 from sqlalchemy import CTE, Executable, delete, select, true, update
 from sqlalchemy.ext.asyncio import AsyncConnection
 
-from sectormark.bulk import (
-    Rows,
-    build_upsert,
-    encode_row_parameters,
-    match_ids,
-)
+from sectormark.bulk import Rows, build_upsert, encode_row_parameters, match_ids
 from sectormark.database import Base
 from sectormark.photos.models import Photo
 from sectormark.records.models import MODEL_BY_RECORD_TYPE, Message, RecordVersion
